@@ -1,0 +1,4 @@
+//! The workspace's seat plan.
+
+pub mod grant;
+pub mod plan;

@@ -1,0 +1,68 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+use validator::{Validate, ValidationError};
+
+use crate::clock::Timestamp;
+use crate::http::validation::{create_validation_error, trim_optional_string, trim_string};
+use crate::workspaces::model::WorkspaceId;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "platform", rename_all = "lowercase")]
+pub enum Platform {
+    WhatsApp,
+    Instagram,
+    Messenger,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "channel_status", rename_all = "lowercase")]
+pub enum ChannelStatus {
+    Connected,
+    /// The platform rejected the access token.
+    Error,
+    Disconnected,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Channel {
+    pub id: Uuid,
+    pub workspace_id: WorkspaceId,
+    pub platform: Platform,
+    pub external_id: String,
+    pub business_account_id: Option<String>,
+    pub display_name: String,
+    pub status: ChannelStatus,
+    pub default_department_id: Option<Uuid>,
+    pub connected_at: Timestamp,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct CreateChannelRequest {
+    pub platform: Platform,
+    /// WhatsApp's phone number ID.
+    #[serde(deserialize_with = "trim_string")]
+    #[validate(custom(function = validate_graph_id))]
+    pub external_id: String,
+    #[serde(deserialize_with = "trim_string")]
+    #[validate(length(min = 1, max = 2048), non_control_character)]
+    pub access_token: String,
+    /// The WhatsApp Business account whose webhooks the app subscribes to.
+    #[serde(default, deserialize_with = "trim_optional_string")]
+    #[validate(custom(function = validate_graph_id))]
+    pub business_account_id: Option<String>,
+}
+
+/// The id becomes a path segment of a Graph API URL.
+fn validate_graph_id(id: &str) -> Result<(), ValidationError> {
+    let is_allowed =
+        |character: char| character.is_ascii_alphanumeric() || "_-".contains(character);
+    if (1..=64).contains(&id.len()) && id.chars().all(is_allowed) {
+        return Ok(());
+    }
+    Err(create_validation_error("graph_id", "expected 1 to 64 letters or digits"))
+}

@@ -1,0 +1,5 @@
+//! The WhatsApp Cloud API.
+
+mod errors;
+pub mod send;
+pub mod webhook;

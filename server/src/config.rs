@@ -1,0 +1,83 @@
+//! Settings from environment variables. `docs/configuration.md` lists them.
+
+use std::collections::HashMap;
+use std::fmt::Display;
+use std::str::FromStr;
+
+use anyhow::{Context, anyhow};
+use secrecy::SecretString;
+use url::Url;
+
+use crate::channels::config::MetaConfig;
+use crate::crypto::SecretKey;
+
+pub struct Config {
+    pub secret_key: SecretKey,
+    pub database_url: SecretString,
+    pub listen_address: String,
+    pub public_url: BaseUrl,
+    pub storage_url: Url,
+    pub trust_proxy_headers: bool,
+    pub meta: Option<MetaConfig>,
+}
+
+impl Config {
+    pub fn from_variables(variables: HashMap<String, String>) -> anyhow::Result<Self> {
+        let environment = Environment(variables);
+        let listen_address: String = environment.get_or("LISTEN_ADDRESS", "127.0.0.1:8080")?;
+        Ok(Self {
+            secret_key: environment.get_required("SECRET_KEY")?,
+            database_url: environment.get_secret("DATABASE_URL")?,
+            public_url: environment.get_or("PUBLIC_URL", &format!("http://{listen_address}"))?,
+            listen_address,
+            storage_url: environment.get_or("STORAGE_URL", "file:///var/lib/deskbell")?,
+            trust_proxy_headers: environment.get_or("TRUST_PROXY_HEADERS", "false")?,
+            meta: MetaConfig::from_environment(&environment)?,
+        })
+    }
+}
+
+/// Typed access to environment variables. Each error names its variable and omits the value.
+pub struct Environment(HashMap<String, String>);
+
+impl Environment {
+    /// Returns `None` when `name` is unset or empty.
+    pub fn get_optional<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<Option<T>> {
+        let value = self.0.get(name).map(|value| value.trim()).filter(|value| !value.is_empty());
+        value.map(|value| parse_variable(name, value)).transpose()
+    }
+
+    pub fn get_required<T: FromStr<Err: Display>>(&self, name: &str) -> anyhow::Result<T> {
+        self.get_optional(name)?.with_context(|| format!("{name} is not set"))
+    }
+
+    pub fn get_or<T: FromStr<Err: Display>>(&self, name: &str, default: &str) -> anyhow::Result<T> {
+        self.get_optional(name)?.map_or_else(|| parse_variable(name, default), Ok)
+    }
+
+    pub fn get_secret(&self, name: &str) -> anyhow::Result<SecretString> {
+        self.get_required::<String>(name).map(SecretString::from)
+    }
+}
+
+fn parse_variable<T: FromStr<Err: Display>>(name: &str, value: &str) -> anyhow::Result<T> {
+    value.parse().map_err(|error| anyhow!("{name} is invalid: {error}"))
+}
+
+/// An absolute URL that displays without a trailing slash, ready for a path to be appended.
+#[derive(Clone, Debug)]
+pub struct BaseUrl(pub Url);
+
+impl FromStr for BaseUrl {
+    type Err = url::ParseError;
+
+    fn from_str(value: &str) -> Result<Self, Self::Err> {
+        value.parse().map(Self)
+    }
+}
+
+impl Display for BaseUrl {
+    fn fmt(&self, formatter: &mut std::fmt::Formatter<'_>) -> std::fmt::Result {
+        formatter.write_str(self.0.as_str().trim_end_matches('/'))
+    }
+}

@@ -1,0 +1,82 @@
+use serde::{Deserialize, Serialize};
+use serde_with::rust::double_option;
+use utoipa::ToSchema;
+use uuid::Uuid;
+use validator::Validate;
+
+use super::reply_window::ReplyWindow;
+use crate::assistant::model::HandoffReason;
+use crate::assistant::pause::AiState;
+use crate::billing::plan::PlanStatus;
+use crate::channels::model::{ChannelStatus, Platform};
+use crate::clock::Timestamp;
+use crate::customers::lead_score::LeadScore;
+use crate::messages::model::{Author, MessageStatus};
+use crate::workspaces::model::WorkspaceId;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "conversation_status", rename_all = "lowercase")]
+pub enum ConversationStatus {
+    Open,
+    Closed,
+}
+
+/// The same for every member who may see it, so that one payload serves all WebSocket sessions.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Conversation {
+    pub id: Uuid,
+    pub workspace_id: WorkspaceId,
+    pub customer_id: Uuid,
+    pub customer: ConversationCustomer,
+    pub channel_id: Uuid,
+    pub platform: Platform,
+    pub department_id: Uuid,
+    pub assignee_id: Option<Uuid>,
+    pub status: ConversationStatus,
+    pub ai_enabled: bool,
+    pub ai_state: AiState,
+    /// The assistant asked for a person; cleared by a human reply.
+    pub is_urgent: bool,
+    pub handoff_reason: Option<HandoffReason>,
+    pub handoff_at: Option<Timestamp>,
+    pub unread_count: i32,
+    pub last_message_at: Timestamp,
+    pub last_message_text: String,
+    #[schema(value_type = Option<String>)]
+    pub last_message_author: Option<Author>,
+    pub last_message_status: Option<MessageStatus>,
+    pub last_inbound_at: Option<Timestamp>,
+    pub first_inbound_at: Option<Timestamp>,
+    pub first_response_at: Option<Timestamp>,
+    pub reply_window: ReplyWindow,
+    /// Increases with each change. A client discards a copy with a lower version.
+    pub version: i64,
+    #[serde(skip)]
+    pub plan_status: PlanStatus,
+    #[serde(skip)]
+    pub channel_status: ChannelStatus,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct ConversationCustomer {
+    pub name: String,
+    pub phone: Option<String>,
+    /// An API path; the request needs the bearer token.
+    pub avatar_url: Option<String>,
+    /// The last detected language, else the workspace default.
+    pub language: String,
+    pub lead_score: LeadScore,
+}
+
+/// An absent field keeps its value.
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateConversationRequest {
+    /// Null unassigns the conversation.
+    #[serde(default, with = "double_option")]
+    pub assignee_id: Option<Option<Uuid>>,
+    pub ai_enabled: Option<bool>,
+}

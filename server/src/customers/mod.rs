@@ -1,0 +1,10 @@
+//! The people who write to the business.
+
+pub mod identity;
+pub mod lead_score;
+
+use crate::jobs::JobRegistry;
+
+pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.schedule_task("0 */5 * * * *", lead_score::decay_lead_scores);
+}

@@ -1,0 +1,36 @@
+use std::time::Duration;
+
+use anyhow::Context;
+use sqlx::migrate::Migrator;
+use sqlx::postgres::PgPoolOptions;
+use sqlx::{PgConnection, PgPool};
+
+pub static MIGRATOR: Migrator = sqlx::migrate!();
+
+const MAX_CONNECTION_COUNT: u32 = 20;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+
+/// Connects to `database_url` and applies pending migrations.
+pub async fn open_database(database_url: &str) -> anyhow::Result<PgPool> {
+    let pool = PgPoolOptions::new()
+        .max_connections(MAX_CONNECTION_COUNT)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .connect(database_url)
+        .await
+        .context("cannot connect to the database at DATABASE_URL")?;
+    MIGRATOR.run(&pool).await.context("cannot apply the migrations")?;
+    Ok(pool)
+}
+
+/// Blocks other transactions that request the same `key` until the current one ends.
+pub async fn acquire_advisory_lock(connection: &mut PgConnection, key: &str) -> sqlx::Result<()> {
+    sqlx::query!("SELECT FROM pg_advisory_xact_lock(hashtextextended($1, 0))", key)
+        .execute(connection)
+        .await?;
+    Ok(())
+}
+
+/// Returns whether `error` is a violation of the constraint or unique index `constraint_name`.
+pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {
+    error.as_database_error().and_then(|error| error.constraint()) == Some(constraint_name)
+}

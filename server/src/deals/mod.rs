@@ -1,0 +1,3 @@
+//! The sales pipeline.
+
+pub mod defaults;

@@ -1,0 +1,27 @@
+use actix_web::body::MessageBody;
+use actix_web::dev::{ServiceRequest, ServiceResponse};
+use actix_web::{Error, HttpMessage};
+use tracing::Span;
+use tracing_actix_web::{RequestId, RootSpanBuilder};
+
+/// Logs the route pattern instead of the URL, which can contain search text and link tokens.
+pub struct RequestSpan;
+
+impl RootSpanBuilder for RequestSpan {
+    fn on_request_start(request: &ServiceRequest) -> Span {
+        let request_id = request.extensions().get::<RequestId>().map(ToString::to_string);
+        let route = request.match_pattern();
+        tracing::info_span!("request", request_id, method = %request.method(), route)
+    }
+
+    fn on_request_end<B: MessageBody>(span: Span, outcome: &Result<ServiceResponse<B>, Error>) {
+        if let Ok(response) = outcome {
+            let status = response.status().as_u16();
+            match response.response().error() {
+                Some(error) if status >= 500 => tracing::error!(parent: &span, status, "{error:?}"),
+                // A client error's message can quote the request, so it is not logged.
+                _ => tracing::debug!(parent: &span, status, "request completed"),
+            }
+        }
+    }
+}

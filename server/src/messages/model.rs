@@ -1,0 +1,172 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+use validator::Validate;
+
+use crate::assistant::model::ReplySource;
+use crate::clock::Timestamp;
+use crate::http::validation::trim_string;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "message_direction", rename_all = "lowercase")]
+pub enum Direction {
+    In,
+    Out,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
+#[sqlx(type_name = "author_kind", rename_all = "lowercase")]
+pub enum AuthorKind {
+    Customer,
+    Ai,
+    Member,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize)]
+#[serde(rename_all = "lowercase")]
+pub enum Author {
+    Customer,
+    Ai,
+    #[serde(untagged)]
+    Member(Uuid),
+}
+
+impl Author {
+    pub fn from_columns(kind: AuthorKind, user_id: Option<Uuid>) -> Self {
+        match (kind, user_id) {
+            (_, Some(user_id)) => Self::Member(user_id),
+            (AuthorKind::Ai, None) => Self::Ai,
+            (_, None) => Self::Customer,
+        }
+    }
+
+    pub fn to_columns(self) -> (AuthorKind, Option<Uuid>) {
+        match self {
+            Self::Customer => (AuthorKind::Customer, None),
+            Self::Ai => (AuthorKind::Ai, None),
+            Self::Member(user_id) => (AuthorKind::Member, Some(user_id)),
+        }
+    }
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "message_origin", rename_all = "snake_case")]
+pub enum MessageOrigin {
+    /// Written by the customer.
+    Platform,
+    /// Written by a member in Deskbell.
+    App,
+    Assistant,
+    /// An automatic notice, which is neither a human reply nor a response.
+    Reminder,
+    /// Written by the business in one of Meta's own apps.
+    PlatformApp,
+}
+
+/// Declared in the order in which a delivery progresses; `Failed` can only follow the first two.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "message_status", rename_all = "lowercase")]
+pub enum MessageStatus {
+    Queued,
+    Sent,
+    Failed,
+    Delivered,
+    Read,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum FailureCode {
+    AccountRestricted,
+    /// An AI reply became stale or a person took over. It cannot be retried.
+    AiReplyCancelled,
+    ChannelDisconnected,
+    ChannelPermissionMissing,
+    /// The platform may or may not have sent the message.
+    DeliveryUnconfirmed,
+    /// The author lost access to the conversation before the send.
+    Forbidden,
+    MessageRejected,
+    PlanExpired,
+    PlatformUnavailable,
+    RateLimited,
+    RecipientUnreachable,
+    WindowClosed,
+}
+
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
+pub struct Attachment {
+    pub r#type: String,
+    pub url: String,
+}
+
+/// A choice that the customer can tap. The reply carries `payload`.
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
+pub struct ReplyButton {
+    /// At most 20 characters.
+    pub title: String,
+    pub payload: String,
+}
+
+/// A record that the app shows below the message text, with its current status.
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "type", content = "id", rename_all = "snake_case")]
+pub enum MessageCard {
+    Appointment(Uuid),
+    PaymentLink(Uuid),
+    Quote(Uuid),
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Message {
+    pub id: Uuid,
+    pub conversation_id: Uuid,
+    pub direction: Direction,
+    /// `customer`, `ai` or a user id.
+    #[schema(value_type = String)]
+    pub author: Author,
+    pub origin: MessageOrigin,
+    pub text: String,
+    pub attachments: Vec<Attachment>,
+    pub buttons: Vec<ReplyButton>,
+    pub card: Option<MessageCard>,
+    /// The facts that an AI message used.
+    pub sources: Vec<ReplySource>,
+    /// The platform delivered no content that Deskbell can show.
+    pub is_unsupported: bool,
+    pub external_id: Option<String>,
+    pub client_id: Option<String>,
+    pub status: MessageStatus,
+    pub failure_code: Option<FailureCode>,
+    /// Messages sort by `createdAt`, then by `sequence`.
+    pub created_at: Timestamp,
+    pub sequence: i64,
+    /// Increases with each change. A client discards a copy with a lower version.
+    pub version: i64,
+}
+
+#[derive(Default)]
+pub struct MessageContent {
+    pub text: String,
+    pub buttons: Vec<ReplyButton>,
+    pub button_payload: Option<String>,
+    pub card: Option<MessageCard>,
+    pub sources: Vec<ReplySource>,
+    pub is_unsupported: bool,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct SendMessageRequest {
+    /// Chosen by the client. Repeating it returns the first message and sends nothing.
+    #[validate(length(min = 1, max = 100))]
+    pub client_id: String,
+    #[serde(deserialize_with = "trim_string")]
+    #[validate(length(min = 1, max = 4096))]
+    pub text: String,
+}

@@ -1,0 +1,75 @@
+use std::ops::{Deref, DerefMut};
+
+use sqlx::{PgConnection, PgTransaction};
+
+use crate::clock::Timestamp;
+use crate::jobs::{self, Job};
+use crate::realtime::change::{Change, WorkspaceChange};
+use crate::state::AppState;
+use crate::workspaces::model::WorkspaceId;
+
+/// A database transaction that publishes its changes and wakes the job worker after the commit.
+/// It dereferences to a connection, so query functions accept it. Dropping it rolls it back.
+pub struct Transaction<'a> {
+    pub state: &'a AppState,
+    /// The time at which the transaction began.
+    pub now: Timestamp,
+    inner: PgTransaction<'static>,
+    changes: Vec<WorkspaceChange>,
+    has_enqueued_job: bool,
+}
+
+impl<'a> Transaction<'a> {
+    pub async fn begin(state: &'a AppState) -> sqlx::Result<Self> {
+        let inner = state.pool.begin().await?;
+        Ok(Self {
+            state,
+            now: state.clock.now(),
+            inner,
+            changes: Vec::new(),
+            has_enqueued_job: false,
+        })
+    }
+
+    pub async fn commit(self) -> sqlx::Result<()> {
+        self.inner.commit().await?;
+        self.state.realtime.publish_changes(self.changes);
+        if self.has_enqueued_job {
+            self.state.jobs.wake_worker();
+        }
+        Ok(())
+    }
+
+    /// Sends `change` to the workspace's WebSocket sessions after the commit.
+    pub fn publish_change(&mut self, workspace_id: WorkspaceId, change: Change) {
+        self.changes.push(WorkspaceChange { workspace_id, change });
+    }
+
+    /// Makes the workspace's apps refetch the queries that have the OpenAPI tag `tag`.
+    pub fn publish_resource_change(&mut self, workspace_id: WorkspaceId, tag: &str) {
+        self.publish_change(workspace_id, Change::ResourceUpdated(tag.to_owned()));
+    }
+
+    pub async fn enqueue_job(&mut self, job: impl Job) -> sqlx::Result<()> {
+        self.enqueue_job_at(job, self.now).await
+    }
+
+    pub async fn enqueue_job_at(&mut self, job: impl Job, run_at: Timestamp) -> sqlx::Result<()> {
+        self.has_enqueued_job = true;
+        jobs::queries::insert_job(self, job, run_at).await
+    }
+}
+
+impl Deref for Transaction<'_> {
+    type Target = PgConnection;
+
+    fn deref(&self) -> &PgConnection {
+        &self.inner
+    }
+}
+
+impl DerefMut for Transaction<'_> {
+    fn deref_mut(&mut self) -> &mut PgConnection {
+        &mut self.inner
+    }
+}

@@ -1,0 +1,12 @@
+//! Integration tests: real HTTP and WebSockets, one database per test, and a fixed clock.
+
+mod accounts;
+mod assistant;
+mod catalog;
+mod channels;
+mod command_line;
+mod conversations;
+mod delivery;
+mod realtime;
+mod support;
+mod webhooks;
