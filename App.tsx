@@ -1,0 +1,30 @@
+import React, { useEffect, useState } from 'react';
+import type { EdgeInsets } from 'react-native-safe-area-context';
+
+import { AppProviders } from '@core/providers/AppProviders';
+import { disconnectRealtime } from '@core/realtime/realtimeThunks';
+import type { Services } from '@core/services/types';
+import { restoreSession } from '@core/session/sessionThunks';
+import { RootNavigator } from '@navigation/RootNavigator';
+import { createStore } from '@store/createStore';
+
+interface AppProps {
+  services: Services;
+  /** Replaces the safe-area insets that the device reports. */
+  insets?: EdgeInsets;
+}
+
+export const App: React.FC<AppProps> = ({ services, insets }) => {
+  const [store] = useState(() => createStore(services));
+
+  useEffect(() => {
+    store.dispatch(restoreSession());
+    return () => store.dispatch(disconnectRealtime());
+  }, [store]);
+
+  return (
+    <AppProviders services={services} store={store} insets={insets}>
+      <RootNavigator />
+    </AppProviders>
+  );
+};

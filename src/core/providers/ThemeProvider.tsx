@@ -1,0 +1,34 @@
+import React, { useMemo } from 'react';
+import { StatusBar } from 'react-native';
+import { configureFonts, MD3DarkTheme, MD3LightTheme, PaperProvider } from 'react-native-paper';
+
+import { useColors, useIsDarkTheme } from '@shared/hooks';
+
+const fonts = configureFonts({ config: { fontFamily: 'System', letterSpacing: 0 } });
+
+/** Maps the design tokens to react-native-paper's theme. */
+export const ThemeProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
+  const isDark = useIsDarkTheme();
+  const colors = useColors();
+  const theme = useMemo(() => {
+    const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+    return {
+      ...baseTheme,
+      fonts,
+      colors: {
+        ...baseTheme.colors,
+        ...colors,
+        onSurface: colors.textPrimary,
+        onSurfaceVariant: colors.textSecondary,
+        backdrop: colors.scrim,
+      },
+    };
+  }, [colors, isDark]);
+
+  return (
+    <PaperProvider theme={theme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </PaperProvider>
+  );
+};

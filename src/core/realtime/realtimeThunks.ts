@@ -1,0 +1,38 @@
+import type { AppThunk } from '@store/types';
+
+import { addTagTypes, api } from '../api';
+import { refreshAccount } from '../session/sessionThunks';
+import { syncCompleted } from './realtimeActions';
+
+const UNCACHED = { subscribe: false, forceRefetch: true };
+
+export const reconnectRealtime =
+  (): AppThunk<void> =>
+  (_dispatch, _getState, { realtime }) =>
+    realtime.reconnect();
+
+export const disconnectRealtime =
+  (): AppThunk<void> =>
+  (_dispatch, _getState, { realtime }) =>
+    realtime.disconnect();
+
+/** Fetches everything that may have changed while no events arrived. */
+export const runCatchUpSync = (): AppThunk => async (dispatch, getState) => {
+  const { syncCursor, ids: cachedIds } = getState().conversations;
+  dispatch(refreshAccount());
+  let sync = await dispatch(
+    api.endpoints.syncConversations.initiate({ cursor: syncCursor ?? undefined }, UNCACHED),
+  ).unwrap();
+  if (sync.isReset) {
+    const { items } = await dispatch(
+      api.endpoints.listConversations.initiate({}, UNCACHED),
+    ).unwrap();
+    sync = {
+      ...sync,
+      items,
+      removedIds: cachedIds.filter(id => !items.some(item => item.id === id)),
+    };
+  }
+  dispatch(syncCompleted({ ...sync, syncedAt: new Date().toISOString() }));
+  dispatch(api.util.invalidateTags([...addTagTypes]));
+};

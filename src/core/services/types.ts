@@ -1,0 +1,56 @@
+import type { Haptics } from '@shared/hooks';
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface DeviceLocale {
+  languageTag: string;
+  languageCode: string;
+  currencyCode: string | null;
+  timeZone: string | null;
+  uses24HourClock: boolean;
+}
+
+export interface MediaSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export interface PickedFile {
+  uri: string;
+  name: string;
+  mimeType: string;
+  sizeBytes: number | undefined;
+  /** The value to append to a FormData. */
+  formPart: Parameters<FormData['append']>[1];
+}
+
+/** Each picker resolves with null when the user cancels. */
+export interface FileService {
+  pickImage(): Promise<PickedFile | null>;
+  pickImageOrVideo(): Promise<PickedFile | null>;
+  /** Rejects when the camera permission is denied. */
+  takePhoto(): Promise<PickedFile | null>;
+  pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
+  /** Downloads `source` and opens the share sheet with it. */
+  shareRemoteFile(source: MediaSource, fileName: string): Promise<void>;
+}
+
+/** Everything that depends on the device. The entry point passes the implementations to `App`. */
+export interface Services {
+  serverUrl: string;
+  locale: DeviceLocale;
+  storage: KeyValueStorage;
+  /** The iOS keychain or the Android keystore. */
+  secureStorage: KeyValueStorage;
+  haptics: Haptics;
+  files: FileService;
+  copyText(text: string): Promise<unknown>;
+  openWebSocket(url: string, token: string): WebSocket;
+  buildMediaSource(url: string, token: string): MediaSource;
+  /** Returns a function that unsubscribes `listener`. */
+  subscribeToNetwork(listener: (isConnected: boolean) => void): () => void;
+}

@@ -1,0 +1,76 @@
+import React from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useRegisterUserMutation } from '@core/api';
+import type { RegisterRequest } from '@core/api';
+import { beginSession } from '@core/session/sessionThunks';
+import { useAppDispatch } from '@core/storeHooks';
+import { Button, Card, FormTextField } from '@shared/components';
+import { EMAIL_INPUT_PROPS } from '@shared/constants';
+import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
+
+import { OnboardingLayout } from '../components/OnboardingLayout';
+
+export const CreateAccountScreen: React.FC = () => {
+  const { t } = useTranslation('auth');
+  const dispatch = useAppDispatch();
+  const [registerUser] = useRegisterUserMutation();
+  const form = useForm<RegisterRequest>({ defaultValues: { name: '', email: '', password: '' } });
+  const handleSubmit = useFormSubmit(form, async registerRequest =>
+    dispatch(beginSession(await registerUser({ registerRequest }).unwrap())),
+  );
+  useDiscardGuard(form.formState);
+
+  return (
+    <OnboardingLayout
+      stepNumber={1}
+      title={t('account.title')}
+      introduction={t('account.introduction')}
+      footer={
+        <Button
+          label={t('account.create')}
+          isLoading={form.formState.isSubmitting}
+          onPress={handleSubmit}
+        />
+      }>
+      <Card isPadded>
+        <FormTextField
+          isRequired
+          control={form.control}
+          name="name"
+          label={t('account.name')}
+          icon="account-outline"
+          autoCapitalize="words"
+          autoComplete="name"
+          maxLength={100}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('email')}
+        />
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          isRequired
+          control={form.control}
+          name="email"
+          label={t('email')}
+          icon="email-outline"
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormTextField
+          isRequired
+          secureTextEntry
+          control={form.control}
+          name="password"
+          label={t('password')}
+          hint={t('account.passwordHint')}
+          icon="lock-outline"
+          autoCapitalize="none"
+          autoComplete="new-password"
+          returnKeyType="go"
+          onSubmitEditing={handleSubmit}
+        />
+      </Card>
+    </OnboardingLayout>
+  );
+};

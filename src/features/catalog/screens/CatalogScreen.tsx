@@ -1,0 +1,81 @@
+import { FlashList } from '@shopify/flash-list';
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useListCatalogItemsQuery } from '@core/api';
+import { useAccount } from '@core/session/sessionHooks';
+import {
+  AppBar,
+  Button,
+  ContentPlaceholder,
+  ListGroupCell,
+  QueryBoundary,
+  ScreenContainer,
+  Text,
+} from '@shared/components';
+import { SPACING } from '@shared/constants';
+import type { ScreenProps } from '@shared/types/navigation';
+
+import { CatalogItemRow } from '../components/CatalogItemRow';
+
+export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) => {
+  const { t } = useTranslation(['catalog', 'common']);
+  const insets = useSafeAreaInsets();
+  const canEdit = useAccount().permissions.editCatalog;
+  const catalogQuery = useListCatalogItemsQuery();
+  const openEditor = (itemId?: string) => navigation.navigate('CatalogItemEditor', { itemId });
+
+  return (
+    <ScreenContainer
+      header={
+        <AppBar
+          title={t('title')}
+          trailing={
+            canEdit && <Button variant="text" label={t('common:add')} onPress={openEditor} />
+          }
+        />
+      }>
+      <QueryBoundary query={catalogQuery}>
+        {({ items }) =>
+          items.length === 0 ? (
+            <ContentPlaceholder
+              illustration="book-open-outline"
+              tone="success"
+              title={t('empty.title')}
+              message={t('introduction')}
+              action={
+                canEdit ? { label: t('empty.add'), icon: 'plus', onPress: openEditor } : undefined
+              }
+            />
+          ) : (
+            <FlashList
+              data={items}
+              keyExtractor={item => item.id}
+              contentContainerStyle={[styles.list, { paddingBottom: insets.bottom + SPACING.lg }]}
+              ListHeaderComponent={
+                <Text variant="bodySmall" color="textSecondary" style={styles.introduction}>
+                  {t('introduction')}
+                </Text>
+              }
+              renderItem={({ item, index }) => (
+                <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
+                  <CatalogItemRow
+                    item={item}
+                    onPress={canEdit ? () => openEditor(item.id) : undefined}
+                  />
+                </ListGroupCell>
+              )}
+            />
+          )
+        }
+      </QueryBoundary>
+    </ScreenContainer>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: SPACING.lg },
+  introduction: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
+});

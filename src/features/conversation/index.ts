@@ -1,0 +1,7 @@
+import type { ScreenRegistry } from '@shared/types/navigation';
+
+import { ConversationScreen } from './screens/ConversationScreen';
+
+export { MessageStatusIcon } from './components/MessageStatusIcon';
+
+export const conversationScreens: ScreenRegistry = { Conversation: ConversationScreen };

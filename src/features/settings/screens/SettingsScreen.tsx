@@ -1,0 +1,40 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { CatalogSettingsItem } from '@features/catalog';
+import { ChannelsSettingsItem } from '@features/channels';
+import { useIsOwner } from '@core/session/sessionHooks';
+import {
+  LargeHeader,
+  ListGroup,
+  OfflineBanner,
+  ScreenContainer,
+  ScreenScrollView,
+  SectionHeader,
+} from '@shared/components';
+import { useCollapsingHeader, useConnection } from '@shared/hooks';
+
+import { AccountSection } from '../components/AccountSection';
+import { WorkspaceCard } from '../components/WorkspaceCard';
+
+export const SettingsScreen: React.FC = () => {
+  const { t } = useTranslation('settings');
+  const isOwner = useIsOwner();
+  const { isOffline } = useConnection();
+  const { isCollapsed, handleScroll } = useCollapsingHeader();
+
+  return (
+    <ScreenContainer header={<LargeHeader title={t('title')} isCollapsed={isCollapsed} />}>
+      <ScreenScrollView onScroll={handleScroll}>
+        {isOffline && <OfflineBanner />}
+        <WorkspaceCard />
+        <SectionHeader title={t('frontDesk')} />
+        <ListGroup>
+          {isOwner && <ChannelsSettingsItem />}
+          <CatalogSettingsItem />
+        </ListGroup>
+        <AccountSection />
+      </ScreenScrollView>
+    </ScreenContainer>
+  );
+};

@@ -1,0 +1,58 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import React from 'react';
+import { Portal } from 'react-native-paper';
+
+import { useAppSelector } from '@core/storeHooks';
+import { onboardingScreens, signedOutScreens } from '@features/auth';
+import { catalogScreens } from '@features/catalog';
+import { channelScreens } from '@features/channels';
+import { conversationScreens } from '@features/conversation';
+import { useColors, useIsDarkTheme } from '@shared/hooks';
+import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
+import type { RootState } from '@store/types';
+
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootRoutes>();
+
+const workspaceScreens: ScreenRegistry = {
+  Tabs: TabNavigator,
+  ...catalogScreens,
+  ...channelScreens,
+  ...conversationScreens,
+};
+
+/** The first screen of each registry is its initial route. */
+function selectScreens({ session }: RootState): ScreenRegistry | null {
+  if (session.account) {
+    return session.account.workspace ? workspaceScreens : onboardingScreens;
+  }
+  return session.status === 'restoring' ? null : signedOutScreens;
+}
+
+export const RootNavigator: React.FC = () => {
+  const screens = useAppSelector(selectScreens);
+  const { background } = useColors();
+  const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+
+  if (!screens) {
+    return null;
+  }
+  return (
+    <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      {/* Sheets render here, so that their content can navigate. */}
+      <Portal.Host>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {Object.entries(screens).map(([name, component]) => (
+            <Stack.Screen
+              key={name}
+              name={name as keyof RootRoutes}
+              component={component as React.FC}
+            />
+          ))}
+        </Stack.Navigator>
+      </Portal.Host>
+    </NavigationContainer>
+  );
+};

@@ -1,0 +1,24 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import React from 'react';
+
+import { useCountConversationsQuery } from '@core/api';
+import { InboxScreen } from '@features/inbox';
+import { SettingsScreen } from '@features/settings';
+import type { TabRoutes } from '@shared/types/navigation';
+
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export const TabNavigator: React.FC = () => {
+  const { data: counts } = useCountConversationsQuery({});
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: counts?.unread }} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+};

@@ -1,0 +1,69 @@
+import React, { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { Dialog, Portal } from 'react-native-paper';
+
+import { RADII, SPACING } from '../constants';
+import { ConfirmationContext, useColors } from '../hooks';
+import type { Confirmation } from '../hooks';
+import { Button } from './Button';
+import { Text } from './Text';
+
+interface PendingConfirmation extends Confirmation {
+  resolve(isConfirmed: boolean): void;
+}
+
+export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+
+  const requestConfirmation = useCallback((confirmation: Confirmation) => {
+    Keyboard.dismiss();
+    return new Promise<boolean>(resolve => setPending({ ...confirmation, resolve }));
+  }, []);
+
+  const handleAnswer = (isConfirmed: boolean) => {
+    pending?.resolve(isConfirmed);
+    setPending(null);
+  };
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      {children}
+      {pending && (
+        <Portal>
+          <Dialog
+            visible
+            onDismiss={() => handleAnswer(false)}
+            style={[styles.dialog, { backgroundColor: colors.surfaceRaised }]}>
+            <View role="alertdialog" style={styles.content}>
+              <Text role="heading" variant="titleLarge">
+                {pending.title}
+              </Text>
+              <Text color="textSecondary" style={styles.message}>
+                {pending.message}
+              </Text>
+              <Button
+                label={pending.confirmLabel}
+                variant={pending.isDestructive ? 'destructive' : 'filled'}
+                onPress={() => handleAnswer(true)}
+              />
+              <Button
+                label={pending.cancelLabel ?? t('cancel')}
+                variant="text"
+                onPress={() => handleAnswer(false)}
+              />
+            </View>
+          </Dialog>
+        </Portal>
+      )}
+    </ConfirmationContext>
+  );
+};
+
+const styles = StyleSheet.create({
+  dialog: { borderRadius: RADII.sheet },
+  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
+  message: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,35 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useColors } from '../hooks';
+import { Divider } from './Divider';
+
+interface ScreenContainerProps extends React.PropsWithChildren {
+  /** Usually an `AppBar` or a `LargeHeader`, and any controls that stay below it. */
+  header: React.ReactNode;
+}
+
+export const ScreenContainer: React.FC<ScreenContainerProps> = ({ header, children }) => {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.screen,
+        {
+          backgroundColor: colors.background,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}>
+      <View style={{ backgroundColor: colors.surface, paddingTop: insets.top }}>
+        {header}
+        <Divider />
+      </View>
+      {children}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });

@@ -1,0 +1,9 @@
+export const NETWORK = {
+  REQUEST_TIMEOUT_MS: 20_000,
+  ACK_TIMEOUT_MS: 10_000,
+  /** The server sends a heartbeat every 20 s. */
+  HEARTBEAT_TIMEOUT_MS: 45_000,
+  RECONNECT_INITIAL_DELAY_MS: 500,
+  RECONNECT_MAX_DELAY_MS: 15_000,
+  COUNT_REFRESH_DELAY_MS: 700,
+} as const;

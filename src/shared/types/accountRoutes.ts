@@ -1,0 +1,5 @@
+export type AccountRoutes = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  CreateWorkspace: undefined;
+};

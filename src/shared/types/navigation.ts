@@ -1,0 +1,24 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type React from 'react';
+
+import type { AccountRoutes } from './accountRoutes';
+import type { InboxRoutes } from './inboxRoutes';
+import type { SalesRoutes } from './salesRoutes';
+
+export type TabRoutes = { Inbox: undefined; Settings: undefined };
+
+export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  InboxRoutes &
+  SalesRoutes;
+
+export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+/** The screens that a feature adds to the root stack, by route name. */
+export type ScreenRegistry = { [Name in keyof RootRoutes]?: React.FC<ScreenProps<Name>> };
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootRoutes {}
+  }
+}

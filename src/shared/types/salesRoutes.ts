@@ -1,0 +1,4 @@
+export type SalesRoutes = {
+  Catalog: undefined;
+  CatalogItemEditor: { itemId?: string };
+};
