@@ -1,0 +1,54 @@
+import { createNativeServices } from '@core/services/createNativeServices';
+import type { FileService, PickedFile, Services } from '@core/services/types';
+
+import { browser } from './browser';
+
+/** The safe area of a 390 × 844 phone. */
+export const PREVIEW_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
+
+/** A browser cannot set headers on these requests; the preview proxy moves the token into one. */
+function appendAccessToken(url: string, token: string): string {
+  return `${url}${url.includes('?') ? '&' : '?'}access_token=${token}`;
+}
+
+/** A browser's FormData takes a Blob where React Native's takes a file URI. */
+async function attachBlob(file: PickedFile | null): Promise<PickedFile | null> {
+  if (!file) {
+    return null;
+  }
+  const blob = await (await fetch(file.uri)).blob();
+  return {
+    ...file,
+    formPart: new File([blob], file.name, { type: file.mimeType, lastModified: Date.now() }),
+  };
+}
+
+function createPreviewFiles(files: FileService): FileService {
+  return {
+    pickImage: () => files.pickImage().then(attachBlob),
+    pickImageOrVideo: () => files.pickImageOrVideo().then(attachBlob),
+    takePhoto: () => files.pickImage().then(attachBlob),
+    pickDocument: mimeTypes => files.pickDocument(mimeTypes).then(attachBlob),
+    async shareRemoteFile({ uri }, fileName) {
+      const response = await fetch(uri);
+      if (!response.ok) {
+        throw new Error(`The download of ${fileName} returned status ${response.status}`);
+      }
+      const link = browser.document.createElement('a');
+      link.href = URL.createObjectURL(await response.blob());
+      link.download = fileName;
+      link.click();
+    },
+  };
+}
+
+export function createPreviewServices(proxyUrl: string): Services {
+  const services = createNativeServices(proxyUrl);
+  return {
+    ...services,
+    secureStorage: services.storage,
+    files: createPreviewFiles(services.files),
+    openWebSocket: (url, token) => new WebSocket(appendAccessToken(url, token)),
+    buildMediaSource: (url, token) => ({ uri: appendAccessToken(url, token) }),
+  };
+}

@@ -1,0 +1,1 @@
+export const DEFAULT_PORTS = { server: 8080, metro: 8081, mockServer: 8082, previewProxy: 8083 };

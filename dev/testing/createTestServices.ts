@@ -1,0 +1,49 @@
+import { WebSocket as NodeWebSocket } from 'ws';
+
+import type { KeyValueStorage, Services } from '@core/services/types';
+
+function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    setItem: async (key, value) => {
+      values.set(key, value);
+    },
+    removeItem: async key => {
+      values.delete(key);
+    },
+  };
+}
+
+export function createTestServices(serverUrl: string): Services {
+  return {
+    serverUrl,
+    locale: {
+      languageTag: 'en-GB',
+      languageCode: 'en',
+      currencyCode: 'EUR',
+      timeZone: 'Europe/Vienna',
+      uses24HourClock: true,
+    },
+    storage: createMemoryStorage(),
+    secureStorage: createMemoryStorage(),
+    haptics: {
+      playSelection: jest.fn(),
+      playLightImpact: jest.fn(),
+      playMediumImpact: jest.fn(),
+      playSuccess: jest.fn(),
+      playError: jest.fn(),
+    },
+    files: {
+      pickImage: jest.fn(),
+      pickImageOrVideo: jest.fn(),
+      takePhoto: jest.fn(),
+      pickDocument: jest.fn(),
+      shareRemoteFile: jest.fn(),
+    },
+    copyText: jest.fn(),
+    openWebSocket: url => new NodeWebSocket(url) as unknown as WebSocket,
+    buildMediaSource: uri => ({ uri }),
+    subscribeToNetwork: () => jest.fn(),
+  };
+}
