@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 use std::fmt::Display;
+use std::path::PathBuf;
 use std::str::FromStr;
 
 use anyhow::{Context, anyhow};
@@ -17,6 +18,7 @@ pub struct Config {
     pub listen_address: String,
     pub public_url: BaseUrl,
     pub storage_url: Url,
+    pub font_directory: PathBuf,
     pub trust_proxy_headers: bool,
     pub meta: Option<MetaConfig>,
 }
@@ -31,6 +33,8 @@ impl Config {
             public_url: environment.get_or("PUBLIC_URL", &format!("http://{listen_address}"))?,
             listen_address,
             storage_url: environment.get_or("STORAGE_URL", "file:///var/lib/deskbell")?,
+            font_directory: environment
+                .get_or("FONT_DIRECTORY", "/usr/share/fonts/truetype/noto")?,
             trust_proxy_headers: environment.get_or("TRUST_PROXY_HEADERS", "false")?,
             meta: MetaConfig::from_environment(&environment)?,
         })

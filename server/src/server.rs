@@ -30,9 +30,15 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::catalog::configure_routes(config);
     crate::channels::configure_routes(config);
     crate::conversations::configure_routes(config);
+    crate::customers::configure_routes(config);
+    crate::deals::configure_routes(config);
+    crate::documents::configure_routes(config);
     crate::http::configure_routes(config);
     crate::messages::configure_routes(config);
+    crate::payments::configure_routes(config);
+    crate::quotes::configure_routes(config);
     crate::realtime::configure_routes(config);
+    crate::spreadsheets::configure_routes(config);
     crate::team::configure_routes(config);
     crate::workspaces::configure_routes(config);
 }
@@ -43,6 +49,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::customers::register_jobs(&mut registry);
     crate::http::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);
+    crate::spreadsheets::register_jobs(&mut registry);
     registry
 }
 

@@ -7,6 +7,7 @@ use sqlx::PgPool;
 use crate::channels::graph::GraphClient;
 use crate::clock::Clock;
 use crate::config::Config;
+use crate::documents::pdf::PdfRenderer;
 use crate::http::rate_limit::RateLimits;
 use crate::jobs::JobQueue;
 use crate::realtime::hub::RealtimeHub;
@@ -20,6 +21,7 @@ pub struct AppState {
     pub clock: Arc<dyn Clock>,
     pub storage: Arc<dyn ObjectStore>,
     pub graph: GraphClient,
+    pub pdf_renderer: PdfRenderer,
     pub jobs: JobQueue,
     pub realtime: RealtimeHub,
     pub rate_limits: RateLimits,
@@ -30,6 +32,7 @@ impl AppState {
         Ok(Data::new(Self {
             storage: open_storage(&config.storage_url)?,
             graph: GraphClient::new(config.meta.clone())?,
+            pdf_renderer: PdfRenderer::new(&config.font_directory),
             jobs: JobQueue::new(build_job_registry()),
             realtime: RealtimeHub::default(),
             rate_limits: RateLimits::default(),

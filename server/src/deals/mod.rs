@@ -1,3 +1,5 @@
 //! The sales pipeline.
 
 pub mod defaults;
+
+pub fn configure_routes(_config: &mut utoipa_actix_web::service_config::ServiceConfig) {}

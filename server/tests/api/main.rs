@@ -8,5 +8,6 @@ mod command_line;
 mod conversations;
 mod delivery;
 mod realtime;
+mod sales;
 mod support;
 mod webhooks;

@@ -1,111 +1,141 @@
-import { baseApi as api } from './baseApi';
+import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
-  'aiSettings',
-  'inboxCounts',
-  'auth',
-  'catalog',
-  'channels',
-  'inbox',
-  'sync',
-  'conversations',
-  'thread',
-  'messages',
-  'team',
-  'health',
-  'account',
-  'webhooks',
-  'realtime',
+  "aiSettings",
+  "inboxCounts",
+  "auth",
+  "catalog",
+  "channels",
+  "inbox",
+  "sync",
+  "conversations",
+  "thread",
+  "messages",
+  "team",
+  "health",
+  "account",
+  "webhooks",
+  "realtime",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: build => ({
-      getAiSettings: build.query<GetAiSettingsApiResponse, GetAiSettingsApiArg>({
-        query: () => ({ url: `/ai-settings` }),
-        providesTags: ['aiSettings'],
-      }),
-      updateAiSettings: build.mutation<UpdateAiSettingsApiResponse, UpdateAiSettingsApiArg>({
-        query: queryArg => ({
+    endpoints: (build) => ({
+      getAiSettings: build.query<GetAiSettingsApiResponse, GetAiSettingsApiArg>(
+        {
+          query: () => ({ url: `/ai-settings` }),
+          providesTags: ["aiSettings"],
+        },
+      ),
+      updateAiSettings: build.mutation<
+        UpdateAiSettingsApiResponse,
+        UpdateAiSettingsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/ai-settings`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.updateAiSettingsRequest,
         }),
-        invalidatesTags: ['aiSettings'],
+        invalidatesTags: ["aiSettings"],
       }),
-      getAiActivity: build.query<GetAiActivityApiResponse, GetAiActivityApiArg>({
-        query: () => ({ url: `/assistant/activity` }),
-        providesTags: ['inboxCounts'],
-      }),
+      getAiActivity: build.query<GetAiActivityApiResponse, GetAiActivityApiArg>(
+        {
+          query: () => ({ url: `/assistant/activity` }),
+          providesTags: ["inboxCounts"],
+        },
+      ),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/auth/login`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ['auth'],
+        invalidatesTags: ["auth"],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: 'POST' }),
-        invalidatesTags: ['auth'],
+        query: () => ({ url: `/auth/logout`, method: "POST" }),
+        invalidatesTags: ["auth"],
       }),
-      registerUser: build.mutation<RegisterUserApiResponse, RegisterUserApiArg>({
-        query: queryArg => ({
-          url: `/auth/register`,
-          method: 'POST',
-          body: queryArg.registerRequest,
-        }),
-        invalidatesTags: ['auth'],
-      }),
-      listCatalogItems: build.query<ListCatalogItemsApiResponse, ListCatalogItemsApiArg>({
+      registerUser: build.mutation<RegisterUserApiResponse, RegisterUserApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/auth/register`,
+            method: "POST",
+            body: queryArg.registerRequest,
+          }),
+          invalidatesTags: ["auth"],
+        },
+      ),
+      listCatalogItems: build.query<
+        ListCatalogItemsApiResponse,
+        ListCatalogItemsApiArg
+      >({
         query: () => ({ url: `/catalog-items` }),
-        providesTags: ['catalog'],
+        providesTags: ["catalog"],
       }),
-      createCatalogItem: build.mutation<CreateCatalogItemApiResponse, CreateCatalogItemApiArg>({
-        query: queryArg => ({
+      createCatalogItem: build.mutation<
+        CreateCatalogItemApiResponse,
+        CreateCatalogItemApiArg
+      >({
+        query: (queryArg) => ({
           url: `/catalog-items`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.createCatalogItemRequest,
         }),
-        invalidatesTags: ['catalog'],
+        invalidatesTags: ["catalog"],
       }),
-      deleteCatalogItem: build.mutation<DeleteCatalogItemApiResponse, DeleteCatalogItemApiArg>({
-        query: queryArg => ({
+      deleteCatalogItem: build.mutation<
+        DeleteCatalogItemApiResponse,
+        DeleteCatalogItemApiArg
+      >({
+        query: (queryArg) => ({
           url: `/catalog-items/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['catalog'],
+        invalidatesTags: ["catalog"],
       }),
-      updateCatalogItem: build.mutation<UpdateCatalogItemApiResponse, UpdateCatalogItemApiArg>({
-        query: queryArg => ({
+      updateCatalogItem: build.mutation<
+        UpdateCatalogItemApiResponse,
+        UpdateCatalogItemApiArg
+      >({
+        query: (queryArg) => ({
           url: `/catalog-items/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.updateCatalogItemRequest,
         }),
-        invalidatesTags: ['catalog'],
+        invalidatesTags: ["catalog"],
       }),
       listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
         query: () => ({ url: `/channels` }),
-        providesTags: ['channels'],
+        providesTags: ["channels"],
       }),
-      createChannel: build.mutation<CreateChannelApiResponse, CreateChannelApiArg>({
-        query: queryArg => ({
+      createChannel: build.mutation<
+        CreateChannelApiResponse,
+        CreateChannelApiArg
+      >({
+        query: (queryArg) => ({
           url: `/channels`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.createChannelRequest,
         }),
-        invalidatesTags: ['channels'],
+        invalidatesTags: ["channels"],
       }),
-      disconnectChannel: build.mutation<DisconnectChannelApiResponse, DisconnectChannelApiArg>({
-        query: queryArg => ({
+      disconnectChannel: build.mutation<
+        DisconnectChannelApiResponse,
+        DisconnectChannelApiArg
+      >({
+        query: (queryArg) => ({
           url: `/channels/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'DELETE',
+          method: "DELETE",
         }),
-        invalidatesTags: ['channels'],
+        invalidatesTags: ["channels"],
       }),
-      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
-        query: queryArg => ({
+      listConversations: build.query<
+        ListConversationsApiResponse,
+        ListConversationsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/conversations`,
           params: {
             filter: queryArg.filter,
@@ -114,129 +144,157 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['inbox'],
+        providesTags: ["inbox"],
       }),
-      countConversations: build.query<CountConversationsApiResponse, CountConversationsApiArg>({
-        query: queryArg => ({
+      countConversations: build.query<
+        CountConversationsApiResponse,
+        CountConversationsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/conversations/counts`,
           params: {
             filter: queryArg.filter,
             platform: queryArg.platform,
           },
         }),
-        providesTags: ['inboxCounts'],
+        providesTags: ["inboxCounts"],
       }),
-      syncConversations: build.query<SyncConversationsApiResponse, SyncConversationsApiArg>({
-        query: queryArg => ({
+      syncConversations: build.query<
+        SyncConversationsApiResponse,
+        SyncConversationsApiArg
+      >({
+        query: (queryArg) => ({
           url: `/conversations/sync`,
           params: {
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ['sync'],
+        providesTags: ["sync"],
       }),
-      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
-        query: queryArg => ({
+      getConversation: build.query<
+        GetConversationApiResponse,
+        GetConversationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ['inbox'],
+        providesTags: ["inbox"],
       }),
-      updateConversation: build.mutation<UpdateConversationApiResponse, UpdateConversationApiArg>({
-        query: queryArg => ({
+      updateConversation: build.mutation<
+        UpdateConversationApiResponse,
+        UpdateConversationApiArg
+      >({
+        query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
-          method: 'PATCH',
+          method: "PATCH",
           body: queryArg.updateConversationRequest,
         }),
-        invalidatesTags: ['conversations'],
+        invalidatesTags: ["conversations"],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ['thread'],
+        providesTags: ["thread"],
       }),
       sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.sendMessageRequest,
         }),
-        invalidatesTags: ['messages'],
+        invalidatesTags: ["messages"],
       }),
       markConversationRead: build.mutation<
         MarkConversationReadApiResponse,
         MarkConversationReadApiArg
       >({
-        query: queryArg => ({
+        query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/read`,
-          method: 'POST',
+          method: "POST",
         }),
-        invalidatesTags: ['conversations'],
+        invalidatesTags: ["conversations"],
       }),
-      listDepartments: build.query<ListDepartmentsApiResponse, ListDepartmentsApiArg>({
+      listDepartments: build.query<
+        ListDepartmentsApiResponse,
+        ListDepartmentsApiArg
+      >({
         query: () => ({ url: `/departments` }),
-        providesTags: ['team'],
+        providesTags: ["team"],
       }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ['health'],
+        providesTags: ["health"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ['account'],
+        providesTags: ["account"],
       }),
-      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>({
-        query: queryArg => ({
-          url: `/messages/${encodeURIComponent(String(queryArg.id))}/retry`,
-          method: 'POST',
-        }),
-        invalidatesTags: ['messages'],
-      }),
+      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/messages/${encodeURIComponent(String(queryArg.id))}/retry`,
+            method: "POST",
+          }),
+          invalidatesTags: ["messages"],
+        },
+      ),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
-        providesTags: ['team'],
+        providesTags: ["team"],
       }),
-      verifyWebhook: build.query<VerifyWebhookApiResponse, VerifyWebhookApiArg>({
-        query: queryArg => ({
+      verifyWebhook: build.query<VerifyWebhookApiResponse, VerifyWebhookApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/webhooks/meta`,
+            params: {
+              "hub.verify_token": queryArg["hub.verify_token"],
+              "hub.challenge": queryArg["hub.challenge"],
+            },
+          }),
+          providesTags: ["webhooks"],
+        },
+      ),
+      receiveWebhook: build.mutation<
+        ReceiveWebhookApiResponse,
+        ReceiveWebhookApiArg
+      >({
+        query: (queryArg) => ({
           url: `/webhooks/meta`,
-          params: {
-            'hub.verify_token': queryArg['hub.verify_token'],
-            'hub.challenge': queryArg['hub.challenge'],
-          },
-        }),
-        providesTags: ['webhooks'],
-      }),
-      receiveWebhook: build.mutation<ReceiveWebhookApiResponse, ReceiveWebhookApiArg>({
-        query: queryArg => ({
-          url: `/webhooks/meta`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.body,
         }),
-        invalidatesTags: ['webhooks'],
+        invalidatesTags: ["webhooks"],
       }),
-      createWorkspace: build.mutation<CreateWorkspaceApiResponse, CreateWorkspaceApiArg>({
-        query: queryArg => ({
+      createWorkspace: build.mutation<
+        CreateWorkspaceApiResponse,
+        CreateWorkspaceApiArg
+      >({
+        query: (queryArg) => ({
           url: `/workspaces`,
-          method: 'POST',
+          method: "POST",
           body: queryArg.createWorkspaceRequest,
         }),
-        invalidatesTags: ['account'],
+        invalidatesTags: ["account"],
       }),
-      openWebSocket: build.query<OpenWebSocketApiResponse, OpenWebSocketApiArg>({
-        query: () => ({ url: `/ws` }),
-        providesTags: ['realtime'],
-      }),
+      openWebSocket: build.query<OpenWebSocketApiResponse, OpenWebSocketApiArg>(
+        {
+          query: () => ({ url: `/ws` }),
+          providesTags: ["realtime"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
 export type GetAiSettingsApiResponse = /** status 200 undefined */ AiSettings;
 export type GetAiSettingsApiArg = void;
-export type UpdateAiSettingsApiResponse = /** status 200 undefined */ AiSettings;
+export type UpdateAiSettingsApiResponse =
+  /** status 200 undefined */ AiSettings;
 export type UpdateAiSettingsApiArg = {
   updateAiSettingsRequest: UpdateAiSettingsRequest;
 };
@@ -252,9 +310,11 @@ export type RegisterUserApiResponse = /** status 201 undefined */ AuthResponse;
 export type RegisterUserApiArg = {
   registerRequest: RegisterRequest;
 };
-export type ListCatalogItemsApiResponse = /** status 200 undefined */ PageCatalogItem;
+export type ListCatalogItemsApiResponse =
+  /** status 200 undefined */ PageCatalogItem;
 export type ListCatalogItemsApiArg = void;
-export type CreateCatalogItemApiResponse = /** status 201 undefined */ CatalogItem;
+export type CreateCatalogItemApiResponse =
+  /** status 201 undefined */ CatalogItem;
 export type CreateCatalogItemApiArg = {
   createCatalogItemRequest: CreateCatalogItemRequest;
 };
@@ -262,7 +322,8 @@ export type DeleteCatalogItemApiResponse = unknown;
 export type DeleteCatalogItemApiArg = {
   id: string;
 };
-export type UpdateCatalogItemApiResponse = /** status 200 undefined */ CatalogItem;
+export type UpdateCatalogItemApiResponse =
+  /** status 200 undefined */ CatalogItem;
 export type UpdateCatalogItemApiArg = {
   id: string;
   updateCatalogItemRequest: UpdateCatalogItemRequest;
@@ -277,30 +338,35 @@ export type DisconnectChannelApiResponse = unknown;
 export type DisconnectChannelApiArg = {
   id: string;
 };
-export type ListConversationsApiResponse = /** status 200 undefined */ PageConversation;
+export type ListConversationsApiResponse =
+  /** status 200 undefined */ PageConversation;
 export type ListConversationsApiArg = {
-  filter?: 'all' | 'unread' | 'unassigned' | 'mine';
+  filter?: "all" | "unread" | "unassigned" | "mine";
   platform?: Platform;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
 };
-export type CountConversationsApiResponse = /** status 200 undefined */ InboxCounts;
+export type CountConversationsApiResponse =
+  /** status 200 undefined */ InboxCounts;
 export type CountConversationsApiArg = {
-  filter?: 'all' | 'unread' | 'unassigned' | 'mine';
+  filter?: "all" | "unread" | "unassigned" | "mine";
   platform?: Platform;
 };
-export type SyncConversationsApiResponse = /** status 200 undefined */ ConversationSync;
+export type SyncConversationsApiResponse =
+  /** status 200 undefined */ ConversationSync;
 export type SyncConversationsApiArg = {
   /** The `cursor` of the previous sync; absent for the first one. */
   cursor?: string;
 };
-export type GetConversationApiResponse = /** status 200 undefined */ Conversation;
+export type GetConversationApiResponse =
+  /** status 200 undefined */ Conversation;
 export type GetConversationApiArg = {
   id: string;
 };
-export type UpdateConversationApiResponse = /** status 200 undefined */ Conversation;
+export type UpdateConversationApiResponse =
+  /** status 200 undefined */ Conversation;
 export type UpdateConversationApiArg = {
   id: string;
   updateConversationRequest: UpdateConversationRequest;
@@ -318,11 +384,13 @@ export type SendMessageApiArg = {
   id: string;
   sendMessageRequest: SendMessageRequest;
 };
-export type MarkConversationReadApiResponse = /** status 200 undefined */ Conversation;
+export type MarkConversationReadApiResponse =
+  /** status 200 undefined */ Conversation;
 export type MarkConversationReadApiArg = {
   id: string;
 };
-export type ListDepartmentsApiResponse = /** status 200 undefined */ PageDepartment;
+export type ListDepartmentsApiResponse =
+  /** status 200 undefined */ PageDepartment;
 export type ListDepartmentsApiArg = void;
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
@@ -336,8 +404,8 @@ export type ListMembersApiResponse = /** status 200 undefined */ PageUser;
 export type ListMembersApiArg = void;
 export type VerifyWebhookApiResponse = /** status 200 undefined */ string;
 export type VerifyWebhookApiArg = {
-  'hub.verify_token': string;
-  'hub.challenge': string;
+  "hub.verify_token": string;
+  "hub.challenge": string;
 };
 export type ReceiveWebhookApiResponse = unknown;
 export type ReceiveWebhookApiArg = {
@@ -380,7 +448,7 @@ export type Permissions = {
   viewAllConversations: boolean;
   viewReports: boolean;
 };
-export type Role = 'owner' | 'manager' | 'agent';
+export type Role = "owner" | "manager" | "agent";
 export type WorkspaceId = string;
 export type User = {
   active: boolean;
@@ -395,7 +463,7 @@ export type User = {
   workspaceId?: WorkspaceId | null;
 };
 export type Timestamp = string;
-export type PlanStatus = 'active' | 'grace' | 'expired';
+export type PlanStatus = "active" | "grace" | "expired";
 export type Workspace = {
   address: string;
   country?: string | null;
@@ -429,7 +497,7 @@ export type RegisterRequest = {
 export type LocalizedText = {
   [key: string]: string;
 };
-export type CatalogItemKind = 'service' | 'package';
+export type CatalogItemKind = "service" | "package";
 export type PageCatalogItem = {
   items: {
     active: boolean;
@@ -472,8 +540,8 @@ export type UpdateCatalogItemRequest = {
   name?: LocalizedText | null;
   price?: string | null;
 };
-export type Platform = 'whatsapp' | 'instagram' | 'messenger';
-export type ChannelStatus = 'connected' | 'error' | 'disconnected';
+export type Platform = "whatsapp" | "instagram" | "messenger";
+export type ChannelStatus = "connected" | "error" | "disconnected";
 export type PageChannel = {
   items: {
     businessAccountId?: string | null;
@@ -510,22 +578,22 @@ export type CreateChannelRequest = {
 };
 export type AiState =
   | {
-      status: 'on';
+      status: "on";
     }
   | {
-      status: 'off';
+      status: "off";
     }
   | {
       resumesAt: Timestamp;
-      status: 'paused';
+      status: "paused";
     }
   | {
-      status: 'workspace_off';
+      status: "workspace_off";
     }
   | {
-      status: 'plan_expired';
+      status: "plan_expired";
     };
-export type LeadScore = 'hot' | 'warm' | 'cold';
+export type LeadScore = "hot" | "warm" | "cold";
 export type ConversationCustomer = {
   /** An API path; the request needs the bearer token. */
   avatarUrl?: string | null;
@@ -535,13 +603,14 @@ export type ConversationCustomer = {
   name: string;
   phone?: string | null;
 };
-export type HandoffReason = 'unknown_item' | 'unanswered_question' | 'unreadable_message';
-export type MessageStatus = 'queued' | 'sent' | 'failed' | 'delivered' | 'read';
+export type HandoffReason =
+  "unknown_item" | "unanswered_question" | "unreadable_message";
+export type MessageStatus = "queued" | "sent" | "failed" | "delivered" | "read";
 export type ReplyWindow = {
   closesAt?: Timestamp | null;
   isOpen: boolean;
 };
-export type ConversationStatus = 'open' | 'closed';
+export type ConversationStatus = "open" | "closed";
 export type PageConversation = {
   items: {
     aiEnabled: boolean;
@@ -633,35 +702,36 @@ export type ReplyButton = {
 export type MessageCard =
   | {
       id: string;
-      type: 'appointment';
+      type: "appointment";
     }
   | {
       id: string;
-      type: 'payment_link';
+      type: "payment_link";
     }
   | {
       id: string;
-      type: 'quote';
+      type: "quote";
     };
-export type Direction = 'in' | 'out';
+export type Direction = "in" | "out";
 export type FailureCode =
-  | 'account_restricted'
-  | 'ai_reply_cancelled'
-  | 'channel_disconnected'
-  | 'channel_permission_missing'
-  | 'delivery_unconfirmed'
-  | 'forbidden'
-  | 'message_rejected'
-  | 'plan_expired'
-  | 'platform_unavailable'
-  | 'rate_limited'
-  | 'recipient_unreachable'
-  | 'window_closed';
-export type MessageOrigin = 'platform' | 'app' | 'assistant' | 'reminder' | 'platform_app';
+  | "account_restricted"
+  | "ai_reply_cancelled"
+  | "channel_disconnected"
+  | "channel_permission_missing"
+  | "delivery_unconfirmed"
+  | "forbidden"
+  | "message_rejected"
+  | "plan_expired"
+  | "platform_unavailable"
+  | "rate_limited"
+  | "recipient_unreachable"
+  | "window_closed";
+export type MessageOrigin =
+  "platform" | "app" | "assistant" | "reminder" | "platform_app";
 export type ReplySource = {
   id: string;
   name: string;
-  type: 'catalog_item';
+  type: "catalog_item";
 };
 export type PageMessage = {
   items: {
@@ -760,45 +830,45 @@ export type SendMessageCommand = SendMessageRequest & {
   conversationId: string;
 };
 export type ClientCommand = SendMessageCommand & {
-  type: 'message:send';
+  type: "message:send";
 };
 export type ServerEvent =
   | {
       message: Message;
-      type: 'message:new';
+      type: "message:new";
     }
   | {
       message: Message;
-      type: 'message:status';
+      type: "message:status";
     }
   | {
       clientId: string;
       message: Message;
-      type: 'message:ack';
+      type: "message:ack";
     }
   | {
       clientId: string;
       error: ErrorBody;
       isRetryable: boolean;
-      type: 'message:error';
+      type: "message:error";
     }
   | {
       conversation: Conversation;
-      type: 'conversation:update';
+      type: "conversation:update";
     }
   | {
       appointmentId: string;
-      type: 'appointment:update';
+      type: "appointment:update";
     }
   | {
       tag: string;
-      type: 'resource:update';
+      type: "resource:update";
     }
   | {
-      type: 'sync:required';
+      type: "sync:required";
     }
   | {
-      type: 'heartbeat';
+      type: "heartbeat";
     };
 export type WebSocketFrames = {
   command: ClientCommand;

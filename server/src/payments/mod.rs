@@ -1,0 +1,5 @@
+//! Payment links, which show the business's own payment methods.
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn configure_routes(_config: &mut ServiceConfig) {}

@@ -1,0 +1,1 @@
+//! Customers, deals, quotes, payment links, import and export.
