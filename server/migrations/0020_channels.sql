@@ -11,6 +11,10 @@ CREATE TABLE channels (
     status channel_status NOT NULL,
     -- Null once the channel is disconnected.
     encrypted_access_token bytea,
+    -- Null if the token does not expire or its expiry is unknown.
+    token_expires_at timestamptz,
+    -- When the platform rejected the token.
+    error_at timestamptz,
     -- Null selects the workspace's default department.
     default_department_id uuid,
     connected_at timestamptz NOT NULL,
@@ -28,4 +32,19 @@ CREATE TABLE unparsed_webhook_events (
     payload bytea NOT NULL,
     error text NOT NULL,
     received_at timestamptz NOT NULL
+);
+
+-- A copy of the platform's templates; each language is its own row.
+CREATE TABLE message_templates (
+    id uuid PRIMARY KEY,
+    workspace_id uuid NOT NULL,
+    channel_id uuid NOT NULL,
+    name text NOT NULL,
+    -- The platform's locale code, such as `pt_BR`.
+    language text NOT NULL,
+    status text NOT NULL,
+    category text NOT NULL,
+    layout jsonb NOT NULL,
+    UNIQUE (channel_id, name, language),
+    FOREIGN KEY (workspace_id, channel_id) REFERENCES channels (workspace_id, id) ON DELETE CASCADE
 );

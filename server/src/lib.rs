@@ -2,6 +2,7 @@
 
 pub mod accounts;
 pub mod assistant;
+pub mod attachments;
 pub mod billing;
 pub mod catalog;
 pub mod channels;
@@ -23,11 +24,13 @@ pub mod payments;
 pub mod phone;
 pub mod quotes;
 pub mod realtime;
+pub mod search;
 pub mod server;
 pub mod spreadsheets;
 pub mod state;
 pub mod storage;
 pub mod team;
+pub mod templates;
 pub mod text;
 pub mod transaction;
 pub mod workspaces;

@@ -2,6 +2,7 @@
 
 pub mod inbox;
 pub mod model;
+pub mod opening;
 pub mod queries;
 pub mod reply_window;
 pub mod response_time;

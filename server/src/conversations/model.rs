@@ -7,11 +7,12 @@ use validator::Validate;
 use super::reply_window::ReplyWindow;
 use crate::assistant::model::HandoffReason;
 use crate::assistant::pause::AiState;
+use crate::attachments::model::Attachment;
 use crate::billing::plan::PlanStatus;
 use crate::channels::model::{ChannelStatus, Platform};
 use crate::clock::Timestamp;
 use crate::customers::lead_score::LeadScore;
-use crate::messages::model::{Author, MessageStatus};
+use crate::messages::model::{Author, MessageContext, MessageStatus};
 use crate::workspaces::model::WorkspaceId;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
@@ -47,10 +48,15 @@ pub struct Conversation {
     #[schema(value_type = Option<String>)]
     pub last_message_author: Option<Author>,
     pub last_message_status: Option<MessageStatus>,
+    pub last_message_attachment: Option<Attachment>,
+    pub last_message_context: Option<MessageContext>,
+    pub is_last_message_deleted: bool,
     pub last_inbound_at: Option<Timestamp>,
     pub first_inbound_at: Option<Timestamp>,
     pub first_response_at: Option<Timestamp>,
     pub reply_window: ReplyWindow,
+    /// The customer asked for no business-initiated messages and has not written since.
+    pub is_opted_out: bool,
     /// Increases with each change. A client discards a copy with a lower version.
     pub version: i64,
     #[serde(skip)]

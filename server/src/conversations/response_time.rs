@@ -11,7 +11,7 @@ pub async fn record_response(connection: &mut PgConnection, message_id: Uuid) ->
         "WITH reply AS (
              SELECT messages.*, department_id, first_response_at, least(
                  (SELECT min(created_at) FROM messages AS inbound
-                  WHERE inbound.conversation_id = conversations.id AND inbound.direction = 'in'
+                  WHERE inbound.conversation_id = conversations.id AND inbound.origin = 'platform'
                     AND inbound.sequence < messages.sequence
                     AND inbound.sequence > (SELECT coalesce(max(message_sequence), 0)
                                             FROM response_samples
@@ -20,7 +20,7 @@ pub async fn record_response(connection: &mut PgConnection, message_id: Uuid) ->
                       THEN handoff_at END
              ) AS wait_started_at
              FROM messages JOIN conversations ON conversations.id = conversation_id
-             WHERE messages.id = $1 AND origin <> 'reminder'
+             WHERE messages.id = $1 AND origin IN ('app', 'assistant', 'platform_app')
          ), sample AS (
              INSERT INTO response_samples (workspace_id, conversation_id, message_sequence,
                                            author_id, origin, department_id, responded_at,

@@ -48,6 +48,20 @@ pub async fn clear_unread_count(
     Ok(())
 }
 
+/// Ends business-initiated messages on all of the customer's conversations until the customer
+/// writes again. Replies inside the window, such as a confirmation, remain allowed.
+pub async fn record_opt_out(
+    transaction: &mut Transaction<'_>,
+    conversation: &Conversation,
+) -> sqlx::Result<()> {
+    sqlx::query!("UPDATE conversations SET is_opted_out = true WHERE id = $1", conversation.id)
+        .execute(&mut **transaction)
+        .await?;
+    transaction
+        .publish_change(conversation.workspace_id, Change::ConversationUpdated(conversation.id));
+    Ok(())
+}
+
 /// Call after changing a customer field that `ConversationCustomer` shows.
 pub async fn publish_customer_conversations(
     transaction: &mut Transaction<'_>,

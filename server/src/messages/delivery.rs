@@ -6,7 +6,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::model::{Author, FailureCode, Message, MessageOrigin, MessageStatus};
-use super::outbound::check_send_allowed;
+use super::outbound::check_send;
 use super::queries::find_message;
 use super::status::{MessageKey, fail_message, format_callback_data, record_accepted_send};
 use crate::assistant::pause::is_taken_over_since;
@@ -101,7 +101,7 @@ async fn find_refusal(
     conversation: &Conversation,
     message: &Message,
 ) -> sqlx::Result<Option<FailureCode>> {
-    if let Err(refusal) = check_send_allowed(conversation) {
+    if let Err(refusal) = check_send(conversation, message.origin, message.template.is_some()) {
         return Ok(Some(refusal.into()));
     }
     if let Author::Member(user_id) = message.author

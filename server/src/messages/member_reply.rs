@@ -4,7 +4,7 @@ use uuid::Uuid;
 
 use super::delivery::DeliverMessage;
 use super::model::{Author, Message, MessageContent, MessageStatus, SendMessageRequest};
-use super::outbound::{Sender, check_send_allowed, queue_outbound_message};
+use super::outbound::{Sender, check_send, queue_outbound_message};
 use super::queries::{find_id_by_client_id, find_message};
 use super::status::publish_message_update;
 use crate::accounts::access::Member;
@@ -53,7 +53,7 @@ pub async fn retry_failed_message(
         ));
     }
     if get_message(&mut transaction, member, message_id).await?.status == MessageStatus::Failed {
-        check_send_allowed(&conversation)?;
+        check_send(&conversation, message.origin, message.template.is_some())?;
         sqlx::query!(
             "UPDATE messages
              SET status = 'queued', failure_code = NULL, send_started_at = NULL,

@@ -7,6 +7,7 @@ pub mod model;
 pub mod outbound;
 pub mod queries;
 mod routes;
+mod splitting;
 pub mod status;
 
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -4,8 +4,11 @@ use uuid::Uuid;
 use validator::Validate;
 
 use crate::assistant::model::ReplySource;
+use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
 use crate::http::validation::trim_string;
+use crate::templates::model::TemplateMessage;
+use crate::templates::starter::TemplateFallback;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "lowercase")]
@@ -63,6 +66,10 @@ pub enum MessageOrigin {
     Reminder,
     /// Written by the business in one of Meta's own apps.
     PlatformApp,
+    /// Imported from the WhatsApp Business app, in either direction.
+    History,
+    /// An internal note, which never reaches a platform or a model.
+    Note,
 }
 
 /// Declared in the order in which a delivery progresses; `Failed` can only follow the first two.
@@ -84,6 +91,7 @@ pub enum FailureCode {
     AccountRestricted,
     /// An AI reply became stale or a person took over. It cannot be retried.
     AiReplyCancelled,
+    AttachmentRejected,
     ChannelDisconnected,
     ChannelPermissionMissing,
     /// The platform may or may not have sent the message.
@@ -91,17 +99,43 @@ pub enum FailureCode {
     /// The author lost access to the conversation before the send.
     Forbidden,
     MessageRejected,
+    OptedOut,
     PlanExpired,
     PlatformUnavailable,
     RateLimited,
     RecipientUnreachable,
+    TemplateRejected,
     WindowClosed,
 }
 
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum ContextKind {
+    StoryReply,
+    StoryMention,
+    Ad,
+    /// An m.me or ig.me link.
+    Link,
+    Forwarded,
+}
+
+/// Where a customer's message came from. Of a story, only the URL may be stored.
 #[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
-pub struct Attachment {
-    pub r#type: String,
-    pub url: String,
+pub struct MessageContext {
+    pub kind: ContextKind,
+    pub title: Option<String>,
+    pub url: Option<String>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct QuotedMessage {
+    pub id: Uuid,
+    pub direction: Direction,
+    pub text: String,
+    pub attachment: Option<Attachment>,
+    #[serde(skip)]
+    pub external_id: Option<String>,
 }
 
 /// A choice that the customer can tap. The reply carries `payload`.
@@ -137,6 +171,16 @@ pub struct Message {
     pub card: Option<MessageCard>,
     /// The facts that an AI message used.
     pub sources: Vec<ReplySource>,
+    pub context: Option<MessageContext>,
+    /// The message that this one quotes.
+    pub reply_to: Option<QuotedMessage>,
+    pub customer_reaction: Option<String>,
+    pub business_reaction: Option<String>,
+    pub edited_at: Option<Timestamp>,
+    /// The author unsent the message, and its content is erased.
+    pub is_deleted: bool,
+    #[serde(skip)]
+    pub template: Option<TemplateMessage>,
     /// The platform delivered no content that Deskbell can show.
     pub is_unsupported: bool,
     pub external_id: Option<String>,
@@ -157,6 +201,13 @@ pub struct MessageContent {
     pub button_payload: Option<String>,
     pub card: Option<MessageCard>,
     pub sources: Vec<ReplySource>,
+    /// Sent in place of `text` and `buttons` if the window is closed and the template is approved.
+    pub template_fallback: Option<TemplateFallback>,
+    /// A template that is sent whatever the window; `text` is its rendered form.
+    pub template: Option<TemplateMessage>,
+    pub attachments: Vec<Attachment>,
+    pub context: Option<MessageContext>,
+    pub reply_to_id: Option<Uuid>,
     pub is_unsupported: bool,
 }
 

@@ -605,9 +605,49 @@ export type ConversationCustomer = {
 };
 export type HandoffReason =
   "unknown_item" | "unanswered_question" | "unreadable_message";
+export type StoredFile = {
+  durationMs?: number | null;
+  height?: number | null;
+  id: string;
+  mimeType: string;
+  /** The API path of an image's JPEG thumbnail or of a voice note's WAV form. */
+  previewUrl?: string | null;
+  sizeBytes: number;
+  /** Amplitudes from 0 to 100 at equal intervals; empty if the audio was not decoded. */
+  waveform: number[];
+  width?: number | null;
+};
+export type AttachmentKind =
+  | "image"
+  | "video"
+  | "audio"
+  | "document"
+  | "sticker"
+  | "location"
+  | "contact"
+  | "link";
+export type Attachment = {
+  file?: StoredFile | null;
+  isDownloading?: boolean;
+  /** An address, a phone number or a price. */
+  subtitle?: string | null;
+  /** The name of the file, place, contact or page. */
+  title?: string | null;
+  type: AttachmentKind;
+  /** With `file`, an API path that needs the bearer token; otherwise an external URL or empty. */
+  url: string;
+};
+export type ContextKind =
+  "story_reply" | "story_mention" | "ad" | "link" | "forwarded";
+export type MessageContext = {
+  kind: ContextKind;
+  title?: string | null;
+  url?: string | null;
+};
 export type MessageStatus = "queued" | "sent" | "failed" | "delivered" | "read";
 export type ReplyWindow = {
   closesAt?: Timestamp | null;
+  closesForMembersAt?: Timestamp | null;
   isOpen: boolean;
 };
 export type ConversationStatus = "open" | "closed";
@@ -625,11 +665,16 @@ export type PageConversation = {
     handoffAt?: Timestamp | null;
     handoffReason?: HandoffReason | null;
     id: string;
+    isLastMessageDeleted: boolean;
+    /** The customer asked for no business-initiated messages and has not written since. */
+    isOptedOut: boolean;
     /** The assistant asked for a person; cleared by a human reply. */
     isUrgent: boolean;
     lastInboundAt?: Timestamp | null;
     lastMessageAt: Timestamp;
+    lastMessageAttachment?: Attachment | null;
     lastMessageAuthor?: string | null;
+    lastMessageContext?: MessageContext | null;
     lastMessageStatus?: MessageStatus | null;
     lastMessageText: string;
     platform: Platform;
@@ -662,11 +707,16 @@ export type Conversation = {
   handoffAt?: Timestamp | null;
   handoffReason?: HandoffReason | null;
   id: string;
+  isLastMessageDeleted: boolean;
+  /** The customer asked for no business-initiated messages and has not written since. */
+  isOptedOut: boolean;
   /** The assistant asked for a person; cleared by a human reply. */
   isUrgent: boolean;
   lastInboundAt?: Timestamp | null;
   lastMessageAt: Timestamp;
+  lastMessageAttachment?: Attachment | null;
   lastMessageAuthor?: string | null;
+  lastMessageContext?: MessageContext | null;
   lastMessageStatus?: MessageStatus | null;
   lastMessageText: string;
   platform: Platform;
@@ -690,10 +740,6 @@ export type UpdateConversationRequest = {
   /** Null unassigns the conversation. */
   assigneeId?: string | null;
 };
-export type Attachment = {
-  type: string;
-  url: string;
-};
 export type ReplyButton = {
   payload: string;
   /** At most 20 characters. */
@@ -716,18 +762,33 @@ export type Direction = "in" | "out";
 export type FailureCode =
   | "account_restricted"
   | "ai_reply_cancelled"
+  | "attachment_rejected"
   | "channel_disconnected"
   | "channel_permission_missing"
   | "delivery_unconfirmed"
   | "forbidden"
   | "message_rejected"
+  | "opted_out"
   | "plan_expired"
   | "platform_unavailable"
   | "rate_limited"
   | "recipient_unreachable"
+  | "template_rejected"
   | "window_closed";
 export type MessageOrigin =
-  "platform" | "app" | "assistant" | "reminder" | "platform_app";
+  | "platform"
+  | "app"
+  | "assistant"
+  | "reminder"
+  | "platform_app"
+  | "history"
+  | "note";
+export type QuotedMessage = {
+  attachment?: Attachment | null;
+  direction: Direction;
+  id: string;
+  text: string;
+};
 export type ReplySource = {
   id: string;
   name: string;
@@ -738,19 +799,26 @@ export type PageMessage = {
     attachments: Attachment[];
     /** `customer`, `ai` or a user id. */
     author: string;
+    businessReaction?: string | null;
     buttons: ReplyButton[];
     card?: MessageCard | null;
     clientId?: string | null;
+    context?: MessageContext | null;
     conversationId: string;
     /** Messages sort by `createdAt`, then by `sequence`. */
     createdAt: Timestamp;
+    customerReaction?: string | null;
     direction: Direction;
+    editedAt?: Timestamp | null;
     externalId?: string | null;
     failureCode?: FailureCode | null;
     id: string;
+    /** The author unsent the message, and its content is erased. */
+    isDeleted: boolean;
     /** The platform delivered no content that Deskbell can show. */
     isUnsupported: boolean;
     origin: MessageOrigin;
+    replyTo?: QuotedMessage | null;
     sequence: number;
     /** The facts that an AI message used. */
     sources: ReplySource[];
@@ -766,19 +834,26 @@ export type Message = {
   attachments: Attachment[];
   /** `customer`, `ai` or a user id. */
   author: string;
+  businessReaction?: string | null;
   buttons: ReplyButton[];
   card?: MessageCard | null;
   clientId?: string | null;
+  context?: MessageContext | null;
   conversationId: string;
   /** Messages sort by `createdAt`, then by `sequence`. */
   createdAt: Timestamp;
+  customerReaction?: string | null;
   direction: Direction;
+  editedAt?: Timestamp | null;
   externalId?: string | null;
   failureCode?: FailureCode | null;
   id: string;
+  /** The author unsent the message, and its content is erased. */
+  isDeleted: boolean;
   /** The platform delivered no content that Deskbell can show. */
   isUnsupported: boolean;
   origin: MessageOrigin;
+  replyTo?: QuotedMessage | null;
   sequence: number;
   /** The facts that an AI message used. */
   sources: ReplySource[];

@@ -1,0 +1,3 @@
+//! The files, locations, contacts and links that messages carry.
+
+pub mod model;
