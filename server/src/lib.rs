@@ -20,6 +20,7 @@ pub mod jobs;
 pub mod localization;
 pub mod messages;
 pub mod money;
+pub mod notifications;
 pub mod payments;
 pub mod phone;
 pub mod quotes;

@@ -13,6 +13,7 @@ pub enum Change {
     /// Conversations were deleted or moved to another department; clients run a catch-up sync.
     ConversationsRemoved,
     AppointmentUpdated(Uuid),
+    NotificationCreated(Uuid),
     /// Data behind the operations with this OpenAPI tag changed.
     ResourceUpdated(String),
     /// A session, role, department, permission or the plan changed; sessions reload their member.

@@ -9,6 +9,7 @@ use super::hub::{Audience, Broadcast};
 use super::protocol::ServerEvent;
 use crate::conversations::queries::load_conversations;
 use crate::messages::queries::load_messages;
+use crate::notifications::queries::load_notifications;
 use crate::state::AppState;
 use crate::workspaces::model::WorkspaceId;
 
@@ -41,10 +42,12 @@ async fn build_broadcasts(
     let mut broadcasts = Vec::new();
     let mut message_ids = Vec::new();
     let mut conversation_ids = Vec::new();
+    let mut notification_ids = Vec::new();
     for change in changes {
         match change {
             Change::MessageCreated(id) | Change::MessageUpdated(id) => message_ids.push(*id),
             Change::ConversationUpdated(id) => conversation_ids.push(*id),
+            Change::NotificationCreated(id) => notification_ids.push(*id),
             Change::ConversationsRemoved | Change::AccessUpdated => {
                 broadcasts.push(Broadcast::Resync)
             }
@@ -81,6 +84,10 @@ async fn build_broadcasts(
             ServerEvent::MessageStatus { message }
         };
         broadcasts.push(create_broadcast(*audience, &event));
+    }
+    for (user_id, notification) in load_notifications(&mut connection, &notification_ids).await? {
+        let event = ServerEvent::NotificationNew { notification };
+        broadcasts.push(create_broadcast(Audience::User(user_id), &event));
     }
     Ok(broadcasts)
 }

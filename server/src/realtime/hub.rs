@@ -22,6 +22,7 @@ pub enum Audience {
     AllMembers,
     /// The members who may see this department's conversations.
     Department(Uuid),
+    User(Uuid),
 }
 
 /// Holds this instance's unsent changes and one broadcast channel per workspace with sessions.

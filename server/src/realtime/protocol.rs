@@ -8,6 +8,7 @@ use validator::{Validate, ValidationErrors};
 use crate::conversations::model::Conversation;
 use crate::error::ErrorBody;
 use crate::messages::model::{Message, SendMessageRequest};
+use crate::notifications::model::Notification;
 
 #[derive(Serialize, ToSchema)]
 #[serde(tag = "type")]
@@ -26,6 +27,8 @@ pub enum ServerEvent {
     ConversationUpdate { conversation: Conversation },
     #[serde(rename = "appointment:update", rename_all = "camelCase")]
     AppointmentUpdate { appointment_id: Uuid },
+    #[serde(rename = "notification:new")]
+    NotificationNew { notification: Notification },
     /// The client refetches the queries that have the OpenAPI tag `tag`.
     #[serde(rename = "resource:update")]
     ResourceUpdate { tag: String },

@@ -83,6 +83,7 @@ impl RealtimeSession {
     async fn forward_event(&mut self, audience: Audience, json: &str) -> SessionResult {
         let is_recipient = match audience {
             Audience::AllMembers => true,
+            Audience::User(user_id) => self.member.user_id == user_id,
             Audience::Department(department_id) => self.member.can_view_department(department_id),
         };
         if is_recipient { complete_write(self.socket.text(json)).await } else { Ok(()) }

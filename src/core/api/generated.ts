@@ -907,6 +907,29 @@ export type SendMessageCommand = SendMessageRequest & {
 export type ClientCommand = SendMessageCommand & {
   type: "message:send";
 };
+export type NotificationCategory =
+  "messages" | "handoffs" | "mentions" | "appointments" | "reminders" | "sales";
+export type NotificationTarget =
+  | {
+      id: string;
+      type: "conversation";
+    }
+  | {
+      id: string;
+      type: "appointment";
+    }
+  | {
+      id: string;
+      type: "customer";
+    };
+export type Notification = {
+  body: string;
+  category: NotificationCategory;
+  /** A phone replaces the displayed notification that has the same key. */
+  collapseKey: string;
+  target?: NotificationTarget | null;
+  title: string;
+};
 export type ServerEvent =
   | {
       message: Message;
@@ -934,6 +957,10 @@ export type ServerEvent =
   | {
       appointmentId: string;
       type: "appointment:update";
+    }
+  | {
+      notification: Notification;
+      type: "notification:new";
     }
   | {
       tag: string;

@@ -1,0 +1,17 @@
+notification-new-message = { $detail }
+notification-new-attachment = Sent an attachment
+notification-handoff = Needs a person. { $detail }
+notification-mention = You were mentioned. { $detail }
+notification-ai-paused = The AI paused after many replies in a short time. Please take a look.
+notification-ai-reply-cancelled = The AI's reply was not sent. Please answer this customer.
+notification-appointment-booked = Booked { $start }. { $detail }
+notification-appointment-changed = Appointment changed: { $start }. { $detail }
+notification-appointment-cancelled = Cancelled { $start }. { $detail }
+notification-appointment-confirmed = Confirmed { $start }. { $detail }
+notification-reminder-sent = Reminder sent for { $start }. { $detail }
+notification-manual-reminder-required = We couldn't send the reminder for { $start }. Please remind them yourself.
+notification-quote-accepted = Accepted your quote. { $detail }
+notification-quote-declined = Declined your quote. { $detail }
+notification-payment-received = Payment received. { $detail }
+notification-test-title = Deskbell
+notification-test-body = Notifications are working on this phone.

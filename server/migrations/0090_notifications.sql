@@ -1,0 +1,26 @@
+CREATE TYPE notification_category AS ENUM
+    ('messages', 'handoffs', 'mentions', 'appointments', 'reminders', 'sales');
+
+ALTER TABLE users ADD COLUMN muted_categories notification_category[] NOT NULL DEFAULT '{}';
+
+-- The latest notification of each user about each subject.
+CREATE TABLE notifications (
+    -- Changes when the row is replaced, which cancels the pending push of the older content.
+    id uuid NOT NULL UNIQUE DEFAULT gen_random_uuid(),
+    workspace_id uuid NOT NULL,
+    user_id uuid NOT NULL,
+    collapse_key text NOT NULL,
+    category notification_category NOT NULL,
+    target jsonb NOT NULL,
+    customer_id uuid NOT NULL,
+    conversation_id uuid,
+    title text NOT NULL,
+    body text NOT NULL,
+    created_at timestamptz NOT NULL,
+    PRIMARY KEY (user_id, collapse_key),
+    FOREIGN KEY (workspace_id, user_id) REFERENCES users (workspace_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (workspace_id, customer_id) REFERENCES customers (workspace_id, id) ON DELETE CASCADE,
+    FOREIGN KEY (workspace_id, conversation_id) REFERENCES conversations (workspace_id, id) ON DELETE CASCADE
+);
+CREATE INDEX ON notifications (customer_id);
+CREATE INDEX ON notifications (conversation_id);

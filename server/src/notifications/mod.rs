@@ -1,0 +1,8 @@
+//! Notifications for the team.
+
+mod dispatch;
+pub mod model;
+pub mod queries;
+
+pub use dispatch::notify;
+pub use model::{NewNotification, NotificationKind, NotificationTarget, Recipients};

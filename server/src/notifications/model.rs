@@ -1,0 +1,116 @@
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::workspaces::model::WorkspaceId;
+
+/// The language of notifications and mail for the team: that of the app.
+pub const STAFF_LANGUAGE: &str = "en";
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub enum NotificationKind {
+    NewMessage,
+    Handoff,
+    Mention,
+    AiPaused,
+    AiReplyCancelled,
+    AppointmentBooked,
+    AppointmentChanged,
+    AppointmentCancelled,
+    AppointmentConfirmed,
+    ReminderSent,
+    ManualReminderRequired,
+    QuoteAccepted,
+    QuoteDeclined,
+    PaymentReceived,
+}
+
+impl NotificationKind {
+    pub fn category(self) -> NotificationCategory {
+        match self {
+            Self::NewMessage => NotificationCategory::Messages,
+            Self::Handoff | Self::AiPaused | Self::AiReplyCancelled => {
+                NotificationCategory::Handoffs
+            }
+            Self::Mention => NotificationCategory::Mentions,
+            Self::AppointmentBooked
+            | Self::AppointmentChanged
+            | Self::AppointmentCancelled
+            | Self::AppointmentConfirmed => NotificationCategory::Appointments,
+            Self::ReminderSent | Self::ManualReminderRequired => NotificationCategory::Reminders,
+            Self::QuoteAccepted | Self::QuoteDeclined | Self::PaymentReceived => {
+                NotificationCategory::Sales
+            }
+        }
+    }
+
+    pub fn message_id(self) -> &'static str {
+        match self {
+            Self::NewMessage => "notification-new-message",
+            Self::Handoff => "notification-handoff",
+            Self::Mention => "notification-mention",
+            Self::AiPaused => "notification-ai-paused",
+            Self::AiReplyCancelled => "notification-ai-reply-cancelled",
+            Self::AppointmentBooked => "notification-appointment-booked",
+            Self::AppointmentChanged => "notification-appointment-changed",
+            Self::AppointmentCancelled => "notification-appointment-cancelled",
+            Self::AppointmentConfirmed => "notification-appointment-confirmed",
+            Self::ReminderSent => "notification-reminder-sent",
+            Self::ManualReminderRequired => "notification-manual-reminder-required",
+            Self::QuoteAccepted => "notification-quote-accepted",
+            Self::QuoteDeclined => "notification-quote-declined",
+            Self::PaymentReceived => "notification-payment-received",
+        }
+    }
+}
+
+/// A group of kinds with one switch in the settings and one notification channel on Android.
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
+#[serde(rename_all = "lowercase")]
+#[sqlx(type_name = "notification_category", rename_all = "lowercase")]
+pub enum NotificationCategory {
+    Messages,
+    Handoffs,
+    Mentions,
+    Appointments,
+    Reminders,
+    Sales,
+}
+
+/// The record that a tap opens.
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "type", content = "id", rename_all = "lowercase")]
+pub enum NotificationTarget {
+    Conversation(Uuid),
+    Appointment(Uuid),
+    Customer(Uuid),
+}
+
+pub enum Recipients {
+    /// The assignee of the conversation with this id, else every member who can see it.
+    Conversation(Uuid),
+    Users(Vec<Uuid>),
+}
+
+pub struct NewNotification<'a> {
+    pub workspace_id: WorkspaceId,
+    pub kind: NotificationKind,
+    pub target: NotificationTarget,
+    pub recipients: Recipients,
+    /// The member who caused the event, who is not notified.
+    pub actor_id: Option<Uuid>,
+    /// A message's text, a service or an amount; may be empty. The customer's name and an
+    /// appointment's time are added from `target`.
+    pub detail: &'a str,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct Notification {
+    /// A phone replaces the displayed notification that has the same key.
+    pub collapse_key: String,
+    pub category: NotificationCategory,
+    pub title: String,
+    pub body: String,
+    pub target: Option<NotificationTarget>,
+}
