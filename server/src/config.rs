@@ -9,8 +9,12 @@ use anyhow::{Context, anyhow};
 use secrecy::SecretString;
 use url::Url;
 
+use crate::accounts::google_token::GoogleConfig;
+use crate::billing::stores::StoreConfig;
 use crate::channels::config::MetaConfig;
 use crate::crypto::SecretKey;
+use crate::mail::MailConfig;
+use crate::notifications::apns::ApnsConfig;
 
 pub struct Config {
     pub secret_key: SecretKey,
@@ -21,6 +25,10 @@ pub struct Config {
     pub font_directory: PathBuf,
     pub trust_proxy_headers: bool,
     pub meta: Option<MetaConfig>,
+    pub mail: Option<MailConfig>,
+    pub google: Option<GoogleConfig>,
+    pub apns: Option<ApnsConfig>,
+    pub stores: StoreConfig,
 }
 
 impl Config {
@@ -37,6 +45,10 @@ impl Config {
                 .get_or("FONT_DIRECTORY", "/usr/share/fonts/truetype/noto")?,
             trust_proxy_headers: environment.get_or("TRUST_PROXY_HEADERS", "false")?,
             meta: MetaConfig::from_environment(&environment)?,
+            mail: MailConfig::from_environment(&environment)?,
+            google: GoogleConfig::from_environment(&environment)?,
+            apns: ApnsConfig::from_environment(&environment)?,
+            stores: StoreConfig::from_environment(&environment)?,
         })
     }
 }
@@ -57,6 +69,11 @@ impl Environment {
 
     pub fn get_or<T: FromStr<Err: Display>>(&self, name: &str, default: &str) -> anyhow::Result<T> {
         self.get_optional(name)?.map_or_else(|| parse_variable(name, default), Ok)
+    }
+
+    /// The app's bundle ID on iOS and its package name on Android.
+    pub fn get_bundle_id(&self) -> anyhow::Result<String> {
+        self.get_or("APP_BUNDLE_ID", "com.deskbell.app")
     }
 
     pub fn get_secret(&self, name: &str) -> anyhow::Result<SecretString> {

@@ -1,9 +1,11 @@
 //! The Deskbell server. `docs/architecture.md` describes the modules and the message flow.
 
 pub mod accounts;
+pub mod apple_key;
 pub mod assistant;
 pub mod attachments;
 pub mod billing;
+pub mod cache;
 pub mod catalog;
 pub mod channels;
 pub mod clock;
@@ -18,6 +20,7 @@ pub mod error;
 pub mod http;
 pub mod jobs;
 pub mod localization;
+pub mod mail;
 pub mod messages;
 pub mod money;
 pub mod notifications;

@@ -1,6 +1,7 @@
 //! Users, sessions and the extractors that authorize requests.
 
 pub mod access;
+pub mod google_token;
 pub mod model;
 mod password;
 pub mod queries;

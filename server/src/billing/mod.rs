@@ -2,3 +2,4 @@
 
 pub mod grant;
 pub mod plan;
+pub mod stores;

@@ -1,5 +1,6 @@
 //! Notifications for the team.
 
+pub mod apns;
 mod dispatch;
 pub mod model;
 pub mod queries;
