@@ -86,7 +86,10 @@ export function buildCatalogItem(fields: Partial<CatalogItem> = {}): CatalogItem
     kind: 'service',
     name: { en: 'Haircut' },
     description: {},
+    otherNames: [],
     price: '30.00',
+    isFromPrice: false,
+    contents: [],
     active: true,
     ...fields,
   };

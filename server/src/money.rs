@@ -1,6 +1,6 @@
 use icu_decimal::DecimalFormatter;
 use icu_locale_core::Locale;
-use rust_decimal::Decimal;
+use rust_decimal::{Decimal, RoundingStrategy};
 use rusty_money::iso;
 use validator::ValidationError;
 
@@ -30,12 +30,40 @@ pub fn validate_amount(amount: &Decimal) -> Result<(), ValidationError> {
 /// Formats `amount` for a chat message in `language`: "€30", "30,50 €". A whole amount has no
 /// decimals, and a fraction is never rounded away.
 pub fn format_price(amount: Decimal, currency: &str, language: &str) -> String {
-    let iso_currency = iso::find(currency);
     let mut amount = amount.normalize();
     if !amount.is_integer() {
-        amount.rescale(iso_currency.map_or(0, |currency| currency.exponent).max(AMOUNT_SCALE));
+        amount.rescale(get_currency_scale(currency).max(AMOUNT_SCALE));
     }
-    let symbol = iso_currency.map_or(currency, |currency| currency.symbol);
+    attach_currency(amount, currency, language)
+}
+
+/// Formats `amount` for a document, with the currency's own number of decimals: "€30.00", "¥30".
+pub fn format_amount(amount: Decimal, currency: &str, language: &str) -> String {
+    attach_currency(scale_for_currency(amount, currency), currency, language)
+}
+
+/// Rounds half away from zero to the 2 decimals that are stored.
+pub fn round_amount(amount: Decimal) -> Decimal {
+    amount.round_dp_with_strategy(AMOUNT_SCALE, RoundingStrategy::MidpointAwayFromZero)
+}
+
+pub fn scale_for_currency(amount: Decimal, currency: &str) -> Decimal {
+    let scale = get_currency_scale(currency);
+    let mut amount = amount.round_dp_with_strategy(scale, RoundingStrategy::MidpointAwayFromZero);
+    amount.rescale(scale);
+    amount
+}
+
+pub fn get_currency_symbol(currency: &str) -> &str {
+    iso::find(currency).map_or(currency, |currency| currency.symbol)
+}
+
+fn get_currency_scale(currency: &str) -> u32 {
+    iso::find(currency).map_or(AMOUNT_SCALE, |currency| currency.exponent)
+}
+
+fn attach_currency(amount: Decimal, currency: &str, language: &str) -> String {
+    let symbol = get_currency_symbol(currency);
     let number = format_decimal(amount, language);
     if symbol.ends_with(|character: char| character.is_alphabetic() || character == '.') {
         return format!("{number} {currency}");
@@ -54,6 +82,12 @@ pub fn format_decimal(value: Decimal, language: &str) -> String {
 #[cfg(test)]
 mod tests {
     use super::*;
+
+    #[test]
+    fn uses_decimal_count_of_currency_in_documents() {
+        assert_eq!(format_amount("30".parse().unwrap(), "EUR", "en"), "€30.00");
+        assert_eq!(format_amount("1234.50".parse().unwrap(), "JPY", "en"), "¥1,235");
+    }
 
     #[test]
     fn omits_decimals_of_whole_price() {

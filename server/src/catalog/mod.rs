@@ -1,5 +1,6 @@
 //! The services and packages that the business sells. The assistant's only source of prices.
 
+pub mod editing;
 pub mod model;
 pub mod queries;
 mod routes;

@@ -1,17 +1,20 @@
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use serde_with::rust::double_option;
+use sqlx::types::Json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::{Validate, ValidationError};
 
 use crate::http::validation::create_validation_error;
+use crate::labels::validate_labels;
 use crate::localization::LocalizedText;
 use crate::money::validate_amount;
 use crate::workspaces::model::WorkspaceId;
 
 pub const MAX_CATALOG_ITEM_COUNT: i64 = 2000;
 const MAX_NAME_LENGTH: usize = 120;
+const MAX_OTHER_NAME_COUNT: usize = 30;
 const MAX_DESCRIPTION_LENGTH: usize = 1000;
 
 #[derive(
@@ -33,9 +36,26 @@ pub struct CatalogItem {
     pub kind: CatalogItemKind,
     pub name: LocalizedText,
     pub description: LocalizedText,
+    /// What customers also call the item, in any language.
+    pub other_names: Vec<String>,
     pub price: Decimal,
+    /// `price` is a minimum.
+    pub is_from_price: bool,
+    /// The part of `price` that is paid in advance.
+    pub deposit: Option<Decimal>,
     pub duration_min: Option<i32>,
+    /// The services in a package.
+    #[schema(value_type = Vec<PackageContent>)]
+    pub contents: Json<Vec<PackageContent>>,
     pub active: bool,
+}
+
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct PackageContent {
+    pub item_id: Uuid,
+    #[validate(range(min = 1, max = 999))]
+    pub qty: i32,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
@@ -52,6 +72,16 @@ pub struct CreateCatalogItemRequest {
     pub price: Decimal,
     #[validate(range(min = 5, max = 480))]
     pub duration_min: Option<i32>,
+    #[serde(default)]
+    #[validate(custom(function = validate_other_names))]
+    pub other_names: Vec<String>,
+    #[serde(default)]
+    pub is_from_price: bool,
+    #[validate(custom(function = validate_amount))]
+    pub deposit: Option<Decimal>,
+    #[serde(default)]
+    #[validate(nested)]
+    pub contents: Vec<PackageContent>,
     /// True by default.
     pub active: Option<bool>,
 }
@@ -71,6 +101,15 @@ pub struct UpdateCatalogItemRequest {
     #[serde(default, with = "double_option")]
     #[validate(range(min = 5, max = 480))]
     pub duration_min: Option<Option<i32>>,
+    #[validate(custom(function = validate_other_names))]
+    pub other_names: Option<Vec<String>>,
+    pub is_from_price: Option<bool>,
+    /// Null removes the deposit.
+    #[serde(default, with = "double_option")]
+    #[validate(custom(function = validate_amount))]
+    pub deposit: Option<Option<Decimal>>,
+    #[validate(nested)]
+    pub contents: Option<Vec<PackageContent>>,
     pub active: Option<bool>,
 }
 
@@ -82,6 +121,10 @@ fn validate_name(name: &LocalizedText) -> Result<(), ValidationError> {
         ));
     }
     name.validate_translations(MAX_NAME_LENGTH)
+}
+
+fn validate_other_names(names: &[String]) -> Result<(), ValidationError> {
+    validate_labels(names, MAX_OTHER_NAME_COUNT, MAX_NAME_LENGTH)
 }
 
 fn validate_description(description: &LocalizedText) -> Result<(), ValidationError> {

@@ -2,9 +2,8 @@ use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, delete, get, patch, post};
 use uuid::Uuid;
 
-use super::model::{
-    CatalogItem, CreateCatalogItemRequest, MAX_CATALOG_ITEM_COUNT, UpdateCatalogItemRequest,
-};
+use super::editing::{add_catalog_item, change_catalog_item};
+use super::model::{CatalogItem, CreateCatalogItemRequest, UpdateCatalogItemRequest};
 use super::queries;
 use crate::accounts::access::{Member, require_access};
 use crate::error::{ApiError, ApiResult};
@@ -12,7 +11,6 @@ use crate::http::pagination::Page;
 use crate::http::validation::ValidJson;
 use crate::state::AppState;
 use crate::transaction::Transaction;
-use crate::workspaces::queries::lock_workspace;
 
 /// Lists the whole catalog, inactive items included, in order of creation.
 #[utoipa::path(tag = "catalog", responses((status = OK, body = Page<CatalogItem>)))]
@@ -35,17 +33,7 @@ pub async fn create_catalog_item(
     ValidJson(body): ValidJson<CreateCatalogItemRequest>,
 ) -> ApiResult<HttpResponse> {
     let mut transaction = begin_catalog_edit(&state, &member).await?;
-    lock_workspace(&mut transaction, member.workspace_id).await?;
-    let item_count = queries::count_catalog_items(&mut transaction, member.workspace_id).await?;
-    if item_count >= MAX_CATALOG_ITEM_COUNT {
-        let message =
-            format!("the catalog has reached its limit of {MAX_CATALOG_ITEM_COUNT} items");
-        return Err(ApiError::conflict("catalog_limit_reached", message)
-            .with_detail("limit", MAX_CATALOG_ITEM_COUNT));
-    }
-    let item_id =
-        queries::insert_catalog_item(&mut transaction, member.workspace_id, &body).await?;
-    let item = queries::find_catalog_item(&mut transaction, member.workspace_id, item_id).await?;
+    let item = add_catalog_item(&mut transaction, member.workspace_id, &body).await?;
     transaction.commit().await?;
     Ok(HttpResponse::Created().json(item))
 }
@@ -61,9 +49,7 @@ pub async fn update_catalog_item(
     ValidJson(body): ValidJson<UpdateCatalogItemRequest>,
 ) -> ApiResult<Json<CatalogItem>> {
     let mut transaction = begin_catalog_edit(&state, &member).await?;
-    queries::update_catalog_item(&mut transaction, member.workspace_id, *id, &body).await?;
-    let item = queries::find_catalog_item(&mut transaction, member.workspace_id, *id).await?;
-    let item = item.ok_or_else(|| ApiError::not_found("catalog item"))?;
+    let item = change_catalog_item(&mut transaction, member.workspace_id, *id, &body).await?;
     transaction.commit().await?;
     Ok(Json(item))
 }

@@ -3,6 +3,8 @@ export const addTagTypes = [
   "aiSettings",
   "inboxCounts",
   "auth",
+  "files",
+  "logo",
   "catalog",
   "channels",
   "inbox",
@@ -10,9 +12,14 @@ export const addTagTypes = [
   "conversations",
   "thread",
   "messages",
+  "customers",
+  "deals",
   "team",
   "health",
+  "pages",
   "account",
+  "payments",
+  "quotes",
   "webhooks",
   "realtime",
 ] as const;
@@ -67,6 +74,37 @@ const injectedRtkApi = api
           invalidatesTags: ["auth"],
         },
       ),
+      getAvatar: build.query<GetAvatarApiResponse, GetAvatarApiArg>({
+        query: (queryArg) => ({
+          url: `/avatars/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["files"],
+      }),
+      getBusinessLogo: build.query<
+        GetBusinessLogoApiResponse,
+        GetBusinessLogoApiArg
+      >({
+        query: () => ({ url: `/business-logo` }),
+        providesTags: ["logo"],
+      }),
+      uploadBusinessLogo: build.mutation<
+        UploadBusinessLogoApiResponse,
+        UploadBusinessLogoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/business-logo`,
+          method: "POST",
+          body: queryArg.uploadForm,
+        }),
+        invalidatesTags: ["logo"],
+      }),
+      deleteBusinessLogo: build.mutation<
+        DeleteBusinessLogoApiResponse,
+        DeleteBusinessLogoApiArg
+      >({
+        query: () => ({ url: `/business-logo`, method: "DELETE" }),
+        invalidatesTags: ["logo"],
+      }),
       listCatalogItems: build.query<
         ListCatalogItemsApiResponse,
         ListCatalogItemsApiArg
@@ -219,6 +257,187 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["conversations"],
       }),
+      deleteCustomerNote: build.mutation<
+        DeleteCustomerNoteApiResponse,
+        DeleteCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customer-notes/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      updateCustomerNote: build.mutation<
+        UpdateCustomerNoteApiResponse,
+        UpdateCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customer-notes/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.customerNoteRequest,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/customers`,
+            params: {
+              search: queryArg.search,
+              leadScore: queryArg.leadScore,
+              tag: queryArg.tag,
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+            },
+          }),
+          providesTags: ["customers"],
+        },
+      ),
+      createCustomer: build.mutation<
+        CreateCustomerApiResponse,
+        CreateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers`,
+          method: "POST",
+          body: queryArg.createCustomerRequest,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      countCustomers: build.query<
+        CountCustomersApiResponse,
+        CountCustomersApiArg
+      >({
+        query: () => ({ url: `/customers/counts` }),
+        providesTags: ["customers"],
+      }),
+      getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["customers"],
+      }),
+      updateCustomer: build.mutation<
+        UpdateCustomerApiResponse,
+        UpdateCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateCustomerRequest,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      uploadCustomerAvatar: build.mutation<
+        UploadCustomerAvatarApiResponse,
+        UploadCustomerAvatarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/avatar`,
+          method: "POST",
+          body: queryArg.uploadForm,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      deleteCustomerAvatar: build.mutation<
+        DeleteCustomerAvatarApiResponse,
+        DeleteCustomerAvatarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/avatar`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      listCustomerConversations: build.query<
+        ListCustomerConversationsApiResponse,
+        ListCustomerConversationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/conversations`,
+        }),
+        providesTags: ["customers"],
+      }),
+      listCustomerHistory: build.query<
+        ListCustomerHistoryApiResponse,
+        ListCustomerHistoryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/history`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["customers"],
+      }),
+      listCustomerNotes: build.query<
+        ListCustomerNotesApiResponse,
+        ListCustomerNotesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["customers"],
+      }),
+      createCustomerNote: build.mutation<
+        CreateCustomerNoteApiResponse,
+        CreateCustomerNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
+          method: "POST",
+          body: queryArg.customerNoteRequest,
+        }),
+        invalidatesTags: ["customers"],
+      }),
+      listDeals: build.query<ListDealsApiResponse, ListDealsApiArg>({
+        query: (queryArg) => ({
+          url: `/deals`,
+          params: {
+            customerId: queryArg.customerId,
+            stageId: queryArg.stageId,
+            ownerId: queryArg.ownerId,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["deals"],
+      }),
+      createDeal: build.mutation<CreateDealApiResponse, CreateDealApiArg>({
+        query: (queryArg) => ({
+          url: `/deals`,
+          method: "POST",
+          body: queryArg.createDealRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      getDeal: build.query<GetDealApiResponse, GetDealApiArg>({
+        query: (queryArg) => ({
+          url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["deals"],
+      }),
+      deleteDeal: build.mutation<DeleteDealApiResponse, DeleteDealApiArg>({
+        query: (queryArg) => ({
+          url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
+        query: (queryArg) => ({
+          url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateDealRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
       listDepartments: build.query<
         ListDepartmentsApiResponse,
         ListDepartmentsApiArg
@@ -229,6 +448,30 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      getLogoImage: build.query<GetLogoImageApiResponse, GetLogoImageApiArg>({
+        query: (queryArg) => ({
+          url: `/logos/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["pages"],
+      }),
+      getLostReasons: build.query<
+        GetLostReasonsApiResponse,
+        GetLostReasonsApiArg
+      >({
+        query: () => ({ url: `/lost-reasons` }),
+        providesTags: ["deals"],
+      }),
+      replaceLostReasons: build.mutation<
+        ReplaceLostReasonsApiResponse,
+        ReplaceLostReasonsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/lost-reasons`,
+          method: "PUT",
+          body: queryArg.lostReasonList,
+        }),
+        invalidatesTags: ["deals"],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
@@ -243,6 +486,226 @@ const injectedRtkApi = api
           invalidatesTags: ["messages"],
         },
       ),
+      getPaymentPage: build.query<
+        GetPaymentPageApiResponse,
+        GetPaymentPageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/pay/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ["pages"],
+      }),
+      listPaymentLinks: build.query<
+        ListPaymentLinksApiResponse,
+        ListPaymentLinksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links`,
+          params: {
+            customerId: queryArg.customerId,
+            quoteId: queryArg.quoteId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["payments"],
+      }),
+      createPaymentLink: build.mutation<
+        CreatePaymentLinkApiResponse,
+        CreatePaymentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links`,
+          method: "POST",
+          body: queryArg.createPaymentLinkRequest,
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPaymentLink: build.query<
+        GetPaymentLinkApiResponse,
+        GetPaymentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["payments"],
+      }),
+      updatePaymentLink: build.mutation<
+        UpdatePaymentLinkApiResponse,
+        UpdatePaymentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updatePaymentLinkRequest,
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPaymentCodes: build.query<
+        GetPaymentCodesApiResponse,
+        GetPaymentCodesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links/${encodeURIComponent(String(queryArg.id))}/codes`,
+        }),
+        providesTags: ["payments"],
+      }),
+      sendPaymentLink: build.mutation<
+        SendPaymentLinkApiResponse,
+        SendPaymentLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-links/${encodeURIComponent(String(queryArg.id))}/send`,
+          method: "POST",
+          body: queryArg.sendPaymentLinkRequest,
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPaymentMethods: build.query<
+        GetPaymentMethodsApiResponse,
+        GetPaymentMethodsApiArg
+      >({
+        query: () => ({ url: `/payment-methods` }),
+        providesTags: ["payments"],
+      }),
+      replacePaymentMethods: build.mutation<
+        ReplacePaymentMethodsApiResponse,
+        ReplacePaymentMethodsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payment-methods`,
+          method: "PUT",
+          body: queryArg.paymentMethods,
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      createCallbackSecret: build.mutation<
+        CreateCallbackSecretApiResponse,
+        CreateCallbackSecretApiArg
+      >({
+        query: () => ({
+          url: `/payment-methods/callback-secret`,
+          method: "POST",
+        }),
+        invalidatesTags: ["payments"],
+      }),
+      getPipeline: build.query<GetPipelineApiResponse, GetPipelineApiArg>({
+        query: (queryArg) => ({
+          url: `/pipeline`,
+          params: {
+            ownerId: queryArg.ownerId,
+          },
+        }),
+        providesTags: ["deals"],
+      }),
+      getQuotePage: build.query<GetQuotePageApiResponse, GetQuotePageApiArg>({
+        query: (queryArg) => ({
+          url: `/quote/${encodeURIComponent(String(queryArg.token))}`,
+        }),
+        providesTags: ["pages"],
+      }),
+      respondToQuote: build.mutation<
+        RespondToQuoteApiResponse,
+        RespondToQuoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quote/${encodeURIComponent(String(queryArg.token))}`,
+          method: "POST",
+          body: queryArg.quoteResponseForm,
+        }),
+        invalidatesTags: ["pages"],
+      }),
+      getPublicQuotePdf: build.query<
+        GetPublicQuotePdfApiResponse,
+        GetPublicQuotePdfApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quote/${encodeURIComponent(String(queryArg.token))}/pdf`,
+        }),
+        providesTags: ["pages"],
+      }),
+      listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes`,
+          params: {
+            customerId: queryArg.customerId,
+            status: queryArg.status,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["quotes"],
+      }),
+      createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes`,
+          method: "POST",
+          body: queryArg.quoteRequest,
+        }),
+        invalidatesTags: ["quotes"],
+      }),
+      getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["quotes"],
+      }),
+      deleteQuote: build.mutation<DeleteQuoteApiResponse, DeleteQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["quotes"],
+      }),
+      updateQuote: build.mutation<UpdateQuoteApiResponse, UpdateQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.quoteRequest,
+        }),
+        invalidatesTags: ["quotes"],
+      }),
+      getQuotePdf: build.query<GetQuotePdfApiResponse, GetQuotePdfApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes/${encodeURIComponent(String(queryArg.id))}/pdf`,
+        }),
+        providesTags: ["files"],
+      }),
+      sendQuote: build.mutation<SendQuoteApiResponse, SendQuoteApiArg>({
+        query: (queryArg) => ({
+          url: `/quotes/${encodeURIComponent(String(queryArg.id))}/send`,
+          method: "POST",
+          body: queryArg.sendQuoteRequest,
+        }),
+        invalidatesTags: ["quotes"],
+      }),
+      listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
+        query: () => ({ url: `/stages` }),
+        providesTags: ["deals"],
+      }),
+      createStage: build.mutation<CreateStageApiResponse, CreateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages`,
+          method: "POST",
+          body: queryArg.createStageRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      deleteStage: build.mutation<DeleteStageApiResponse, DeleteStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["deals"],
+      }),
+      updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
+        query: (queryArg) => ({
+          url: `/stages/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateStageRequest,
+        }),
+        invalidatesTags: ["deals"],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["team"],
@@ -267,6 +730,17 @@ const injectedRtkApi = api
           url: `/webhooks/meta`,
           method: "POST",
           body: queryArg.body,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      receivePaymentCallback: build.mutation<
+        ReceivePaymentCallbackApiResponse,
+        ReceivePaymentCallbackApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/payments`,
+          method: "POST",
+          body: queryArg.paymentCallback,
         }),
         invalidatesTags: ["webhooks"],
       }),
@@ -310,6 +784,20 @@ export type RegisterUserApiResponse = /** status 201 undefined */ AuthResponse;
 export type RegisterUserApiArg = {
   registerRequest: RegisterRequest;
 };
+export type GetAvatarApiResponse = /** status 200 undefined */ Blob;
+export type GetAvatarApiArg = {
+  id: string;
+};
+export type GetBusinessLogoApiResponse =
+  /** status 200 undefined */ BusinessLogo;
+export type GetBusinessLogoApiArg = void;
+export type UploadBusinessLogoApiResponse =
+  /** status 200 undefined */ BusinessLogo;
+export type UploadBusinessLogoApiArg = {
+  uploadForm: UploadForm;
+};
+export type DeleteBusinessLogoApiResponse = unknown;
+export type DeleteBusinessLogoApiArg = void;
 export type ListCatalogItemsApiResponse =
   /** status 200 undefined */ PageCatalogItem;
 export type ListCatalogItemsApiArg = void;
@@ -389,16 +877,249 @@ export type MarkConversationReadApiResponse =
 export type MarkConversationReadApiArg = {
   id: string;
 };
+export type DeleteCustomerNoteApiResponse = unknown;
+export type DeleteCustomerNoteApiArg = {
+  id: string;
+};
+export type UpdateCustomerNoteApiResponse =
+  /** status 200 undefined */ CustomerNote;
+export type UpdateCustomerNoteApiArg = {
+  id: string;
+  customerNoteRequest: CustomerNoteRequest;
+};
+export type ListCustomersApiResponse = /** status 200 undefined */ PageCustomer;
+export type ListCustomersApiArg = {
+  /** Matches the name, phone number, email address, a handle or a tag. */
+  search?: string;
+  leadScore?: LeadScore;
+  tag?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
+export type CreateCustomerApiResponse = /** status 201 undefined */ Customer;
+export type CreateCustomerApiArg = {
+  createCustomerRequest: CreateCustomerRequest;
+};
+export type CountCustomersApiResponse =
+  /** status 200 undefined */ CustomerCounts;
+export type CountCustomersApiArg = void;
+export type GetCustomerApiResponse = /** status 200 undefined */ Customer;
+export type GetCustomerApiArg = {
+  id: string;
+};
+export type UpdateCustomerApiResponse = /** status 200 undefined */ Customer;
+export type UpdateCustomerApiArg = {
+  id: string;
+  updateCustomerRequest: UpdateCustomerRequest;
+};
+export type UploadCustomerAvatarApiResponse = unknown;
+export type UploadCustomerAvatarApiArg = {
+  id: string;
+  uploadForm: UploadForm;
+};
+export type DeleteCustomerAvatarApiResponse = unknown;
+export type DeleteCustomerAvatarApiArg = {
+  id: string;
+};
+export type ListCustomerConversationsApiResponse =
+  /** status 200 undefined */ PageCustomerConversation;
+export type ListCustomerConversationsApiArg = {
+  id: string;
+};
+export type ListCustomerHistoryApiResponse =
+  /** status 200 undefined */ PageHistoryEvent;
+export type ListCustomerHistoryApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+  id: string;
+};
+export type ListCustomerNotesApiResponse =
+  /** status 200 undefined */ PageCustomerNote;
+export type ListCustomerNotesApiArg = {
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+  id: string;
+};
+export type CreateCustomerNoteApiResponse =
+  /** status 201 undefined */ CustomerNote;
+export type CreateCustomerNoteApiArg = {
+  id: string;
+  customerNoteRequest: CustomerNoteRequest;
+};
+export type ListDealsApiResponse = /** status 200 undefined */ PageDeal;
+export type ListDealsApiArg = {
+  customerId?: string;
+  stageId?: string;
+  ownerId?: string;
+  status?: DealStatus;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
+export type CreateDealApiResponse = /** status 201 undefined */ Deal;
+export type CreateDealApiArg = {
+  createDealRequest: CreateDealRequest;
+};
+export type GetDealApiResponse = /** status 200 undefined */ Deal;
+export type GetDealApiArg = {
+  id: string;
+};
+export type DeleteDealApiResponse = unknown;
+export type DeleteDealApiArg = {
+  id: string;
+};
+export type UpdateDealApiResponse = /** status 200 undefined */ Deal;
+export type UpdateDealApiArg = {
+  id: string;
+  updateDealRequest: UpdateDealRequest;
+};
 export type ListDepartmentsApiResponse =
   /** status 200 undefined */ PageDepartment;
 export type ListDepartmentsApiArg = void;
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type GetLogoImageApiResponse = /** status 200 undefined */ Blob;
+export type GetLogoImageApiArg = {
+  id: string;
+};
+export type GetLostReasonsApiResponse =
+  /** status 200 undefined */ LostReasonList;
+export type GetLostReasonsApiArg = void;
+export type ReplaceLostReasonsApiResponse =
+  /** status 200 undefined */ LostReasonList;
+export type ReplaceLostReasonsApiArg = {
+  lostReasonList: LostReasonList;
+};
 export type GetAccountApiResponse = /** status 200 undefined */ Account;
 export type GetAccountApiArg = void;
 export type RetryMessageApiResponse = /** status 200 undefined */ Message;
 export type RetryMessageApiArg = {
   id: string;
+};
+export type GetPaymentPageApiResponse = /** status 200 undefined */ string;
+export type GetPaymentPageApiArg = {
+  token: string;
+};
+export type ListPaymentLinksApiResponse =
+  /** status 200 undefined */ PagePaymentLink;
+export type ListPaymentLinksApiArg = {
+  customerId?: string;
+  quoteId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
+export type CreatePaymentLinkApiResponse =
+  /** status 201 undefined */ PaymentLink;
+export type CreatePaymentLinkApiArg = {
+  createPaymentLinkRequest: CreatePaymentLinkRequest;
+};
+export type GetPaymentLinkApiResponse = /** status 200 undefined */ PaymentLink;
+export type GetPaymentLinkApiArg = {
+  id: string;
+};
+export type UpdatePaymentLinkApiResponse =
+  /** status 200 undefined */ PaymentLink;
+export type UpdatePaymentLinkApiArg = {
+  id: string;
+  updatePaymentLinkRequest: UpdatePaymentLinkRequest;
+};
+export type GetPaymentCodesApiResponse =
+  /** status 200 undefined */ PaymentCodes;
+export type GetPaymentCodesApiArg = {
+  id: string;
+};
+export type SendPaymentLinkApiResponse =
+  /** status 200 undefined */ PaymentLink;
+export type SendPaymentLinkApiArg = {
+  id: string;
+  sendPaymentLinkRequest: SendPaymentLinkRequest;
+};
+export type GetPaymentMethodsApiResponse =
+  /** status 200 undefined */ PaymentMethods;
+export type GetPaymentMethodsApiArg = void;
+export type ReplacePaymentMethodsApiResponse =
+  /** status 200 undefined */ PaymentMethods;
+export type ReplacePaymentMethodsApiArg = {
+  paymentMethods: PaymentMethods;
+};
+export type CreateCallbackSecretApiResponse =
+  /** status 200 undefined */ CallbackCredentials;
+export type CreateCallbackSecretApiArg = void;
+export type GetPipelineApiResponse = /** status 200 undefined */ Pipeline;
+export type GetPipelineApiArg = {
+  ownerId?: string;
+};
+export type GetQuotePageApiResponse = /** status 200 undefined */ string;
+export type GetQuotePageApiArg = {
+  token: string;
+};
+export type RespondToQuoteApiResponse = unknown;
+export type RespondToQuoteApiArg = {
+  token: string;
+  quoteResponseForm: QuoteResponseForm;
+};
+export type GetPublicQuotePdfApiResponse = /** status 200 undefined */ Blob;
+export type GetPublicQuotePdfApiArg = {
+  token: string;
+};
+export type ListQuotesApiResponse = /** status 200 undefined */ PageQuote;
+export type ListQuotesApiArg = {
+  customerId?: string;
+  status?: QuoteStatus;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
+export type CreateQuoteApiResponse = /** status 201 undefined */ Quote;
+export type CreateQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type GetQuoteApiResponse = /** status 200 undefined */ Quote;
+export type GetQuoteApiArg = {
+  id: string;
+};
+export type DeleteQuoteApiResponse = unknown;
+export type DeleteQuoteApiArg = {
+  id: string;
+};
+export type UpdateQuoteApiResponse = /** status 200 undefined */ Quote;
+export type UpdateQuoteApiArg = {
+  id: string;
+  quoteRequest: QuoteRequest;
+};
+export type GetQuotePdfApiResponse = /** status 200 undefined */ Blob;
+export type GetQuotePdfApiArg = {
+  id: string;
+};
+export type SendQuoteApiResponse = /** status 200 undefined */ Quote;
+export type SendQuoteApiArg = {
+  id: string;
+  sendQuoteRequest: SendQuoteRequest;
+};
+export type ListStagesApiResponse = /** status 200 undefined */ PageStage;
+export type ListStagesApiArg = void;
+export type CreateStageApiResponse = /** status 201 undefined */ Stage;
+export type CreateStageApiArg = {
+  createStageRequest: CreateStageRequest;
+};
+export type DeleteStageApiResponse = unknown;
+export type DeleteStageApiArg = {
+  id: string;
+};
+export type UpdateStageApiResponse = /** status 200 undefined */ Stage;
+export type UpdateStageApiArg = {
+  id: string;
+  updateStageRequest: UpdateStageRequest;
 };
 export type ListMembersApiResponse = /** status 200 undefined */ PageUser;
 export type ListMembersApiArg = void;
@@ -410,6 +1131,10 @@ export type VerifyWebhookApiArg = {
 export type ReceiveWebhookApiResponse = unknown;
 export type ReceiveWebhookApiArg = {
   body: object;
+};
+export type ReceivePaymentCallbackApiResponse = unknown;
+export type ReceivePaymentCallbackApiArg = {
+  paymentCallback: PaymentCallback;
 };
 export type CreateWorkspaceApiResponse = /** status 201 undefined */ Workspace;
 export type CreateWorkspaceApiArg = {
@@ -494,6 +1219,17 @@ export type RegisterRequest = {
   name: string;
   password: string;
 };
+export type BusinessLogo = {
+  /** An API path; null without a logo. */
+  url?: string | null;
+};
+export type UploadForm = {
+  file: Blob;
+};
+export type PackageContent = {
+  itemId: string;
+  qty: number;
+};
 export type LocalizedText = {
   [key: string]: string;
 };
@@ -501,11 +1237,19 @@ export type CatalogItemKind = "service" | "package";
 export type PageCatalogItem = {
   items: {
     active: boolean;
+    /** The services in a package. */
+    contents: PackageContent[];
+    /** The part of `price` that is paid in advance. */
+    deposit?: string | null;
     description: LocalizedText;
     durationMin?: number | null;
     id: string;
+    /** `price` is a minimum. */
+    isFromPrice: boolean;
     kind: CatalogItemKind;
     name: LocalizedText;
+    /** What customers also call the item, in any language. */
+    otherNames: string[];
     price: string;
     workspaceId: WorkspaceId;
   }[];
@@ -514,30 +1258,47 @@ export type PageCatalogItem = {
 };
 export type CatalogItem = {
   active: boolean;
+  /** The services in a package. */
+  contents: PackageContent[];
+  /** The part of `price` that is paid in advance. */
+  deposit?: string | null;
   description: LocalizedText;
   durationMin?: number | null;
   id: string;
+  /** `price` is a minimum. */
+  isFromPrice: boolean;
   kind: CatalogItemKind;
   name: LocalizedText;
+  /** What customers also call the item, in any language. */
+  otherNames: string[];
   price: string;
   workspaceId: WorkspaceId;
 };
 export type CreateCatalogItemRequest = {
   /** True by default. */
   active?: boolean | null;
+  contents?: PackageContent[];
+  deposit?: string | null;
   description?: LocalizedText;
   durationMin?: number | null;
+  isFromPrice?: boolean;
   kind?: CatalogItemKind;
   name: LocalizedText;
+  otherNames?: string[];
   price: string;
 };
 export type UpdateCatalogItemRequest = {
   active?: boolean | null;
+  contents?: PackageContent[] | null;
+  /** Null removes the deposit. */
+  deposit?: string | null;
   description?: LocalizedText | null;
   /** Null removes the duration. */
   durationMin?: number | null;
+  isFromPrice?: boolean | null;
   kind?: CatalogItemKind | null;
   name?: LocalizedText | null;
+  otherNames?: string[] | null;
   price?: string | null;
 };
 export type Platform = "whatsapp" | "instagram" | "messenger";
@@ -867,6 +1628,230 @@ export type SendMessageRequest = {
   clientId: string;
   text: string;
 };
+export type CustomerNote = {
+  authorId: string;
+  createdAt: Timestamp;
+  customerId: string;
+  id: string;
+  text: string;
+};
+export type CustomerNoteRequest = {
+  text: string;
+};
+export type PageCustomer = {
+  items: {
+    /** An API path; the request needs the bearer token. */
+    avatarUrl?: string | null;
+    createdAt: Timestamp;
+    email?: string | null;
+    /** `phone` with its digits grouped for display. */
+    formattedPhone?: string | null;
+    /** Platform to user name or number; empty if the platform reveals neither. */
+    handles: {
+      [key: string]: string;
+    };
+    id: string;
+    /** The last detected or chosen language, else the workspace default. */
+    language: string;
+    lastVisitAt?: Timestamp | null;
+    leadScore: LeadScore;
+    name: string;
+    nextAppointmentAt?: Timestamp | null;
+    openDealTitle?: string | null;
+    /** The total of the latest quote that awaits an answer. */
+    openQuoteTotal?: string | null;
+    /** E.164. */
+    phone?: string | null;
+    platform?: Platform | null;
+    scoreOverride: boolean;
+    tags: string[];
+    /** The sum of the customer's won deals. */
+    totalSpent: string;
+    visitCount: number;
+    workspaceId: WorkspaceId;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type Customer = {
+  /** An API path; the request needs the bearer token. */
+  avatarUrl?: string | null;
+  createdAt: Timestamp;
+  email?: string | null;
+  /** `phone` with its digits grouped for display. */
+  formattedPhone?: string | null;
+  /** Platform to user name or number; empty if the platform reveals neither. */
+  handles: {
+    [key: string]: string;
+  };
+  id: string;
+  /** The last detected or chosen language, else the workspace default. */
+  language: string;
+  lastVisitAt?: Timestamp | null;
+  leadScore: LeadScore;
+  name: string;
+  nextAppointmentAt?: Timestamp | null;
+  openDealTitle?: string | null;
+  /** The total of the latest quote that awaits an answer. */
+  openQuoteTotal?: string | null;
+  /** E.164. */
+  phone?: string | null;
+  platform?: Platform | null;
+  scoreOverride: boolean;
+  tags: string[];
+  /** The sum of the customer's won deals. */
+  totalSpent: string;
+  visitCount: number;
+  workspaceId: WorkspaceId;
+};
+export type CreateCustomerRequest = {
+  email?: string | null;
+  language?: string | null;
+  leadScore?: LeadScore | null;
+  name: string;
+  /** International, or national in the workspace's country. */
+  phone?: string | null;
+  tags?: string[] | null;
+};
+export type TagCount = {
+  customerCount: number;
+  name: string;
+};
+export type CustomerCounts = {
+  cold: number;
+  hot: number;
+  /** The 100 most used tags, most used first. */
+  tags: TagCount[];
+  total: number;
+  warm: number;
+};
+export type UpdateCustomerRequest = {
+  /** Null removes the address. */
+  email?: string | null;
+  language?: string | null;
+  leadScore?: LeadScore | null;
+  name?: string | null;
+  /** Null removes the number. */
+  phone?: string | null;
+  /** False clears the override. */
+  scoreOverride?: boolean | null;
+  tags?: string[] | null;
+};
+export type PageCustomerConversation = {
+  items: {
+    channelName: string;
+    id: string;
+    lastMessageAt: Timestamp;
+    platform: Platform;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type HistoryEventKind =
+  | "customer_message"
+  | "ai_message"
+  | "member_message"
+  | "quote_sent"
+  | "quote_accepted"
+  | "quote_rejected"
+  | "payment_received"
+  | "deal_won"
+  | "deal_lost"
+  | "appointment_booked";
+export type PageHistoryEvent = {
+  items: {
+    amount?: string | null;
+    appointmentStart?: Timestamp | null;
+    /** Unique within the history. */
+    key: string;
+    kind: HistoryEventKind;
+    occurredAt: Timestamp;
+    platform?: Platform | null;
+    /** The conversation, quote, payment link, deal or appointment. */
+    recordId: string;
+    /** The message text, quote number, payment description or deal title. */
+    text: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type PageCustomerNote = {
+  items: {
+    authorId: string;
+    createdAt: Timestamp;
+    customerId: string;
+    id: string;
+    text: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type DealStatus = "open" | "won" | "lost";
+export type PageDeal = {
+  items: {
+    closedAt?: Timestamp | null;
+    conversationId?: string | null;
+    createdAt: Timestamp;
+    customerId: string;
+    customerName: string;
+    id: string;
+    leadScore: LeadScore;
+    lostReason?: string | null;
+    openedByAi: boolean;
+    ownerId: string;
+    /** The sum of the deal's paid payment links. */
+    paidAmount: string;
+    stageId: string;
+    status: DealStatus;
+    title: string;
+    value: string;
+    /** The assistant opened it, and no person replied to the customer until it was won. */
+    wonByAi: boolean;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type Deal = {
+  closedAt?: Timestamp | null;
+  conversationId?: string | null;
+  createdAt: Timestamp;
+  customerId: string;
+  customerName: string;
+  id: string;
+  leadScore: LeadScore;
+  lostReason?: string | null;
+  openedByAi: boolean;
+  ownerId: string;
+  /** The sum of the deal's paid payment links. */
+  paidAmount: string;
+  stageId: string;
+  status: DealStatus;
+  title: string;
+  value: string;
+  /** The assistant opened it, and no person replied to the customer until it was won. */
+  wonByAi: boolean;
+};
+export type CreateDealRequest = {
+  customerId: string;
+  /** Required when `status` is `lost`. */
+  lostReason?: string | null;
+  /** The caller by default. */
+  ownerId?: string | null;
+  /** The first stage by default. */
+  stageId?: string | null;
+  status?: DealStatus | null;
+  title: string;
+  value?: string | null;
+};
+export type UpdateDealRequest = {
+  /** Required when `status` becomes `lost`. */
+  lostReason?: string | null;
+  ownerId?: string | null;
+  stageId?: string | null;
+  status?: DealStatus | null;
+  title?: string | null;
+  value?: string | null;
+};
 export type PageDepartment = {
   items: {
     id: string;
@@ -878,6 +1863,226 @@ export type PageDepartment = {
   }[];
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
+};
+export type LostReasonList = {
+  names: string[];
+};
+export type PaymentLinkStatus = "created" | "paid" | "expired";
+export type PagePaymentLink = {
+  items: {
+    amount: string;
+    createdAt: Timestamp;
+    currency: string;
+    customerId: string;
+    customerName: string;
+    dealId?: string | null;
+    description: string;
+    expiresAt: Timestamp;
+    id: string;
+    isDeposit: boolean;
+    /** The language of the customer's page. */
+    language: string;
+    paidAt?: Timestamp | null;
+    quoteId?: string | null;
+    /** What the customer enters in a bank transfer. */
+    reference: string;
+    status: PaymentLinkStatus;
+    url: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type PaymentLink = {
+  amount: string;
+  createdAt: Timestamp;
+  currency: string;
+  customerId: string;
+  customerName: string;
+  dealId?: string | null;
+  description: string;
+  expiresAt: Timestamp;
+  id: string;
+  isDeposit: boolean;
+  /** The language of the customer's page. */
+  language: string;
+  paidAt?: Timestamp | null;
+  quoteId?: string | null;
+  /** What the customer enters in a bank transfer. */
+  reference: string;
+  status: PaymentLinkStatus;
+  url: string;
+};
+export type CreatePaymentLinkRequest = {
+  /** The quote's unpaid balance by default; required without a quote. */
+  amount?: string | null;
+  /** Also sends the link in this conversation. If the send is refused, no link is created. */
+  conversationId?: string | null;
+  /** Must be the workspace's currency. */
+  currency?: string | null;
+  customerId: string;
+  /** By default the quote's deal, else the customer's newest open one. Null links no deal. */
+  dealId?: string | null;
+  description?: string | null;
+  isDeposit?: boolean | null;
+  quoteId?: string | null;
+};
+export type UpdatePaymentLinkRequest = {
+  /** `paid` records the payment, and `expired` withdraws the link. */
+  status: PaymentLinkStatus;
+};
+export type PaymentCodes = {
+  epc?: string | null;
+  pix?: string | null;
+};
+export type SendPaymentLinkRequest = {
+  /** The customer's most recently active conversation by default. */
+  conversationId?: string | null;
+};
+export type PaymentMethods = {
+  accountHolder?: string;
+  bic?: string;
+  iban?: string;
+  /** An `https` URL. `{amount}`, `{currency}`, `{reference}` and `{id}` in it are filled in. */
+  paymentUrl?: string;
+  pixCity?: string;
+  /** A CPF, CNPJ, phone number, email address or random key. Requires the currency BRL. */
+  pixKey?: string;
+};
+export type CallbackCredentials = {
+  secret: string;
+  url: string;
+};
+export type DealMilestone = "opened" | "qualified" | "quoted" | "booked";
+export type Stage = {
+  id: string;
+  milestone?: DealMilestone | null;
+  name: string;
+  /** The position, from 0. */
+  order: number;
+  probabilityPct: number;
+  workspaceId: WorkspaceId;
+};
+export type PipelineColumn = {
+  dealCount: number;
+  /** The newest 30 open deals. */
+  deals: Deal[];
+  stage: Stage;
+  totalValue: string;
+};
+export type Pipeline = {
+  columns: PipelineColumn[];
+};
+export type QuoteResponseForm = {
+  isAccepted: boolean;
+};
+export type QuoteLine = {
+  itemId?: string | null;
+  label: string;
+  qty: number;
+  unitPrice: string;
+};
+export type QuoteStatus = "draft" | "sent" | "accepted" | "rejected";
+export type PageQuote = {
+  items: {
+    createdAt: Timestamp;
+    customerId: string;
+    customerName: string;
+    dealId?: string | null;
+    discountPct: string;
+    expiresAt?: Timestamp | null;
+    id: string;
+    /** The quote was not answered before `expiresAt`. */
+    isExpired: boolean;
+    language: string;
+    lines: QuoteLine[];
+    note: string;
+    /** Null for a draft. */
+    number?: string | null;
+    /** The sum of the quote's paid payment links. */
+    paidAmount: string;
+    respondedAt?: Timestamp | null;
+    sentAt?: Timestamp | null;
+    status: QuoteStatus;
+    taxPct: string;
+    total: string;
+    /** The customer's page; for a draft, its preview. Append `/pdf` for the PDF. */
+    url: string;
+    validityDays: number;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type Quote = {
+  createdAt: Timestamp;
+  customerId: string;
+  customerName: string;
+  dealId?: string | null;
+  discountPct: string;
+  expiresAt?: Timestamp | null;
+  id: string;
+  /** The quote was not answered before `expiresAt`. */
+  isExpired: boolean;
+  language: string;
+  lines: QuoteLine[];
+  note: string;
+  /** Null for a draft. */
+  number?: string | null;
+  /** The sum of the quote's paid payment links. */
+  paidAmount: string;
+  respondedAt?: Timestamp | null;
+  sentAt?: Timestamp | null;
+  status: QuoteStatus;
+  taxPct: string;
+  total: string;
+  /** The customer's page; for a draft, its preview. Append `/pdf` for the PDF. */
+  url: string;
+  validityDays: number;
+};
+export type QuoteRequest = {
+  /** Required in a new quote, and ignored afterwards. */
+  customerId?: string | null;
+  /** The customer's newest open deal by default. With null, sending the quote opens a deal. */
+  dealId?: string | null;
+  discountPct?: string | null;
+  /** The customer's language by default. */
+  language?: string | null;
+  lines?: QuoteLine[] | null;
+  note?: string | null;
+  status?: QuoteStatus | null;
+  taxPct?: string | null;
+  /** 14 by default. */
+  validityDays?: number | null;
+};
+export type SendQuoteRequest = {
+  /** The customer's most recently active conversation by default. */
+  conversationId?: string | null;
+  /** Adds a payment link for the unpaid balance to the message. */
+  includePaymentLink?: boolean;
+};
+export type PageStage = {
+  items: {
+    id: string;
+    milestone?: DealMilestone | null;
+    name: string;
+    /** The position, from 0. */
+    order: number;
+    probabilityPct: number;
+    workspaceId: WorkspaceId;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type CreateStageRequest = {
+  name: string;
+  /** The position, from 0; last by default. */
+  order?: number | null;
+  probabilityPct?: number | null;
+};
+export type UpdateStageRequest = {
+  name?: string | null;
+  /** The new position, from 0. The other stages shift. */
+  order?: number | null;
+  probabilityPct?: number | null;
 };
 export type PageUser = {
   items: {
@@ -894,6 +2099,11 @@ export type PageUser = {
   }[];
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
+};
+export type PaymentCallback = {
+  amount: string;
+  currency: string;
+  paymentLinkId: string;
 };
 export type CreateWorkspaceRequest = {
   currency: string;
@@ -985,6 +2195,12 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useRegisterUserMutation,
+  useGetAvatarQuery,
+  useLazyGetAvatarQuery,
+  useGetBusinessLogoQuery,
+  useLazyGetBusinessLogoQuery,
+  useUploadBusinessLogoMutation,
+  useDeleteBusinessLogoMutation,
   useListCatalogItemsQuery,
   useLazyListCatalogItemsQuery,
   useCreateCatalogItemMutation,
@@ -1007,18 +2223,87 @@ export const {
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkConversationReadMutation,
+  useDeleteCustomerNoteMutation,
+  useUpdateCustomerNoteMutation,
+  useListCustomersQuery,
+  useLazyListCustomersQuery,
+  useCreateCustomerMutation,
+  useCountCustomersQuery,
+  useLazyCountCustomersQuery,
+  useGetCustomerQuery,
+  useLazyGetCustomerQuery,
+  useUpdateCustomerMutation,
+  useUploadCustomerAvatarMutation,
+  useDeleteCustomerAvatarMutation,
+  useListCustomerConversationsQuery,
+  useLazyListCustomerConversationsQuery,
+  useListCustomerHistoryQuery,
+  useLazyListCustomerHistoryQuery,
+  useListCustomerNotesQuery,
+  useLazyListCustomerNotesQuery,
+  useCreateCustomerNoteMutation,
+  useListDealsQuery,
+  useLazyListDealsQuery,
+  useCreateDealMutation,
+  useGetDealQuery,
+  useLazyGetDealQuery,
+  useDeleteDealMutation,
+  useUpdateDealMutation,
   useListDepartmentsQuery,
   useLazyListDepartmentsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useGetLogoImageQuery,
+  useLazyGetLogoImageQuery,
+  useGetLostReasonsQuery,
+  useLazyGetLostReasonsQuery,
+  useReplaceLostReasonsMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useRetryMessageMutation,
+  useGetPaymentPageQuery,
+  useLazyGetPaymentPageQuery,
+  useListPaymentLinksQuery,
+  useLazyListPaymentLinksQuery,
+  useCreatePaymentLinkMutation,
+  useGetPaymentLinkQuery,
+  useLazyGetPaymentLinkQuery,
+  useUpdatePaymentLinkMutation,
+  useGetPaymentCodesQuery,
+  useLazyGetPaymentCodesQuery,
+  useSendPaymentLinkMutation,
+  useGetPaymentMethodsQuery,
+  useLazyGetPaymentMethodsQuery,
+  useReplacePaymentMethodsMutation,
+  useCreateCallbackSecretMutation,
+  useGetPipelineQuery,
+  useLazyGetPipelineQuery,
+  useGetQuotePageQuery,
+  useLazyGetQuotePageQuery,
+  useRespondToQuoteMutation,
+  useGetPublicQuotePdfQuery,
+  useLazyGetPublicQuotePdfQuery,
+  useListQuotesQuery,
+  useLazyListQuotesQuery,
+  useCreateQuoteMutation,
+  useGetQuoteQuery,
+  useLazyGetQuoteQuery,
+  useDeleteQuoteMutation,
+  useUpdateQuoteMutation,
+  useGetQuotePdfQuery,
+  useLazyGetQuotePdfQuery,
+  useSendQuoteMutation,
+  useListStagesQuery,
+  useLazyListStagesQuery,
+  useCreateStageMutation,
+  useDeleteStageMutation,
+  useUpdateStageMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
   useVerifyWebhookQuery,
   useLazyVerifyWebhookQuery,
   useReceiveWebhookMutation,
+  useReceivePaymentCallbackMutation,
   useCreateWorkspaceMutation,
   useOpenWebSocketQuery,
   useLazyOpenWebSocketQuery,
