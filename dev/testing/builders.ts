@@ -11,8 +11,11 @@ export function buildAccount(): Account {
       departmentIds: ['department-1'],
       visibleDepartmentIds: ['department-1'],
       active: true,
+      isDeleted: false,
       pushEnabled: true,
     },
+    isEmailVerified: true,
+    hasPassword: true,
     workspace: {
       id: 'workspace-1',
       name: 'Studio Lumen',

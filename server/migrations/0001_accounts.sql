@@ -24,10 +24,16 @@ CREATE TABLE users (
     workspace_id uuid REFERENCES workspaces ON DELETE CASCADE,
     name text NOT NULL,
     email text NOT NULL UNIQUE,
+    email_verified boolean NOT NULL DEFAULT false,
     password_hash text,
+    -- The `sub` claim of the linked Google account.
+    google_subject text UNIQUE,
     role user_role NOT NULL DEFAULT 'agent',
     active boolean NOT NULL DEFAULT true,
+    -- The row remains, without an address or credentials, as the author of records.
+    is_deleted boolean NOT NULL DEFAULT false CHECK (NOT (is_deleted AND active)),
     push_enabled boolean NOT NULL DEFAULT true,
+    last_active_at timestamptz,
     created_at timestamptz NOT NULL,
     UNIQUE (workspace_id, id)
 );
@@ -53,6 +59,7 @@ CREATE TABLE departments (
     UNIQUE (workspace_id, id)
 );
 CREATE UNIQUE INDEX departments_one_default ON departments (workspace_id) WHERE is_default;
+CREATE UNIQUE INDEX departments_unique_name ON departments (workspace_id, lower(name));
 
 CREATE TABLE department_members (
     workspace_id uuid NOT NULL,

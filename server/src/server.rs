@@ -27,6 +27,7 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 3;
 fn configure_routes(config: &mut ServiceConfig) {
     crate::accounts::configure_routes(config);
     crate::assistant::configure_routes(config);
+    crate::billing::configure_routes(config);
     crate::catalog::configure_routes(config);
     crate::channels::configure_routes(config);
     crate::conversations::configure_routes(config);
@@ -35,6 +36,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::documents::configure_routes(config);
     crate::http::configure_routes(config);
     crate::messages::configure_routes(config);
+    crate::notifications::configure_routes(config);
     crate::payments::configure_routes(config);
     crate::quotes::configure_routes(config);
     crate::realtime::configure_routes(config);
@@ -46,10 +48,14 @@ fn configure_routes(config: &mut ServiceConfig) {
 pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     crate::assistant::register_jobs(&mut registry);
+    crate::billing::register_jobs(&mut registry);
     crate::customers::register_jobs(&mut registry);
     crate::http::register_jobs(&mut registry);
+    crate::mail::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);
+    crate::notifications::register_jobs(&mut registry);
     crate::spreadsheets::register_jobs(&mut registry);
+    crate::workspaces::register_jobs(&mut registry);
     registry
 }
 

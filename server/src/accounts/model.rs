@@ -1,9 +1,9 @@
 use serde::{Deserialize, Deserializer, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
-use validator::Validate;
+use validator::{Validate, ValidationError};
 
-use crate::http::validation::trim_string;
+use crate::http::validation::{create_validation_error, trim_string};
 use crate::workspaces::model::{Workspace, WorkspaceId};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
@@ -36,13 +36,18 @@ pub struct User {
     /// The departments whose conversations the user may see and be assigned.
     pub visible_department_ids: Vec<Uuid>,
     pub active: bool,
+    /// The account is closed; the user remains as the author of records.
+    pub is_deleted: bool,
     pub push_enabled: bool,
 }
 
 /// The signed-in user and what the app needs to decide which screens to show.
 #[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct Account {
     pub user: User,
+    pub is_email_verified: bool,
+    pub has_password: bool,
     pub workspace: Option<Workspace>,
     pub permissions: Permissions,
 }
@@ -62,7 +67,7 @@ pub struct RegisterRequest {
     #[serde(deserialize_with = "deserialize_email")]
     #[validate(email, length(max = 254))]
     pub email: String,
-    #[validate(length(min = 8, max = 256, code = "password"))]
+    #[validate(custom(function = validate_password))]
     pub password: String,
 }
 
@@ -73,6 +78,61 @@ pub struct SignInRequest {
     pub email: String,
     #[validate(length(min = 1, max = 256))]
     pub password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct GoogleSignInRequest {
+    #[validate(length(min = 1, max = 8192))]
+    pub id_token: String,
+    /// The emailed code, after a `link_code_required` error.
+    pub code: Option<String>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct ForgotPasswordRequest {
+    #[serde(deserialize_with = "deserialize_email")]
+    #[validate(email, length(max = 254))]
+    pub email: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct ResetPasswordRequest {
+    #[serde(deserialize_with = "deserialize_email")]
+    pub email: String,
+    pub code: String,
+    #[validate(custom(function = validate_password))]
+    pub password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct ChangePasswordRequest {
+    /// Ignored for an account without a password.
+    #[serde(default)]
+    #[validate(length(max = 256))]
+    pub current_password: String,
+    #[validate(custom(function = validate_password))]
+    pub password: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct UpdateProfileRequest {
+    #[serde(deserialize_with = "trim_string")]
+    #[validate(length(min = 1, max = 100))]
+    pub name: String,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct VerifyEmailRequest {
+    pub code: String,
+}
+
+fn validate_password(password: &str) -> Result<(), ValidationError> {
+    if (8..=256).contains(&password.chars().count()) {
+        return Ok(());
+    }
+    Err(create_validation_error("password", "expected 8 to 256 characters"))
 }
 
 pub fn normalize_email(email: &str) -> String {

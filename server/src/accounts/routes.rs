@@ -4,7 +4,8 @@ use actix_web::{HttpRequest, HttpResponse, get, post};
 use uuid::Uuid;
 
 use super::access::{AuthenticatedUser, load_user};
-use super::model::{Account, AuthResponse, RegisterRequest, SignInRequest};
+use super::google_sign_in::resolve_google_user;
+use super::model::{Account, AuthResponse, GoogleSignInRequest, RegisterRequest, SignInRequest};
 use super::password::{hash_password, verify_password};
 use super::queries;
 use super::session_token::encode_session_token;
@@ -67,6 +68,25 @@ pub async fn sign_in(
     }
 }
 
+/// Signs in with a Google ID token, creating or linking the account if necessary.
+#[utoipa::path(tag = "auth", security(()), request_body = GoogleSignInRequest,
+    responses((status = OK, body = AuthResponse)))]
+#[post("/auth/google")]
+pub async fn sign_in_with_google(
+    state: Data<AppState>,
+    request: HttpRequest,
+    ValidJson(body): ValidJson<GoogleSignInRequest>,
+) -> ApiResult<Json<AuthResponse>> {
+    check_address_rate(&state, &request)?;
+    let google = state
+        .google
+        .as_ref()
+        .ok_or_else(|| ApiError::not_configured("google_not_configured", "GOOGLE_CLIENT_IDS"))?;
+    let identity = google.verify_token(&body.id_token, state.clock.now()).await?;
+    let user_id = resolve_google_user(&state, &identity, body.code.as_deref()).await?;
+    Ok(Json(create_session(&state, user_id).await?))
+}
+
 /// Revokes the session of the bearer token.
 #[utoipa::path(tag = "auth", responses((status = NO_CONTENT)))]
 #[post("/auth/logout")]
@@ -87,10 +107,17 @@ pub async fn get_account(user: AuthenticatedUser) -> Json<Account> {
     Json(user.account)
 }
 
-async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<AuthResponse> {
+pub(super) async fn create_session(state: &AppState, user_id: Uuid) -> ApiResult<AuthResponse> {
     let session_id =
         queries::insert_session(&mut *state.pool.acquire().await?, user_id, state.clock.now())
-            .await?;
+            .await?
+            .ok_or_else(|| {
+                ApiError::new(
+                    StatusCode::UNAUTHORIZED,
+                    "account_deactivated",
+                    "the user is inactive",
+                )
+            })?;
     Ok(AuthResponse {
         token: encode_session_token(&state.config.secret_key, session_id)?,
         account: load_user(state, session_id).await?.account,

@@ -1,6 +1,8 @@
+use super::escalation::schedule_escalation;
 use super::model::{
     NewNotification, NotificationKind, NotificationTarget, Recipients, STAFF_LANGUAGE,
 };
+use super::push::enqueue_pushes;
 use super::queries::{self, NotificationContent, Subject};
 use crate::localization::translate;
 use crate::realtime::change::Change;
@@ -35,8 +37,14 @@ pub async fn notify(
         body: render_body(kind, notification.detail, &subject),
         subject,
     };
-    for id in queries::upsert_notifications(transaction, workspace_id, &user_ids, &content).await? {
-        transaction.publish_change(workspace_id, Change::NotificationCreated(id));
+    let notification_ids =
+        queries::upsert_notifications(transaction, workspace_id, &user_ids, &content).await?;
+    for id in &notification_ids {
+        transaction.publish_change(workspace_id, Change::NotificationCreated(*id));
+    }
+    enqueue_pushes(transaction, &notification_ids, kind).await?;
+    if let (NotificationKind::Handoff, NotificationTarget::Conversation(id)) = (kind, target) {
+        schedule_escalation(transaction, id).await?;
     }
     Ok(())
 }

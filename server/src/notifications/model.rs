@@ -1,7 +1,9 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
+use validator::{Validate, ValidationError};
 
+use crate::http::validation::create_validation_error;
 use crate::workspaces::model::WorkspaceId;
 
 /// The language of notifications and mail for the team: that of the app.
@@ -107,10 +109,42 @@ pub struct NewNotification<'a> {
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Notification {
+    /// The same over the WebSocket and through APNs.
+    pub id: Uuid,
     /// A phone replaces the displayed notification that has the same key.
     pub collapse_key: String,
     pub category: NotificationCategory,
     pub title: String,
     pub body: String,
     pub target: Option<NotificationTarget>,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NotificationSettings {
+    /// The master switch.
+    pub push_enabled: bool,
+    pub muted_categories: Vec<NotificationCategory>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateNotificationSettingsRequest {
+    pub push_enabled: Option<bool>,
+    #[validate(length(max = 20))]
+    pub muted_categories: Option<Vec<NotificationCategory>>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct RegisterDeviceRequest {
+    #[validate(custom(function = validate_device_token))]
+    pub token: String,
+}
+
+/// The token becomes a path segment of the APNs URL.
+fn validate_device_token(token: &str) -> Result<(), ValidationError> {
+    if (1..=400).contains(&token.len()) && token.bytes().all(|byte| byte.is_ascii_hexdigit()) {
+        return Ok(());
+    }
+    Err(create_validation_error("invalid", "expected 1 to 400 hexadecimal digits"))
 }

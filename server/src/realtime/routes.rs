@@ -5,6 +5,7 @@ use actix_web::{HttpRequest, HttpResponse, get};
 use super::protocol::WebSocketFrames;
 use super::session::{MAX_FRAME_BYTES, RealtimeSession};
 use crate::accounts::access::{Member, load_member};
+use crate::accounts::queries::record_activity;
 use crate::error::{ApiError, ApiResult};
 use crate::state::AppState;
 
@@ -31,6 +32,7 @@ pub async fn open_web_socket(
     // Reloading after subscribing ensures that no access change falls between the two.
     let broadcasts = state.realtime.subscribe(member.workspace_id);
     let member = load_member(&state, member.session_id).await?;
+    record_activity(&mut *state.pool.acquire().await?, member.user_id, state.clock.now()).await?;
 
     actix_web::rt::spawn(RealtimeSession { state, member, socket }.run(frames, broadcasts));
     Ok(response)

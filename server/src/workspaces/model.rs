@@ -6,7 +6,7 @@ use validator::{Validate, ValidationError};
 
 use crate::billing::plan::PlanStatus;
 use crate::clock::Timestamp;
-use crate::http::validation::{create_validation_error, trim_string};
+use crate::http::validation::{create_validation_error, trim_optional_string, trim_string};
 use crate::localization::validate_language;
 use crate::money::validate_currency;
 
@@ -61,6 +61,40 @@ pub struct CreateWorkspaceRequest {
     pub time_zone: String,
     #[validate(custom(function = validate_language))]
     pub default_lang: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct BusinessProfile {
+    #[serde(flatten)]
+    pub workspace: Workspace,
+    pub is_currency_locked: bool,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct UpdateWorkspaceRequest {
+    #[serde(default, deserialize_with = "trim_optional_string")]
+    #[validate(length(min = 1, max = 100))]
+    pub name: Option<String>,
+    #[serde(default, deserialize_with = "trim_optional_string")]
+    #[validate(length(max = 300))]
+    pub address: Option<String>,
+    #[validate(custom(function = validate_country))]
+    pub country: Option<String>,
+    #[validate(custom(function = validate_currency))]
+    pub currency: Option<String>,
+    #[validate(custom(function = validate_time_zone))]
+    pub time_zone: Option<String>,
+    #[validate(custom(function = validate_language))]
+    pub default_lang: Option<String>,
+}
+
+fn validate_country(code: &str) -> Result<(), ValidationError> {
+    if code.len() == 2 && code.bytes().all(|byte| byte.is_ascii_uppercase()) {
+        return Ok(());
+    }
+    Err(create_validation_error("invalid", "expected an ISO 3166-1 alpha-2 code such as `AT`"))
 }
 
 pub fn validate_time_zone(name: &str) -> Result<(), ValidationError> {

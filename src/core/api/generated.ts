@@ -16,11 +16,15 @@ export const addTagTypes = [
   "deals",
   "team",
   "health",
-  "pages",
   "account",
+  "pages",
+  "devices",
+  "notifications",
   "payments",
   "quotes",
+  "billing",
   "webhooks",
+  "workspaceExport",
   "realtime",
 ] as const;
 const injectedRtkApi = api
@@ -52,6 +56,28 @@ const injectedRtkApi = api
           providesTags: ["inboxCounts"],
         },
       ),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/forgot-password`,
+          method: "POST",
+          body: queryArg.forgotPasswordRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
+      signInWithGoogle: build.mutation<
+        SignInWithGoogleApiResponse,
+        SignInWithGoogleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/google`,
+          method: "POST",
+          body: queryArg.googleSignInRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/login`,
@@ -74,6 +100,17 @@ const injectedRtkApi = api
           invalidatesTags: ["auth"],
         },
       ),
+      resetPassword: build.mutation<
+        ResetPasswordApiResponse,
+        ResetPasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/reset-password`,
+          method: "POST",
+          body: queryArg.resetPasswordRequest,
+        }),
+        invalidatesTags: ["auth"],
+      }),
       getAvatar: build.query<GetAvatarApiResponse, GetAvatarApiArg>({
         query: (queryArg) => ({
           url: `/avatars/${encodeURIComponent(String(queryArg.id))}`,
@@ -445,10 +482,84 @@ const injectedRtkApi = api
         query: () => ({ url: `/departments` }),
         providesTags: ["team"],
       }),
+      createDepartment: build.mutation<
+        CreateDepartmentApiResponse,
+        CreateDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/departments`,
+          method: "POST",
+          body: queryArg.departmentRequest,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      deleteDepartment: build.mutation<
+        DeleteDepartmentApiResponse,
+        DeleteDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/departments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["team"],
+      }),
+      updateDepartment: build.mutation<
+        UpdateDepartmentApiResponse,
+        UpdateDepartmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/departments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.departmentRequest,
+        }),
+        invalidatesTags: ["team"],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
       }),
+      listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
+        query: () => ({ url: `/invites` }),
+        providesTags: ["team"],
+      }),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites`,
+            method: "POST",
+            body: queryArg.createInviteRequest,
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/accept`,
+            method: "POST",
+            body: queryArg.acceptInviteRequest,
+          }),
+          invalidatesTags: ["account"],
+        },
+      ),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/invites/${encodeURIComponent(String(queryArg.id))}/resend`,
+            method: "POST",
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
       getLogoImage: build.query<GetLogoImageApiResponse, GetLogoImageApiArg>({
         query: (queryArg) => ({
           url: `/logos/${encodeURIComponent(String(queryArg.id))}`,
@@ -476,6 +587,86 @@ const injectedRtkApi = api
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
         providesTags: ["account"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
+      }),
+      updateProfile: build.mutation<
+        UpdateProfileApiResponse,
+        UpdateProfileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me`,
+          method: "PATCH",
+          body: queryArg.updateProfileRequest,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      registerDevice: build.mutation<
+        RegisterDeviceApiResponse,
+        RegisterDeviceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/device`,
+          method: "POST",
+          body: queryArg.registerDeviceRequest,
+        }),
+        invalidatesTags: ["devices"],
+      }),
+      sendTestNotification: build.mutation<
+        SendTestNotificationApiResponse,
+        SendTestNotificationApiArg
+      >({
+        query: () => ({ url: `/me/device/test`, method: "POST" }),
+        invalidatesTags: ["devices"],
+      }),
+      getNotificationSettings: build.query<
+        GetNotificationSettingsApiResponse,
+        GetNotificationSettingsApiArg
+      >({
+        query: () => ({ url: `/me/notifications` }),
+        providesTags: ["notifications"],
+      }),
+      updateNotificationSettings: build.mutation<
+        UpdateNotificationSettingsApiResponse,
+        UpdateNotificationSettingsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notifications`,
+          method: "PATCH",
+          body: queryArg.updateNotificationSettingsRequest,
+        }),
+        invalidatesTags: ["notifications"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/password`,
+          method: "POST",
+          body: queryArg.changePasswordRequest,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      sendVerificationCode: build.mutation<
+        SendVerificationCodeApiResponse,
+        SendVerificationCodeApiArg
+      >({
+        query: () => ({ url: `/me/verification-code`, method: "POST" }),
+        invalidatesTags: ["auth"],
+      }),
+      verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
+        query: (queryArg) => ({
+          url: `/me/verify-email`,
+          method: "POST",
+          body: queryArg.verifyEmailRequest,
+        }),
+        invalidatesTags: ["account"],
       }),
       retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>(
         {
@@ -706,9 +897,108 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["deals"],
       }),
+      getSubscription: build.query<
+        GetSubscriptionApiResponse,
+        GetSubscriptionApiArg
+      >({
+        query: () => ({ url: `/subscription` }),
+        providesTags: ["billing"],
+      }),
+      updateDowngradeSelection: build.mutation<
+        UpdateDowngradeSelectionApiResponse,
+        UpdateDowngradeSelectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/subscription`,
+          method: "PATCH",
+          body: queryArg.downgradeSelection,
+        }),
+        invalidatesTags: ["billing"],
+      }),
+      submitPurchase: build.mutation<
+        SubmitPurchaseApiResponse,
+        SubmitPurchaseApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/subscription/purchases`,
+          method: "POST",
+          body: queryArg.purchaseReceipt,
+        }),
+        invalidatesTags: ["billing"],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["team"],
+      }),
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+            method: "PATCH",
+            body: queryArg.updateMemberRequest,
+          }),
+          invalidatesTags: ["team"],
+        },
+      ),
+      deactivateMember: build.mutation<
+        DeactivateMemberApiResponse,
+        DeactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/deactivate`,
+          method: "POST",
+          body: queryArg.deactivateMemberRequest,
+        }),
+        invalidatesTags: ["team"],
+      }),
+      reactivateMember: build.mutation<
+        ReactivateMemberApiResponse,
+        ReactivateMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/reactivate`,
+          method: "POST",
+        }),
+        invalidatesTags: ["team"],
+      }),
+      transferOwnership: build.mutation<
+        TransferOwnershipApiResponse,
+        TransferOwnershipApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/transfer-ownership`,
+          method: "POST",
+        }),
+        invalidatesTags: ["account"],
+      }),
+      getMemberWorkload: build.query<
+        GetMemberWorkloadApiResponse,
+        GetMemberWorkloadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}/workload`,
+        }),
+        providesTags: ["team"],
+      }),
+      receiveAppStoreNotification: build.mutation<
+        ReceiveAppStoreNotificationApiResponse,
+        ReceiveAppStoreNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/app-store`,
+          method: "POST",
+          body: queryArg.appStoreNotification,
+        }),
+        invalidatesTags: ["webhooks"],
       }),
       verifyWebhook: build.query<VerifyWebhookApiResponse, VerifyWebhookApiArg>(
         {
@@ -744,6 +1034,49 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["webhooks"],
       }),
+      receivePlayStoreNotification: build.mutation<
+        ReceivePlayStoreNotificationApiResponse,
+        ReceivePlayStoreNotificationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/webhooks/play-store`,
+          method: "POST",
+          body: queryArg.playStoreNotification,
+        }),
+        invalidatesTags: ["webhooks"],
+      }),
+      getBusinessProfile: build.query<
+        GetBusinessProfileApiResponse,
+        GetBusinessProfileApiArg
+      >({
+        query: () => ({ url: `/workspace` }),
+        providesTags: ["account"],
+      }),
+      deleteWorkspace: build.mutation<
+        DeleteWorkspaceApiResponse,
+        DeleteWorkspaceApiArg
+      >({
+        query: () => ({ url: `/workspace`, method: "DELETE" }),
+        invalidatesTags: ["auth"],
+      }),
+      updateWorkspace: build.mutation<
+        UpdateWorkspaceApiResponse,
+        UpdateWorkspaceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/workspace`,
+          method: "PATCH",
+          body: queryArg.updateWorkspaceRequest,
+        }),
+        invalidatesTags: ["account"],
+      }),
+      exportWorkspace: build.query<
+        ExportWorkspaceApiResponse,
+        ExportWorkspaceApiArg
+      >({
+        query: () => ({ url: `/workspace/export` }),
+        providesTags: ["workspaceExport"],
+      }),
       createWorkspace: build.mutation<
         CreateWorkspaceApiResponse,
         CreateWorkspaceApiArg
@@ -774,6 +1107,15 @@ export type UpdateAiSettingsApiArg = {
 };
 export type GetAiActivityApiResponse = /** status 200 undefined */ AiActivity;
 export type GetAiActivityApiArg = void;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = {
+  forgotPasswordRequest: ForgotPasswordRequest;
+};
+export type SignInWithGoogleApiResponse =
+  /** status 200 undefined */ AuthResponse;
+export type SignInWithGoogleApiArg = {
+  googleSignInRequest: GoogleSignInRequest;
+};
 export type SignInApiResponse = /** status 200 undefined */ AuthResponse;
 export type SignInApiArg = {
   signInRequest: SignInRequest;
@@ -783,6 +1125,10 @@ export type SignOutApiArg = void;
 export type RegisterUserApiResponse = /** status 201 undefined */ AuthResponse;
 export type RegisterUserApiArg = {
   registerRequest: RegisterRequest;
+};
+export type ResetPasswordApiResponse = /** status 200 undefined */ AuthResponse;
+export type ResetPasswordApiArg = {
+  resetPasswordRequest: ResetPasswordRequest;
 };
 export type GetAvatarApiResponse = /** status 200 undefined */ Blob;
 export type GetAvatarApiArg = {
@@ -983,8 +1329,41 @@ export type UpdateDealApiArg = {
 export type ListDepartmentsApiResponse =
   /** status 200 undefined */ PageDepartment;
 export type ListDepartmentsApiArg = void;
+export type CreateDepartmentApiResponse =
+  /** status 201 undefined */ Department;
+export type CreateDepartmentApiArg = {
+  departmentRequest: DepartmentRequest;
+};
+export type DeleteDepartmentApiResponse = unknown;
+export type DeleteDepartmentApiArg = {
+  id: string;
+};
+export type UpdateDepartmentApiResponse =
+  /** status 200 undefined */ Department;
+export type UpdateDepartmentApiArg = {
+  id: string;
+  departmentRequest: DepartmentRequest;
+};
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type ListInvitesApiResponse = /** status 200 undefined */ PageInvite;
+export type ListInvitesApiArg = void;
+export type CreateInviteApiResponse = /** status 201 undefined */ Invite;
+export type CreateInviteApiArg = {
+  createInviteRequest: CreateInviteRequest;
+};
+export type AcceptInviteApiResponse = /** status 200 undefined */ Account;
+export type AcceptInviteApiArg = {
+  acceptInviteRequest: AcceptInviteRequest;
+};
+export type RevokeInviteApiResponse = unknown;
+export type RevokeInviteApiArg = {
+  id: string;
+};
+export type ResendInviteApiResponse = /** status 200 undefined */ Invite;
+export type ResendInviteApiArg = {
+  id: string;
+};
 export type GetLogoImageApiResponse = /** status 200 undefined */ Blob;
 export type GetLogoImageApiArg = {
   id: string;
@@ -999,6 +1378,37 @@ export type ReplaceLostReasonsApiArg = {
 };
 export type GetAccountApiResponse = /** status 200 undefined */ Account;
 export type GetAccountApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type UpdateProfileApiResponse = /** status 200 undefined */ Account;
+export type UpdateProfileApiArg = {
+  updateProfileRequest: UpdateProfileRequest;
+};
+export type RegisterDeviceApiResponse = unknown;
+export type RegisterDeviceApiArg = {
+  registerDeviceRequest: RegisterDeviceRequest;
+};
+export type SendTestNotificationApiResponse =
+  /** status 200 undefined */ Notification;
+export type SendTestNotificationApiArg = void;
+export type GetNotificationSettingsApiResponse =
+  /** status 200 undefined */ NotificationSettings;
+export type GetNotificationSettingsApiArg = void;
+export type UpdateNotificationSettingsApiResponse =
+  /** status 200 undefined */ NotificationSettings;
+export type UpdateNotificationSettingsApiArg = {
+  updateNotificationSettingsRequest: UpdateNotificationSettingsRequest;
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  changePasswordRequest: ChangePasswordRequest;
+};
+export type SendVerificationCodeApiResponse = unknown;
+export type SendVerificationCodeApiArg = void;
+export type VerifyEmailApiResponse = unknown;
+export type VerifyEmailApiArg = {
+  verifyEmailRequest: VerifyEmailRequest;
+};
 export type RetryMessageApiResponse = /** status 200 undefined */ Message;
 export type RetryMessageApiArg = {
   id: string;
@@ -1121,8 +1531,51 @@ export type UpdateStageApiArg = {
   id: string;
   updateStageRequest: UpdateStageRequest;
 };
+export type GetSubscriptionApiResponse =
+  /** status 200 undefined */ Subscription;
+export type GetSubscriptionApiArg = void;
+export type UpdateDowngradeSelectionApiResponse = unknown;
+export type UpdateDowngradeSelectionApiArg = {
+  downgradeSelection: DowngradeSelection;
+};
+export type SubmitPurchaseApiResponse =
+  /** status 200 undefined */ Subscription;
+export type SubmitPurchaseApiArg = {
+  purchaseReceipt: PurchaseReceipt;
+};
 export type ListMembersApiResponse = /** status 200 undefined */ PageUser;
 export type ListMembersApiArg = void;
+export type RemoveMemberApiResponse = unknown;
+export type RemoveMemberApiArg = {
+  id: string;
+};
+export type UpdateMemberApiResponse = /** status 200 undefined */ User;
+export type UpdateMemberApiArg = {
+  id: string;
+  updateMemberRequest: UpdateMemberRequest;
+};
+export type DeactivateMemberApiResponse = unknown;
+export type DeactivateMemberApiArg = {
+  id: string;
+  deactivateMemberRequest: DeactivateMemberRequest;
+};
+export type ReactivateMemberApiResponse = unknown;
+export type ReactivateMemberApiArg = {
+  id: string;
+};
+export type TransferOwnershipApiResponse = unknown;
+export type TransferOwnershipApiArg = {
+  id: string;
+};
+export type GetMemberWorkloadApiResponse =
+  /** status 200 undefined */ MemberWorkload;
+export type GetMemberWorkloadApiArg = {
+  id: string;
+};
+export type ReceiveAppStoreNotificationApiResponse = unknown;
+export type ReceiveAppStoreNotificationApiArg = {
+  appStoreNotification: AppStoreNotification;
+};
 export type VerifyWebhookApiResponse = /** status 200 undefined */ string;
 export type VerifyWebhookApiArg = {
   "hub.verify_token": string;
@@ -1136,6 +1589,21 @@ export type ReceivePaymentCallbackApiResponse = unknown;
 export type ReceivePaymentCallbackApiArg = {
   paymentCallback: PaymentCallback;
 };
+export type ReceivePlayStoreNotificationApiResponse = unknown;
+export type ReceivePlayStoreNotificationApiArg = {
+  playStoreNotification: PlayStoreNotification;
+};
+export type GetBusinessProfileApiResponse =
+  /** status 200 undefined */ BusinessProfile;
+export type GetBusinessProfileApiArg = void;
+export type DeleteWorkspaceApiResponse = unknown;
+export type DeleteWorkspaceApiArg = void;
+export type UpdateWorkspaceApiResponse = /** status 200 undefined */ Workspace;
+export type UpdateWorkspaceApiArg = {
+  updateWorkspaceRequest: UpdateWorkspaceRequest;
+};
+export type ExportWorkspaceApiResponse = /** status 200 undefined */ Blob;
+export type ExportWorkspaceApiArg = void;
 export type CreateWorkspaceApiResponse = /** status 201 undefined */ Workspace;
 export type CreateWorkspaceApiArg = {
   createWorkspaceRequest: CreateWorkspaceRequest;
@@ -1167,6 +1635,9 @@ export type AiActivity = {
   bookingCount: number;
   replyCount: number;
 };
+export type ForgotPasswordRequest = {
+  email: string;
+};
 export type Permissions = {
   editCatalog: boolean;
   editPipeline: boolean;
@@ -1180,6 +1651,8 @@ export type User = {
   departmentIds: string[];
   email: string;
   id: string;
+  /** The account is closed; the user remains as the author of records. */
+  isDeleted: boolean;
   name: string;
   pushEnabled: boolean;
   role: Role;
@@ -1203,12 +1676,19 @@ export type Workspace = {
   timeZone: string;
 };
 export type Account = {
+  hasPassword: boolean;
+  isEmailVerified: boolean;
   permissions: Permissions;
   user: User;
   workspace?: Workspace | null;
 };
 export type AuthResponse = Account & {
   token: string;
+};
+export type GoogleSignInRequest = {
+  /** The emailed code, after a `link_code_required` error. */
+  code?: string | null;
+  idToken: string;
 };
 export type SignInRequest = {
   email: string;
@@ -1217,6 +1697,11 @@ export type SignInRequest = {
 export type RegisterRequest = {
   email: string;
   name: string;
+  password: string;
+};
+export type ResetPasswordRequest = {
+  code: string;
+  email: string;
   password: string;
 };
 export type BusinessLogo = {
@@ -1864,8 +2349,110 @@ export type PageDepartment = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
+export type Department = {
+  id: string;
+  /** Receives the conversations that have no other department. */
+  isDefault: boolean;
+  name: string;
+  permissions: Permissions;
+  workspaceId: WorkspaceId;
+};
+export type PermissionChanges = {
+  editCatalog?: boolean | null;
+  editPipeline?: boolean | null;
+  viewAllConversations?: boolean | null;
+  viewReports?: boolean | null;
+};
+export type DepartmentRequest = {
+  /** The channels whose new conversations start in this department. */
+  channelIds?: string[] | null;
+  memberIds?: string[] | null;
+  name?: string | null;
+  permissions?: PermissionChanges;
+};
+export type PageInvite = {
+  items: {
+    code: string;
+    departmentIds: string[];
+    email: string;
+    expiresAt: Timestamp;
+    id: string;
+    /** An expired invite reserves no seat. */
+    isExpired: boolean;
+    role: Role;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type Invite = {
+  code: string;
+  departmentIds: string[];
+  email: string;
+  expiresAt: Timestamp;
+  id: string;
+  /** An expired invite reserves no seat. */
+  isExpired: boolean;
+  role: Role;
+};
+export type CreateInviteRequest = {
+  /** Defaults to the default department. */
+  departmentIds?: string[];
+  email: string;
+  role?: Role | null;
+};
+export type AcceptInviteRequest = {
+  code: string;
+};
 export type LostReasonList = {
   names: string[];
+};
+export type UpdateProfileRequest = {
+  name: string;
+};
+export type RegisterDeviceRequest = {
+  token: string;
+};
+export type NotificationCategory =
+  "messages" | "handoffs" | "mentions" | "appointments" | "reminders" | "sales";
+export type NotificationTarget =
+  | {
+      id: string;
+      type: "conversation";
+    }
+  | {
+      id: string;
+      type: "appointment";
+    }
+  | {
+      id: string;
+      type: "customer";
+    };
+export type Notification = {
+  body: string;
+  category: NotificationCategory;
+  /** A phone replaces the displayed notification that has the same key. */
+  collapseKey: string;
+  /** The same over the WebSocket and through APNs. */
+  id: string;
+  target?: NotificationTarget | null;
+  title: string;
+};
+export type NotificationSettings = {
+  mutedCategories: NotificationCategory[];
+  /** The master switch. */
+  pushEnabled: boolean;
+};
+export type UpdateNotificationSettingsRequest = {
+  mutedCategories?: NotificationCategory[] | null;
+  pushEnabled?: boolean | null;
+};
+export type ChangePasswordRequest = {
+  /** Ignored for an account without a password. */
+  currentPassword?: string;
+  password: string;
+};
+export type VerifyEmailRequest = {
+  code: string;
 };
 export type PaymentLinkStatus = "created" | "paid" | "expired";
 export type PagePaymentLink = {
@@ -2084,12 +2671,33 @@ export type UpdateStageRequest = {
   order?: number | null;
   probabilityPct?: number | null;
 };
+export type BillingStore = "app_store" | "play_store";
+export type Subscription = {
+  expiresAt?: Timestamp | null;
+  /** Set while a downgrade waits for the renewal. */
+  renewalSeats?: number | null;
+  retainedChannelIds: string[];
+  retainedUserIds: string[];
+  store?: BillingStore | null;
+  willRenew: boolean;
+};
+export type DowngradeSelection = {
+  retainedChannelIds: string[];
+  retainedUserIds: string[];
+};
+export type PurchaseReceipt = {
+  /** StoreKit's signed transaction or Google Play's purchase token. */
+  receipt: string;
+  store: BillingStore;
+};
 export type PageUser = {
   items: {
     active: boolean;
     departmentIds: string[];
     email: string;
     id: string;
+    /** The account is closed; the user remains as the author of records. */
+    isDeleted: boolean;
     name: string;
     pushEnabled: boolean;
     role: Role;
@@ -2100,10 +2708,45 @@ export type PageUser = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
+export type UpdateMemberRequest = {
+  departmentIds?: string[] | null;
+  role?: Role | null;
+};
+export type DeactivateMemberRequest = {
+  /** Leaves the appointments that overlap the successor's with the member, instead of failing. */
+  skipOverlaps?: boolean;
+  /** Takes the open deals and future appointments. Defaults to the owner. */
+  successorId?: string | null;
+};
+export type MemberWorkload = {
+  conversationCount: number;
+  futureAppointmentCount: number;
+  openDealCount: number;
+};
+export type AppStoreNotification = {
+  signedPayload: string;
+};
 export type PaymentCallback = {
   amount: string;
   currency: string;
   paymentLinkId: string;
+};
+export type PubSubMessage = {
+  data: string;
+};
+export type PlayStoreNotification = {
+  message: PubSubMessage;
+};
+export type BusinessProfile = Workspace & {
+  isCurrencyLocked: boolean;
+};
+export type UpdateWorkspaceRequest = {
+  address?: string | null;
+  country?: string | null;
+  currency?: string | null;
+  defaultLang?: string | null;
+  name?: string | null;
+  timeZone?: string | null;
 };
 export type CreateWorkspaceRequest = {
   currency: string;
@@ -2116,29 +2759,6 @@ export type SendMessageCommand = SendMessageRequest & {
 };
 export type ClientCommand = SendMessageCommand & {
   type: "message:send";
-};
-export type NotificationCategory =
-  "messages" | "handoffs" | "mentions" | "appointments" | "reminders" | "sales";
-export type NotificationTarget =
-  | {
-      id: string;
-      type: "conversation";
-    }
-  | {
-      id: string;
-      type: "appointment";
-    }
-  | {
-      id: string;
-      type: "customer";
-    };
-export type Notification = {
-  body: string;
-  category: NotificationCategory;
-  /** A phone replaces the displayed notification that has the same key. */
-  collapseKey: string;
-  target?: NotificationTarget | null;
-  title: string;
 };
 export type ServerEvent =
   | {
@@ -2192,9 +2812,12 @@ export const {
   useUpdateAiSettingsMutation,
   useGetAiActivityQuery,
   useLazyGetAiActivityQuery,
+  useRequestPasswordResetMutation,
+  useSignInWithGoogleMutation,
   useSignInMutation,
   useSignOutMutation,
   useRegisterUserMutation,
+  useResetPasswordMutation,
   useGetAvatarQuery,
   useLazyGetAvatarQuery,
   useGetBusinessLogoQuery,
@@ -2251,8 +2874,17 @@ export const {
   useUpdateDealMutation,
   useListDepartmentsQuery,
   useLazyListDepartmentsQuery,
+  useCreateDepartmentMutation,
+  useDeleteDepartmentMutation,
+  useUpdateDepartmentMutation,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useListInvitesQuery,
+  useLazyListInvitesQuery,
+  useCreateInviteMutation,
+  useAcceptInviteMutation,
+  useRevokeInviteMutation,
+  useResendInviteMutation,
   useGetLogoImageQuery,
   useLazyGetLogoImageQuery,
   useGetLostReasonsQuery,
@@ -2260,6 +2892,16 @@ export const {
   useReplaceLostReasonsMutation,
   useGetAccountQuery,
   useLazyGetAccountQuery,
+  useDeleteAccountMutation,
+  useUpdateProfileMutation,
+  useRegisterDeviceMutation,
+  useSendTestNotificationMutation,
+  useGetNotificationSettingsQuery,
+  useLazyGetNotificationSettingsQuery,
+  useUpdateNotificationSettingsMutation,
+  useChangePasswordMutation,
+  useSendVerificationCodeMutation,
+  useVerifyEmailMutation,
   useRetryMessageMutation,
   useGetPaymentPageQuery,
   useLazyGetPaymentPageQuery,
@@ -2298,12 +2940,31 @@ export const {
   useCreateStageMutation,
   useDeleteStageMutation,
   useUpdateStageMutation,
+  useGetSubscriptionQuery,
+  useLazyGetSubscriptionQuery,
+  useUpdateDowngradeSelectionMutation,
+  useSubmitPurchaseMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
+  useRemoveMemberMutation,
+  useUpdateMemberMutation,
+  useDeactivateMemberMutation,
+  useReactivateMemberMutation,
+  useTransferOwnershipMutation,
+  useGetMemberWorkloadQuery,
+  useLazyGetMemberWorkloadQuery,
+  useReceiveAppStoreNotificationMutation,
   useVerifyWebhookQuery,
   useLazyVerifyWebhookQuery,
   useReceiveWebhookMutation,
   useReceivePaymentCallbackMutation,
+  useReceivePlayStoreNotificationMutation,
+  useGetBusinessProfileQuery,
+  useLazyGetBusinessProfileQuery,
+  useDeleteWorkspaceMutation,
+  useUpdateWorkspaceMutation,
+  useExportWorkspaceQuery,
+  useLazyExportWorkspaceQuery,
   useCreateWorkspaceMutation,
   useOpenWebSocketQuery,
   useLazyOpenWebSocketQuery,
