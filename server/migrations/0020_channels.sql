@@ -13,6 +13,7 @@ CREATE TABLE channels (
     encrypted_access_token bytea,
     -- Null if the token does not expire or its expiry is unknown.
     token_expires_at timestamptz,
+    token_checked_at timestamptz,
     -- When the platform rejected the token.
     error_at timestamptz,
     -- Null selects the workspace's default department.

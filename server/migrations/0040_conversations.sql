@@ -99,6 +99,7 @@ CREATE TABLE messages (
     context jsonb,
     reply_to_id uuid,
     customer_reaction text,
+    reacted_at timestamptz,
     business_reaction text,
     edited_at timestamptz,
     is_deleted boolean NOT NULL DEFAULT false,

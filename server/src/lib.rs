@@ -27,6 +27,7 @@ pub mod money;
 pub mod notifications;
 pub mod payments;
 pub mod phone;
+pub mod quick_replies;
 pub mod quotes;
 pub mod realtime;
 pub mod search;

@@ -28,6 +28,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::accounts::configure_routes(config);
     crate::assistant::configure_routes(config);
     crate::billing::configure_routes(config);
+    crate::attachments::configure_routes(config);
     crate::catalog::configure_routes(config);
     crate::channels::configure_routes(config);
     crate::conversations::configure_routes(config);
@@ -39,9 +40,11 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::notifications::configure_routes(config);
     crate::payments::configure_routes(config);
     crate::quotes::configure_routes(config);
+    crate::quick_replies::configure_routes(config);
     crate::realtime::configure_routes(config);
     crate::spreadsheets::configure_routes(config);
     crate::team::configure_routes(config);
+    crate::templates::configure_routes(config);
     crate::workspaces::configure_routes(config);
 }
 
@@ -49,6 +52,8 @@ pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
     crate::assistant::register_jobs(&mut registry);
     crate::billing::register_jobs(&mut registry);
+    crate::attachments::register_jobs(&mut registry);
+    crate::channels::register_jobs(&mut registry);
     crate::customers::register_jobs(&mut registry);
     crate::http::register_jobs(&mut registry);
     crate::mail::register_jobs(&mut registry);
@@ -56,6 +61,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::notifications::register_jobs(&mut registry);
     crate::spreadsheets::register_jobs(&mut registry);
     crate::workspaces::register_jobs(&mut registry);
+    crate::templates::register_jobs(&mut registry);
     registry
 }
 

@@ -53,17 +53,23 @@ pub async fn read_uploaded_image(multipart: Multipart, max_size_pixels: u32) -> 
         })
 }
 
-fn convert_image(bytes: &[u8], max_size_pixels: u32) -> ImageResult<Vec<u8>> {
+/// Decodes within a memory limit and applies the EXIF orientation.
+pub fn decode_image(bytes: &[u8]) -> ImageResult<DynamicImage> {
     let mut decoder = ImageReader::new(Cursor::new(bytes)).with_guessed_format()?.into_decoder()?;
     let mut limits = Limits::default();
     limits.max_alloc = Some(MAX_DECODED_IMAGE_BYTES);
     limits.reserve(decoder.total_bytes())?;
     let orientation = decoder.orientation()?;
     let mut image = DynamicImage::from_decoder(decoder)?;
+    image.apply_orientation(orientation);
+    Ok(image)
+}
+
+pub fn convert_image(bytes: &[u8], max_size_pixels: u32) -> ImageResult<Vec<u8>> {
+    let mut image = decode_image(bytes)?;
     if image.width().max(image.height()) > max_size_pixels {
         image = image.thumbnail(max_size_pixels, max_size_pixels);
     }
-    image.apply_orientation(orientation);
     let mut png = Cursor::new(Vec::new());
     image.write_to(&mut png, ImageFormat::Png)?;
     Ok(png.into_inner())

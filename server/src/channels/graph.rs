@@ -2,14 +2,16 @@
 
 use std::time::Duration;
 
+use actix_web::http::StatusCode;
 use reqwest::{Client, Method, RequestBuilder};
 use serde::Deserialize;
 use serde::de::DeserializeOwned;
+use serde_json::Value;
 
 use super::config::MetaConfig;
 use crate::error::{ApiError, ApiResult};
 
-const GRAPH_API_VERSION: &str = "v26.0";
+pub(super) const GRAPH_API_VERSION: &str = "v26.0";
 const CONNECT_TIMEOUT: Duration = Duration::from_secs(5);
 const REQUEST_TIMEOUT: Duration = Duration::from_secs(15);
 
@@ -26,6 +28,20 @@ pub enum GraphError {
     OutcomeUnknown,
 }
 
+impl GraphError {
+    pub const INVALID_TOKEN: Self = Self::Rejected { code: 190, subcode: None };
+
+    pub fn is_token_rejection(&self) -> bool {
+        matches!(self, Self::Rejected { code: 0 | 190, .. })
+    }
+}
+
+impl From<GraphError> for ApiError {
+    fn from(error: GraphError) -> Self {
+        Self::new(StatusCode::BAD_GATEWAY, "platform_unavailable", error.to_string())
+    }
+}
+
 #[derive(Deserialize)]
 struct ErrorResponse {
     error: ErrorDetails,
@@ -38,7 +54,7 @@ struct ErrorDetails {
 }
 
 pub struct GraphClient {
-    http_client: Client,
+    pub(super) http_client: Client,
     config: Option<MetaConfig>,
 }
 
@@ -59,15 +75,46 @@ impl GraphClient {
     }
 
     /// `path` follows the API version and has no leading slash.
-    pub fn build_request(
+    pub async fn get<T: DeserializeOwned>(
+        &self,
+        path: &str,
+        access_token: &str,
+        query: &[(&str, &str)],
+    ) -> Result<T, GraphError> {
+        send_graph_request(self.build_request(Method::GET, path, access_token)?.query(query)).await
+    }
+
+    pub async fn post<T: DeserializeOwned>(
+        &self,
+        path: &str,
+        access_token: &str,
+        body: &Value,
+    ) -> Result<T, GraphError> {
+        send_graph_request(self.build_request(Method::POST, path, access_token)?.json(body)).await
+    }
+
+    fn build_request(
         &self,
         method: Method,
         path: &str,
         access_token: &str,
-    ) -> ApiResult<RequestBuilder> {
-        let url = format!("{}/{GRAPH_API_VERSION}/{path}", self.require_config()?.graph_url);
-        Ok(self.http_client.request(method, url).bearer_auth(access_token))
+    ) -> Result<RequestBuilder, GraphError> {
+        let config = self.config.as_ref().ok_or(GraphError::Unreachable)?;
+        let base_url = if is_instagram_login_token(access_token) {
+            &config.instagram_graph_url
+        } else {
+            &config.graph_url
+        };
+        Ok(self
+            .http_client
+            .request(method, format!("{base_url}/{GRAPH_API_VERSION}/{path}"))
+            .bearer_auth(access_token))
     }
+}
+
+/// Instagram Login issues tokens that only Instagram's own Graph host accepts.
+pub fn is_instagram_login_token(access_token: &str) -> bool {
+    access_token.starts_with("IG")
 }
 
 pub async fn send_graph_request<T: DeserializeOwned>(

@@ -16,6 +16,16 @@ pub enum Platform {
     Messenger,
 }
 
+impl Platform {
+    pub fn get_name(self) -> &'static str {
+        match self {
+            Self::WhatsApp => "WhatsApp",
+            Self::Instagram => "Instagram",
+            Self::Messenger => "Messenger",
+        }
+    }
+}
+
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "channel_status", rename_all = "lowercase")]
@@ -38,27 +48,30 @@ pub struct Channel {
     pub status: ChannelStatus,
     pub default_department_id: Option<Uuid>,
     pub connected_at: Timestamp,
+    /// When the status became `error`.
+    pub error_at: Option<Timestamp>,
 }
 
 #[derive(Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateChannelRequest {
     pub platform: Platform,
-    /// WhatsApp's phone number ID.
+    /// The phone number ID, Page ID or Instagram account ID.
     #[serde(deserialize_with = "trim_string")]
     #[validate(custom(function = validate_graph_id))]
     pub external_id: String,
     #[serde(deserialize_with = "trim_string")]
     #[validate(length(min = 1, max = 2048), non_control_character)]
     pub access_token: String,
-    /// The WhatsApp Business account whose webhooks the app subscribes to.
+    /// The WhatsApp Business account, which webhooks and templates need, or an Instagram
+    /// account's Page.
     #[serde(default, deserialize_with = "trim_optional_string")]
     #[validate(custom(function = validate_graph_id))]
     pub business_account_id: Option<String>,
 }
 
 /// The id becomes a path segment of a Graph API URL.
-fn validate_graph_id(id: &str) -> Result<(), ValidationError> {
+pub fn validate_graph_id(id: &str) -> Result<(), ValidationError> {
     let is_allowed =
         |character: char| character.is_ascii_alphanumeric() || "_-".contains(character);
     if (1..=64).contains(&id.len()) && id.chars().all(is_allowed) {

@@ -20,5 +20,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(routes::sync_conversations)
         .service(routes::get_conversation)
         .service(routes::update_conversation)
-        .service(routes::mark_conversation_read);
+        .service(routes::open_conversation)
+        .service(routes::mark_conversation_read)
+        .service(routes::mark_conversation_unread);
 }

@@ -13,6 +13,7 @@ use crate::channels::model::{ChannelStatus, Platform};
 use crate::clock::Timestamp;
 use crate::customers::lead_score::LeadScore;
 use crate::messages::model::{Author, MessageContext, MessageStatus};
+use crate::search::conversations::SearchMatch;
 use crate::workspaces::model::WorkspaceId;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
@@ -59,6 +60,9 @@ pub struct Conversation {
     pub is_opted_out: bool,
     /// Increases with each change. A client discards a copy with a lower version.
     pub version: i64,
+    /// Only in search results, and there only if a message matched.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    pub search_match: Option<Box<SearchMatch>>,
     #[serde(skip)]
     pub plan_status: PlanStatus,
     #[serde(skip)]
@@ -85,4 +89,16 @@ pub struct UpdateConversationRequest {
     #[serde(default, with = "double_option")]
     pub assignee_id: Option<Option<Uuid>>,
     pub ai_enabled: Option<bool>,
+    /// An assignee who cannot see the new department is unassigned.
+    pub department_id: Option<Uuid>,
+    /// Closing also clears the unread count and the urgent flag.
+    pub status: Option<ConversationStatus>,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+#[serde(rename_all = "camelCase")]
+pub struct OpenConversationRequest {
+    pub customer_id: Uuid,
+    /// The WhatsApp channel to write from.
+    pub channel_id: Option<Uuid>,
 }

@@ -4,6 +4,7 @@ use uuid::Uuid;
 
 use super::model::Conversation;
 use super::queries::{list_customer_conversations, lock_conversation, lock_or_create_conversation};
+use crate::accounts::access::Member;
 use crate::channels::inbound::Contact;
 use crate::channels::model::{Channel, ChannelStatus, Platform};
 use crate::channels::queries::list_channels;
@@ -46,6 +47,25 @@ pub async fn open_whatsapp_conversation(
     lock_conversation(transaction, workspace_id, conversation_id)
         .await?
         .ok_or_else(|| ApiError::not_found("conversation"))
+}
+
+/// Lets a member start a conversation on a channel whose default department is hidden from them.
+pub async fn move_empty_conversation_to_member(
+    transaction: &mut Transaction<'_>,
+    member: &Member,
+    conversation_id: Uuid,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "UPDATE conversations SET department_id = coalesce(($2::uuid[])[1], department_id),
+                                  assignee_id = NULL
+         WHERE id = $1 AND department_id <> ALL($2)
+           AND NOT EXISTS (SELECT FROM messages WHERE conversation_id = $1)",
+        conversation_id,
+        &member.visible_department_ids,
+    )
+    .execute(&mut **transaction)
+    .await?;
+    Ok(())
 }
 
 async fn create_conversation(

@@ -2,12 +2,15 @@
 
 use uuid::Uuid;
 
-use super::model::{Conversation, UpdateConversationRequest};
+use super::model::{Conversation, ConversationStatus, UpdateConversationRequest};
 use crate::accounts::access::{Member, require_access};
 use crate::accounts::model::Role;
+use crate::billing::plan::PlanStatus;
+use crate::clock::Timestamp;
 use crate::error::{ApiError, ApiResult};
+use crate::messages::read_receipt::SendReadReceipt;
 use crate::realtime::change::Change;
-use crate::team::queries::can_member_view_department;
+use crate::team::queries::{can_member_view_department, list_departments};
 use crate::transaction::Transaction;
 
 pub async fn apply_conversation_update(
@@ -16,34 +19,87 @@ pub async fn apply_conversation_update(
     conversation: &Conversation,
     request: &UpdateConversationRequest,
 ) -> ApiResult<()> {
-    let assignee_id = request.assignee_id.unwrap_or(conversation.assignee_id);
+    let department_id = request.department_id.unwrap_or(conversation.department_id);
+    let mut assignee_id = request.assignee_id.unwrap_or(conversation.assignee_id);
     if assignee_id != conversation.assignee_id {
-        check_assignment(transaction, member, conversation, assignee_id).await?;
+        check_assignment(transaction, member, conversation, assignee_id, department_id).await?;
+    }
+    if department_id != conversation.department_id {
+        check_transfer(transaction, member, conversation, department_id).await?;
+        if let Some(user_id) = assignee_id
+            && !can_member_view_department(transaction, user_id, department_id).await?
+        {
+            assignee_id = None;
+        }
+        transaction.publish_change(member.workspace_id, Change::ConversationsRemoved);
     }
     sqlx::query!(
-        "UPDATE conversations SET assignee_id = $2, ai_enabled = $3 WHERE id = $1",
+        "UPDATE conversations SET assignee_id = $2, ai_enabled = $3, department_id = $4, status = $5
+         WHERE id = $1",
         conversation.id,
         assignee_id,
-        request.ai_enabled.unwrap_or(conversation.ai_enabled)
+        request.ai_enabled.unwrap_or(conversation.ai_enabled),
+        department_id,
+        request.status.unwrap_or(conversation.status),
     )
     .execute(&mut **transaction)
     .await?;
+    if request.status == Some(ConversationStatus::Closed) {
+        sqlx::query!(
+            "UPDATE conversations
+             SET unread_count = 0, is_urgent = false, handoff_reason = NULL, handoff_at = NULL
+             WHERE id = $1",
+            conversation.id,
+        )
+        .execute(&mut **transaction)
+        .await?;
+    }
     transaction.publish_change(member.workspace_id, Change::ConversationUpdated(conversation.id));
     Ok(())
 }
 
-pub async fn clear_unread_count(
+/// Marking as read also tells the customer's platform, unless the plan has expired.
+pub async fn set_unread(
     transaction: &mut Transaction<'_>,
     conversation: &Conversation,
+    is_unread: bool,
 ) -> sqlx::Result<()> {
-    if conversation.unread_count > 0 {
-        sqlx::query!("UPDATE conversations SET unread_count = 0 WHERE id = $1", conversation.id)
-            .execute(&mut **transaction)
-            .await?;
-        transaction.publish_change(
-            conversation.workspace_id,
-            Change::ConversationUpdated(conversation.id),
-        );
+    if is_unread == (conversation.unread_count > 0) {
+        return Ok(());
+    }
+    sqlx::query!(
+        "UPDATE conversations SET unread_count = $2 WHERE id = $1",
+        conversation.id,
+        i32::from(is_unread)
+    )
+    .execute(&mut **transaction)
+    .await?;
+    transaction
+        .publish_change(conversation.workspace_id, Change::ConversationUpdated(conversation.id));
+    if !is_unread && conversation.plan_status != PlanStatus::Expired {
+        transaction.enqueue_job(SendReadReceipt { conversation_id: conversation.id }).await?;
+    }
+    Ok(())
+}
+
+/// Records a reaction or a referral, which restarts the window on Messenger and Instagram.
+pub async fn record_interaction(
+    transaction: &mut Transaction<'_>,
+    conversation_id: Uuid,
+    occurred_at: Timestamp,
+) -> sqlx::Result<()> {
+    let workspace_id = sqlx::query_scalar!(
+        "UPDATE conversations SET last_interaction_at = greatest(last_interaction_at, $2)
+         WHERE id = $1 AND (SELECT platform FROM channels WHERE id = channel_id) <> 'whatsapp'
+         RETURNING workspace_id",
+        conversation_id,
+        occurred_at.min(transaction.now),
+    )
+    .fetch_optional(&mut **transaction)
+    .await?;
+    if let Some(workspace_id) = workspace_id {
+        transaction
+            .publish_change(workspace_id.into(), Change::ConversationUpdated(conversation_id));
     }
     Ok(())
 }
@@ -89,18 +145,39 @@ async fn check_assignment(
     member: &Member,
     conversation: &Conversation,
     assignee_id: Option<Uuid>,
+    department_id: Uuid,
 ) -> ApiResult<()> {
     let is_own = conversation.assignee_id == Some(member.user_id);
     let is_claim = conversation.assignee_id.is_none() && assignee_id == Some(member.user_id);
     require_access(member.role != Role::Agent || is_own || is_claim, "the manager or owner role")?;
 
     if let Some(assignee_id) = assignee_id
-        && !can_member_view_department(transaction, assignee_id, conversation.department_id).await?
+        && !can_member_view_department(transaction, assignee_id, department_id).await?
     {
         return Err(ApiError::invalid_field(
             "assigneeId",
             "assignee_without_access",
             "is not an active member who can see the conversation",
+        ));
+    }
+    Ok(())
+}
+
+/// An agent may move a conversation unless it is assigned to a colleague.
+async fn check_transfer(
+    transaction: &mut Transaction<'_>,
+    member: &Member,
+    conversation: &Conversation,
+    department_id: Uuid,
+) -> ApiResult<()> {
+    let is_available = conversation.assignee_id.is_none_or(|user_id| user_id == member.user_id);
+    require_access(member.role != Role::Agent || is_available, "the manager or owner role")?;
+    let departments = list_departments(transaction, member.workspace_id).await?;
+    if departments.iter().all(|department| department.id != department_id) {
+        return Err(ApiError::invalid_field(
+            "departmentId",
+            "invalid",
+            "is not a department of the workspace",
         ));
     }
     Ok(())

@@ -132,7 +132,7 @@ pub async fn list_customer_keys(
 }
 
 /// Returns the digits of a search that has no letters, without a leading trunk or `00` prefix.
-fn extract_phone_digits(search: &str) -> Option<String> {
+pub fn extract_phone_digits(search: &str) -> Option<String> {
     let digits: String =
         search.chars().filter(char::is_ascii_digit).skip_while(|digit| *digit == '0').collect();
     (!digits.is_empty() && !search.chars().any(char::is_alphabetic)).then_some(digits)

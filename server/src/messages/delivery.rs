@@ -1,6 +1,6 @@
 //! The job that hands a queued message to its platform, at most once.
 
-use anyhow::bail;
+use anyhow::{Context, bail};
 use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
@@ -10,13 +10,17 @@ use super::outbound::check_send;
 use super::queries::find_message;
 use super::status::{MessageKey, fail_message, format_callback_data, record_accepted_send};
 use crate::assistant::pause::is_taken_over_since;
+use crate::attachments::signed_url::build_signed_url;
 use crate::channels::model::ChannelStatus;
 use crate::channels::outbound::{OutboundRequest, SendError, send_to_platform};
-use crate::channels::queries::{Destination, get_destination, mark_token_rejected};
+use crate::channels::queries::{Destination, find_destination, mark_token_rejected};
 use crate::clock::Timestamp;
 use crate::conversations::model::Conversation;
 use crate::conversations::queries::lock_conversation;
 use crate::jobs::{Job, JobContext, JobOutcome};
+use crate::notifications::{
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+};
 use crate::team::queries::can_member_view_department;
 use crate::transaction::Transaction;
 
@@ -77,6 +81,9 @@ impl Job for DeliverMessage {
             };
         if let Some(failure_code) = failure_code {
             fail_message(&mut transaction, key, failure_code).await?;
+            if failure_code == FailureCode::AiReplyCancelled {
+                notify_cancelled_reply(&mut transaction, key).await?;
+            }
             transaction.commit().await?;
             return Ok(JobOutcome::Completed);
         }
@@ -84,13 +91,23 @@ impl Job for DeliverMessage {
             return Ok(JobOutcome::DeferredUntil(now + CHANNEL_POLL_INTERVAL));
         }
 
-        let destination = get_destination(&mut transaction, conversation.id).await?;
+        let destination = find_destination(&mut transaction, conversation.id)
+            .await?
+            .context("a locked conversation has no destination")?;
         set_send_start(&mut transaction, message.id, Some(now)).await?;
         transaction.commit().await?;
 
         let callback_data = format_callback_data(message.id, attempt.retry_count);
-        let request =
-            OutboundRequest { destination: &destination, message: &message, callback_data };
+        let request = OutboundRequest {
+            destination: &destination,
+            message: &message,
+            file_url: message
+                .attachments
+                .first()
+                .and_then(|attachment| build_signed_url(&context.state, attachment)),
+            is_window_open: conversation.reply_window.is_open,
+            callback_data,
+        };
         let result = send_to_platform(&context.state, &request).await;
         record_send_result(&context, key, &destination, result).await
     }
@@ -117,6 +134,21 @@ async fn find_refusal(
     Ok(is_obsolete.then_some(FailureCode::AiReplyCancelled))
 }
 
+async fn notify_cancelled_reply(
+    transaction: &mut Transaction<'_>,
+    key: MessageKey,
+) -> sqlx::Result<()> {
+    let notification = NewNotification {
+        workspace_id: key.workspace_id,
+        kind: NotificationKind::AiReplyCancelled,
+        target: NotificationTarget::Conversation(key.conversation_id),
+        recipients: Recipients::Conversation(key.conversation_id),
+        actor_id: None,
+        detail: "",
+    };
+    notify(transaction, notification).await
+}
+
 async fn record_send_result(
     context: &JobContext,
     key: MessageKey,
@@ -128,15 +160,14 @@ async fn record_send_result(
     let mut outcome = JobOutcome::Completed;
     match result {
         Ok(external_id) => {
-            record_accepted_send(&mut transaction, key, destination.channel_id, &external_id)
+            record_accepted_send(&mut transaction, key, destination.channel.id, &external_id)
                 .await?
         }
         Err(SendError::OutcomeUnknown) => {
             outcome = JobOutcome::DeferredUntil(now + RECONCILIATION_POLL_INTERVAL)
         }
         Err(SendError::TokenRejected) => {
-            mark_token_rejected(&mut transaction, destination).await?;
-            transaction.publish_resource_change(key.workspace_id, "channels");
+            mark_token_rejected(&mut transaction, &destination.channel).await?;
             set_send_start(&mut transaction, key.message_id, None).await?;
             outcome = JobOutcome::DeferredUntil(now + CHANNEL_POLL_INTERVAL);
         }

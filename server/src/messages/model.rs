@@ -7,7 +7,7 @@ use crate::assistant::model::ReplySource;
 use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
 use crate::http::validation::trim_string;
-use crate::templates::model::TemplateMessage;
+use crate::templates::model::{TemplateMessage, TemplateValues};
 use crate::templates::starter::TemplateFallback;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
@@ -105,6 +105,7 @@ pub enum FailureCode {
     RateLimited,
     RecipientUnreachable,
     TemplateRejected,
+    ThreadControlledByOtherApp,
     WindowClosed,
 }
 
@@ -217,7 +218,35 @@ pub struct SendMessageRequest {
     /// Chosen by the client. Repeating it returns the first message and sends nothing.
     #[validate(length(min = 1, max = 100))]
     pub client_id: String,
-    #[serde(deserialize_with = "trim_string")]
-    #[validate(length(min = 1, max = 4096))]
+    /// Required unless `fileId` or `template` is set. It is split at the platform's limit.
+    #[serde(default, deserialize_with = "trim_string")]
+    #[validate(length(max = 10_000))]
     pub text: String,
+    /// The `file.id` of an attachment that was uploaded to this conversation.
+    pub file_id: Option<Uuid>,
+    /// Replaces `text` and `fileId`.
+    pub template: Option<TemplateSelection>,
+    /// The message to quote.
+    pub reply_to_id: Option<Uuid>,
+    /// Stores an internal note instead of sending.
+    #[serde(default)]
+    pub is_note: bool,
+    /// The members whom a note notifies.
+    #[serde(default)]
+    #[validate(length(max = 50))]
+    pub mentioned_user_ids: Vec<Uuid>,
+}
+
+#[derive(Deserialize, ToSchema)]
+pub struct TemplateSelection {
+    pub id: Uuid,
+    #[serde(default)]
+    pub values: TemplateValues,
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct ReactionRequest {
+    /// Null removes the reaction.
+    #[validate(length(min = 1, max = 16))]
+    pub emoji: Option<String>,
 }

@@ -6,8 +6,10 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::model::{FailureCode, MessageStatus};
+use super::queries::PREVIEW_LENGTH;
 use crate::channels::inbound::StatusUpdate;
-use crate::channels::model::Channel;
+use crate::channels::model::{Channel, Platform};
+use crate::clock::Timestamp;
 use crate::conversations::queries::lock_conversation_row;
 use crate::conversations::response_time::{record_response, retract_response};
 use crate::database::acquire_advisory_lock;
@@ -31,7 +33,7 @@ pub fn format_callback_data(message_id: Uuid, retry_count: i32) -> String {
     format!("{message_id}/{retry_count}")
 }
 
-fn parse_callback_data(callback_data: &str) -> Option<(Uuid, i32)> {
+pub fn parse_callback_data(callback_data: &str) -> Option<(Uuid, i32)> {
     let (message_id, retry_count) = callback_data.split_once('/')?;
     Some((message_id.parse().ok()?, retry_count.parse().ok()?))
 }
@@ -59,6 +61,9 @@ pub async fn apply_status_update(
     .await?;
 
     if let Some(key) = key {
+        if channel.platform == Platform::Instagram && update.status == MessageStatus::Read {
+            mark_earlier_messages_read(transaction, key).await?;
+        }
         return advance_status(
             transaction,
             key,
@@ -82,6 +87,43 @@ pub async fn apply_status_update(
     .execute(&mut **transaction)
     .await?;
     Ok(())
+}
+
+/// Advances the conversation's messages that the platform had accepted by `sent_until`.
+pub async fn apply_watermark(
+    transaction: &mut Transaction<'_>,
+    conversation_id: Uuid,
+    status: MessageStatus,
+    sent_until: Timestamp,
+) -> sqlx::Result<()> {
+    let keys = sqlx::query_as!(
+        MessageKey,
+        "SELECT workspace_id, conversation_id, id AS message_id FROM messages
+         WHERE conversation_id = $1 AND direction = 'out' AND status < $2
+           AND coalesce(send_started_at, CASE WHEN origin = 'platform_app' THEN created_at END) <= $3
+         ORDER BY sequence",
+        conversation_id,
+        status,
+        sent_until,
+    ).fetch_all(&mut **transaction).await?;
+    for key in keys {
+        advance_status(transaction, key, None, status, None).await?;
+    }
+    Ok(())
+}
+
+/// Instagram reports only the last message that the customer read.
+async fn mark_earlier_messages_read(
+    transaction: &mut Transaction<'_>,
+    key: MessageKey,
+) -> sqlx::Result<()> {
+    let sent_at = sqlx::query_scalar!(
+        r#"SELECT coalesce(send_started_at, created_at) AS "sent_at!" FROM messages WHERE id = $1"#,
+        key.message_id
+    )
+    .fetch_one(&mut **transaction)
+    .await?;
+    apply_watermark(transaction, key.conversation_id, MessageStatus::Read, sent_at).await
 }
 
 /// Marks the message as sent, then applies the statuses that arrived before the response.
@@ -123,9 +165,10 @@ pub async fn publish_message_update(
     message_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE conversations SET version = version + 1
-         WHERE id = (SELECT conversation_id FROM messages WHERE id = $1) AND last_message_id = $1",
+        "UPDATE conversations SET last_message_text = left(text, $2) FROM messages
+         WHERE messages.id = $1 AND conversations.id = conversation_id AND last_message_id = $1",
         message_id,
+        PREVIEW_LENGTH,
     )
     .execute(&mut **transaction)
     .await?;
@@ -151,12 +194,23 @@ async fn advance_status(
 ) -> sqlx::Result<()> {
     lock_conversation_row(transaction, key.workspace_id, key.conversation_id).await?;
     let current = sqlx::query!(
-        r#"SELECT status, failure_code AS "failure_code: FailureCode" FROM messages WHERE id = $1"#,
+        r#"SELECT status, failure_code AS "failure_code: FailureCode", external_id
+           FROM messages WHERE id = $1"#,
         key.message_id
     )
     .fetch_optional(&mut **transaction)
     .await?;
     let Some(current) = current else { return Ok(()) };
+    // A watermark can advance a message before its send call returns the id.
+    if current.external_id.is_none() && status <= current.status {
+        sqlx::query!(
+            "UPDATE messages SET external_id = $2 WHERE id = $1",
+            key.message_id,
+            external_id
+        )
+        .execute(&mut **transaction)
+        .await?;
+    }
     if status <= current.status && current.failure_code != Some(FailureCode::DeliveryUnconfirmed) {
         return Ok(());
     }
@@ -177,7 +231,7 @@ async fn advance_status(
 }
 
 /// Without it, a status could become pending just after the send job looked for pending ones.
-async fn lock_external_id(
+pub(super) async fn lock_external_id(
     transaction: &mut Transaction<'_>,
     external_id: &str,
 ) -> sqlx::Result<()> {

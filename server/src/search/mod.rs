@@ -1,5 +1,9 @@
 //! Finds conversations by customer and by message text.
 
+pub mod conversations;
+mod excerpt;
+mod queries;
+
 use crate::attachments::model::Attachment;
 use crate::text::tokenize_text;
 

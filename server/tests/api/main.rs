@@ -7,6 +7,7 @@ mod channels;
 mod command_line;
 mod conversations;
 mod delivery;
+mod messaging;
 mod realtime;
 mod sales;
 mod support;

@@ -2,14 +2,18 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "aiSettings",
   "inboxCounts",
-  "auth",
   "files",
+  "auth",
   "logo",
   "catalog",
+  "channelAuthorizations",
+  "authorizedAccounts",
   "channels",
+  "templates",
+  "channelAuthorizationPages",
   "inbox",
-  "sync",
   "conversations",
+  "sync",
   "thread",
   "messages",
   "customers",
@@ -21,6 +25,8 @@ export const addTagTypes = [
   "devices",
   "notifications",
   "payments",
+  "attachmentLimits",
+  "quickReplies",
   "quotes",
   "billing",
   "webhooks",
@@ -56,6 +62,24 @@ const injectedRtkApi = api
           providesTags: ["inboxCounts"],
         },
       ),
+      downloadAttachment: build.query<
+        DownloadAttachmentApiResponse,
+        DownloadAttachmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["files"],
+      }),
+      downloadAttachmentPreview: build.query<
+        DownloadAttachmentPreviewApiResponse,
+        DownloadAttachmentPreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/attachments/${encodeURIComponent(String(queryArg.id))}/preview`,
+        }),
+        providesTags: ["files"],
+      }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
@@ -181,6 +205,37 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["catalog"],
       }),
+      startChannelAuthorization: build.mutation<
+        StartChannelAuthorizationApiResponse,
+        StartChannelAuthorizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-authorizations`,
+          method: "POST",
+          body: queryArg.startAuthorizationRequest,
+        }),
+        invalidatesTags: ["channelAuthorizations"],
+      }),
+      listAuthorizedAccounts: build.query<
+        ListAuthorizedAccountsApiResponse,
+        ListAuthorizedAccountsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-authorizations/${encodeURIComponent(String(queryArg.id))}/accounts`,
+        }),
+        providesTags: ["authorizedAccounts"],
+      }),
+      completeChannelAuthorization: build.mutation<
+        CompleteChannelAuthorizationApiResponse,
+        CompleteChannelAuthorizationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channel-authorizations/${encodeURIComponent(String(queryArg.id))}/completion`,
+          method: "POST",
+          body: queryArg.completeAuthorizationRequest,
+        }),
+        invalidatesTags: ["channels"],
+      }),
       listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
         query: () => ({ url: `/channels` }),
         providesTags: ["channels"],
@@ -206,6 +261,50 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["channels"],
       }),
+      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates`,
+          }),
+          providesTags: ["templates"],
+        },
+      ),
+      syncTemplates: build.mutation<
+        SyncTemplatesApiResponse,
+        SyncTemplatesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates/sync`,
+          method: "POST",
+        }),
+        invalidatesTags: ["templates"],
+      }),
+      receiveChannelSignIn: build.query<
+        ReceiveChannelSignInApiResponse,
+        ReceiveChannelSignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/connect/callback`,
+          params: {
+            state: queryArg.state,
+            code: queryArg.code,
+            waba_id: queryArg.wabaId,
+          },
+        }),
+        providesTags: ["channelAuthorizationPages"],
+      }),
+      showChannelSignIn: build.query<
+        ShowChannelSignInApiResponse,
+        ShowChannelSignInApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/connect/start`,
+          params: {
+            state: queryArg.state,
+          },
+        }),
+        providesTags: ["channelAuthorizationPages"],
+      }),
       listConversations: build.query<
         ListConversationsApiResponse,
         ListConversationsApiArg
@@ -215,11 +314,24 @@ const injectedRtkApi = api
           params: {
             filter: queryArg.filter,
             platform: queryArg.platform,
+            status: queryArg.status,
+            search: queryArg.search,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
         providesTags: ["inbox"],
+      }),
+      openConversation: build.mutation<
+        OpenConversationApiResponse,
+        OpenConversationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations`,
+          method: "POST",
+          body: queryArg.openConversationRequest,
+        }),
+        invalidatesTags: ["conversations"],
       }),
       countConversations: build.query<
         CountConversationsApiResponse,
@@ -230,6 +342,8 @@ const injectedRtkApi = api
           params: {
             filter: queryArg.filter,
             platform: queryArg.platform,
+            status: queryArg.status,
+            search: queryArg.search,
           },
         }),
         providesTags: ["inboxCounts"],
@@ -266,10 +380,25 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["conversations"],
       }),
+      uploadAttachment: build.mutation<
+        UploadAttachmentApiResponse,
+        UploadAttachmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.id))}/attachments`,
+          method: "POST",
+          body: queryArg.uploadForm,
+          params: {
+            durationMs: queryArg.durationMs,
+          },
+        }),
+        invalidatesTags: ["files"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
           params: {
+            aroundId: queryArg.aroundId,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
@@ -290,6 +419,16 @@ const injectedRtkApi = api
       >({
         query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/read`,
+          method: "POST",
+        }),
+        invalidatesTags: ["conversations"],
+      }),
+      markConversationUnread: build.mutation<
+        MarkConversationUnreadApiResponse,
+        MarkConversationUnreadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.id))}/unread`,
           method: "POST",
         }),
         invalidatesTags: ["conversations"],
@@ -668,6 +807,17 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["account"],
       }),
+      reactToMessage: build.mutation<
+        ReactToMessageApiResponse,
+        ReactToMessageApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.id))}/reaction`,
+          method: "PUT",
+          body: queryArg.reactionRequest,
+        }),
+        invalidatesTags: ["messages"],
+      }),
       retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>(
         {
           query: (queryArg) => ({
@@ -789,6 +939,54 @@ const injectedRtkApi = api
         }),
         providesTags: ["deals"],
       }),
+      listAttachmentLimits: build.query<
+        ListAttachmentLimitsApiResponse,
+        ListAttachmentLimitsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/platforms/${encodeURIComponent(String(queryArg.platform))}/attachment-limits`,
+        }),
+        providesTags: ["attachmentLimits"],
+      }),
+      listQuickReplies: build.query<
+        ListQuickRepliesApiResponse,
+        ListQuickRepliesApiArg
+      >({
+        query: () => ({ url: `/quick-replies` }),
+        providesTags: ["quickReplies"],
+      }),
+      createQuickReply: build.mutation<
+        CreateQuickReplyApiResponse,
+        CreateQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies`,
+          method: "POST",
+          body: queryArg.createQuickReplyRequest,
+        }),
+        invalidatesTags: ["quickReplies"],
+      }),
+      deleteQuickReply: build.mutation<
+        DeleteQuickReplyApiResponse,
+        DeleteQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["quickReplies"],
+      }),
+      updateQuickReply: build.mutation<
+        UpdateQuickReplyApiResponse,
+        UpdateQuickReplyApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/quick-replies/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateQuickReplyRequest,
+        }),
+        invalidatesTags: ["quickReplies"],
+      }),
       getQuotePage: build.query<GetQuotePageApiResponse, GetQuotePageApiArg>({
         query: (queryArg) => ({
           url: `/quote/${encodeURIComponent(String(queryArg.token))}`,
@@ -869,6 +1067,15 @@ const injectedRtkApi = api
           body: queryArg.sendQuoteRequest,
         }),
         invalidatesTags: ["quotes"],
+      }),
+      downloadSignedFile: build.query<
+        DownloadSignedFileApiResponse,
+        DownloadSignedFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/signed-files/${encodeURIComponent(String(queryArg.id))}/${encodeURIComponent(String(queryArg.expiry))}/${encodeURIComponent(String(queryArg.signature))}/${encodeURIComponent(String(queryArg.name))}`,
+        }),
+        providesTags: ["files"],
       }),
       listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
         query: () => ({ url: `/stages` }),
@@ -1107,6 +1314,15 @@ export type UpdateAiSettingsApiArg = {
 };
 export type GetAiActivityApiResponse = /** status 200 undefined */ AiActivity;
 export type GetAiActivityApiArg = void;
+export type DownloadAttachmentApiResponse = /** status 200 undefined */ Blob;
+export type DownloadAttachmentApiArg = {
+  id: string;
+};
+export type DownloadAttachmentPreviewApiResponse =
+  /** status 200 undefined */ Blob;
+export type DownloadAttachmentPreviewApiArg = {
+  id: string;
+};
 export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   forgotPasswordRequest: ForgotPasswordRequest;
@@ -1162,6 +1378,22 @@ export type UpdateCatalogItemApiArg = {
   id: string;
   updateCatalogItemRequest: UpdateCatalogItemRequest;
 };
+export type StartChannelAuthorizationApiResponse =
+  /** status 201 undefined */ StartedAuthorization;
+export type StartChannelAuthorizationApiArg = {
+  startAuthorizationRequest: StartAuthorizationRequest;
+};
+export type ListAuthorizedAccountsApiResponse =
+  /** status 200 undefined */ PageAuthorizedAccount;
+export type ListAuthorizedAccountsApiArg = {
+  id: string;
+};
+export type CompleteChannelAuthorizationApiResponse =
+  /** status 201 undefined */ Channel;
+export type CompleteChannelAuthorizationApiArg = {
+  id: string;
+  completeAuthorizationRequest: CompleteAuthorizationRequest;
+};
 export type ListChannelsApiResponse = /** status 200 undefined */ PageChannel;
 export type ListChannelsApiArg = void;
 export type CreateChannelApiResponse = /** status 201 undefined */ Channel;
@@ -1172,21 +1404,54 @@ export type DisconnectChannelApiResponse = unknown;
 export type DisconnectChannelApiArg = {
   id: string;
 };
+export type ListTemplatesApiResponse =
+  /** status 200 undefined */ PageMessageTemplate;
+export type ListTemplatesApiArg = {
+  id: string;
+};
+export type SyncTemplatesApiResponse = unknown;
+export type SyncTemplatesApiArg = {
+  id: string;
+};
+export type ReceiveChannelSignInApiResponse =
+  /** status 200 undefined */ string;
+export type ReceiveChannelSignInApiArg = {
+  state: string;
+  /** Absent if the owner cancelled. */
+  code?: string;
+  /** The WhatsApp Business account that Embedded Signup reported. */
+  wabaId?: string;
+};
+export type ShowChannelSignInApiResponse = /** status 200 undefined */ string;
+export type ShowChannelSignInApiArg = {
+  state: string;
+};
 export type ListConversationsApiResponse =
   /** status 200 undefined */ PageConversation;
 export type ListConversationsApiArg = {
   filter?: "all" | "unread" | "unassigned" | "mine";
   platform?: Platform;
+  status?: ConversationStatus;
+  /** A customer's name, phone number or handle, or words of a message. */
+  search?: string;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
+};
+export type OpenConversationApiResponse =
+  /** status 200 undefined */ Conversation;
+export type OpenConversationApiArg = {
+  openConversationRequest: OpenConversationRequest;
 };
 export type CountConversationsApiResponse =
   /** status 200 undefined */ InboxCounts;
 export type CountConversationsApiArg = {
   filter?: "all" | "unread" | "unassigned" | "mine";
   platform?: Platform;
+  status?: ConversationStatus;
+  /** A customer's name, phone number or handle, or words of a message. */
+  search?: string;
 };
 export type SyncConversationsApiResponse =
   /** status 200 undefined */ ConversationSync;
@@ -1205,8 +1470,18 @@ export type UpdateConversationApiArg = {
   id: string;
   updateConversationRequest: UpdateConversationRequest;
 };
+export type UploadAttachmentApiResponse =
+  /** status 201 undefined */ Attachment;
+export type UploadAttachmentApiArg = {
+  /** The length of a recording. */
+  durationMs?: number;
+  id: string;
+  uploadForm: UploadForm;
+};
 export type ListMessagesApiResponse = /** status 200 undefined */ PageMessage;
 export type ListMessagesApiArg = {
+  /** Without a `cursor`, centres the page on this message. */
+  aroundId?: string;
   /** The `nextCursor` of the previous page. */
   cursor?: string;
   /** The page size: 1 to 100, 50 by default. */
@@ -1221,6 +1496,11 @@ export type SendMessageApiArg = {
 export type MarkConversationReadApiResponse =
   /** status 200 undefined */ Conversation;
 export type MarkConversationReadApiArg = {
+  id: string;
+};
+export type MarkConversationUnreadApiResponse =
+  /** status 200 undefined */ Conversation;
+export type MarkConversationUnreadApiArg = {
   id: string;
 };
 export type DeleteCustomerNoteApiResponse = unknown;
@@ -1409,6 +1689,11 @@ export type VerifyEmailApiResponse = unknown;
 export type VerifyEmailApiArg = {
   verifyEmailRequest: VerifyEmailRequest;
 };
+export type ReactToMessageApiResponse = /** status 200 undefined */ Message;
+export type ReactToMessageApiArg = {
+  id: string;
+  reactionRequest: ReactionRequest;
+};
 export type RetryMessageApiResponse = /** status 200 undefined */ Message;
 export type RetryMessageApiArg = {
   id: string;
@@ -1468,6 +1753,29 @@ export type GetPipelineApiResponse = /** status 200 undefined */ Pipeline;
 export type GetPipelineApiArg = {
   ownerId?: string;
 };
+export type ListAttachmentLimitsApiResponse =
+  /** status 200 undefined */ PageAttachmentLimit;
+export type ListAttachmentLimitsApiArg = {
+  platform: Platform;
+};
+export type ListQuickRepliesApiResponse =
+  /** status 200 undefined */ PageQuickReply;
+export type ListQuickRepliesApiArg = void;
+export type CreateQuickReplyApiResponse =
+  /** status 201 undefined */ QuickReply;
+export type CreateQuickReplyApiArg = {
+  createQuickReplyRequest: CreateQuickReplyRequest;
+};
+export type DeleteQuickReplyApiResponse = unknown;
+export type DeleteQuickReplyApiArg = {
+  id: string;
+};
+export type UpdateQuickReplyApiResponse =
+  /** status 200 undefined */ QuickReply;
+export type UpdateQuickReplyApiArg = {
+  id: string;
+  updateQuickReplyRequest: UpdateQuickReplyRequest;
+};
 export type GetQuotePageApiResponse = /** status 200 undefined */ string;
 export type GetQuotePageApiArg = {
   token: string;
@@ -1515,6 +1823,13 @@ export type SendQuoteApiResponse = /** status 200 undefined */ Quote;
 export type SendQuoteApiArg = {
   id: string;
   sendQuoteRequest: SendQuoteRequest;
+};
+export type DownloadSignedFileApiResponse = /** status 200 undefined */ Blob;
+export type DownloadSignedFileApiArg = {
+  id: string;
+  expiry: number;
+  signature: string;
+  name: string;
 };
 export type ListStagesApiResponse = /** status 200 undefined */ PageStage;
 export type ListStagesApiArg = void;
@@ -1786,14 +2101,48 @@ export type UpdateCatalogItemRequest = {
   otherNames?: string[] | null;
   price?: string | null;
 };
+export type StartedAuthorization = {
+  /** The page to open in a browser. It ends at `deskbell://channel-authorizations/{id}`. */
+  url: string;
+};
 export type Platform = "whatsapp" | "instagram" | "messenger";
+export type StartAuthorizationRequest = {
+  /** The number also stays in the WhatsApp Business app. */
+  keepsBusinessApp?: boolean;
+  platform: Platform;
+};
+export type PageAuthorizedAccount = {
+  items: {
+    displayName: string;
+    externalId: string;
+    platform: Platform;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
 export type ChannelStatus = "connected" | "error" | "disconnected";
+export type Channel = {
+  businessAccountId?: string | null;
+  connectedAt: Timestamp;
+  defaultDepartmentId?: string | null;
+  displayName: string;
+  errorAt?: Timestamp | null;
+  externalId: string;
+  id: string;
+  platform: Platform;
+  status: ChannelStatus;
+  workspaceId: WorkspaceId;
+};
+export type CompleteAuthorizationRequest = {
+  externalId: string;
+};
 export type PageChannel = {
   items: {
     businessAccountId?: string | null;
     connectedAt: Timestamp;
     defaultDepartmentId?: string | null;
     displayName: string;
+    errorAt?: Timestamp | null;
     externalId: string;
     id: string;
     platform: Platform;
@@ -1803,24 +2152,37 @@ export type PageChannel = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
-export type Channel = {
-  businessAccountId?: string | null;
-  connectedAt: Timestamp;
-  defaultDepartmentId?: string | null;
-  displayName: string;
-  externalId: string;
-  id: string;
-  platform: Platform;
-  status: ChannelStatus;
-  workspaceId: WorkspaceId;
-};
 export type CreateChannelRequest = {
   accessToken: string;
-  /** The WhatsApp Business account whose webhooks the app subscribes to. */
+  /** The WhatsApp Business account, which webhooks and templates need, or an Instagram
+    account's Page. */
   businessAccountId?: string | null;
-  /** WhatsApp's phone number ID. */
+  /** The phone number ID, Page ID or Instagram account ID. */
   externalId: string;
   platform: Platform;
+};
+export type TemplateLayout = {
+  body: string;
+  /** The labels of the quick-reply buttons. */
+  buttons: string[];
+  footer: string;
+  header: string;
+  /** The template needs a media header or a button parameter, which Deskbell cannot supply. */
+  isUnsupported: boolean;
+};
+export type TemplateStatus = "approved" | "pending" | "rejected" | "disabled";
+export type PageMessageTemplate = {
+  items: {
+    category: string;
+    id: string;
+    /** The platform's locale code, such as `pt_BR`. */
+    language: string;
+    layout: TemplateLayout;
+    name: string;
+    status: TemplateStatus;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
 };
 export type AiState =
   | {
@@ -1896,6 +2258,19 @@ export type ReplyWindow = {
   closesForMembersAt?: Timestamp | null;
   isOpen: boolean;
 };
+export type ExcerptSegment = {
+  isMatch: boolean;
+  text: string;
+};
+export type SearchMatch = {
+  attachment?: Attachment | null;
+  attachmentExcerpt: ExcerptSegment[];
+  author: string;
+  createdAt: Timestamp;
+  /** Empty if only the attachment's title matches. */
+  excerpt: ExcerptSegment[];
+  messageId: string;
+};
 export type ConversationStatus = "open" | "closed";
 export type PageConversation = {
   items: {
@@ -1925,6 +2300,7 @@ export type PageConversation = {
     lastMessageText: string;
     platform: Platform;
     replyWindow: ReplyWindow;
+    searchMatch?: SearchMatch | null;
     status: ConversationStatus;
     unreadCount: number;
     /** Increases with each change. A client discards a copy with a lower version. */
@@ -1933,12 +2309,6 @@ export type PageConversation = {
   }[];
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
-};
-export type InboxCounts = {
-  all: number;
-  mine: number;
-  unassigned: number;
-  unread: number;
 };
 export type Conversation = {
   aiEnabled: boolean;
@@ -1967,11 +2337,23 @@ export type Conversation = {
   lastMessageText: string;
   platform: Platform;
   replyWindow: ReplyWindow;
+  searchMatch?: SearchMatch | null;
   status: ConversationStatus;
   unreadCount: number;
   /** Increases with each change. A client discards a copy with a lower version. */
   version: number;
   workspaceId: WorkspaceId;
+};
+export type OpenConversationRequest = {
+  /** The WhatsApp channel to write from. */
+  channelId?: string | null;
+  customerId: string;
+};
+export type InboxCounts = {
+  all: number;
+  mine: number;
+  unassigned: number;
+  unread: number;
 };
 export type ConversationSync = {
   cursor: string;
@@ -1985,6 +2367,9 @@ export type UpdateConversationRequest = {
   aiEnabled?: boolean | null;
   /** Null unassigns the conversation. */
   assigneeId?: string | null;
+  /** An assignee who cannot see the new department is unassigned. */
+  departmentId?: string | null;
+  status?: ConversationStatus | null;
 };
 export type ReplyButton = {
   payload: string;
@@ -2020,6 +2405,7 @@ export type FailureCode =
   | "rate_limited"
   | "recipient_unreachable"
   | "template_rejected"
+  | "thread_controlled_by_other_app"
   | "window_closed";
 export type MessageOrigin =
   | "platform"
@@ -2108,10 +2494,32 @@ export type Message = {
   /** Increases with each change. A client discards a copy with a lower version. */
   version: number;
 };
+export type TemplateValues = {
+  body?: {
+    [key: string]: string;
+  };
+  header?: {
+    [key: string]: string;
+  };
+};
+export type TemplateSelection = {
+  id: string;
+  values?: TemplateValues;
+};
 export type SendMessageRequest = {
   /** Chosen by the client. Repeating it returns the first message and sends nothing. */
   clientId: string;
-  text: string;
+  /** The `file.id` of an attachment that was uploaded to this conversation. */
+  fileId?: string | null;
+  /** Stores an internal note instead of sending. */
+  isNote?: boolean;
+  /** The members whom a note notifies. */
+  mentionedUserIds?: string[];
+  /** The message to quote. */
+  replyToId?: string | null;
+  template?: TemplateSelection | null;
+  /** Required unless `fileId` or `template` is set. It is split at the platform's limit. */
+  text?: string;
 };
 export type CustomerNote = {
   authorId: string;
@@ -2454,6 +2862,10 @@ export type ChangePasswordRequest = {
 export type VerifyEmailRequest = {
   code: string;
 };
+export type ReactionRequest = {
+  /** Null removes the reaction. */
+  emoji?: string | null;
+};
 export type PaymentLinkStatus = "created" | "paid" | "expired";
 export type PagePaymentLink = {
   items: {
@@ -2558,6 +2970,45 @@ export type PipelineColumn = {
 };
 export type Pipeline = {
   columns: PipelineColumn[];
+};
+export type PageAttachmentLimit = {
+  items: {
+    /** The names of the formats, for an error message. */
+    formats: string;
+    kind: AttachmentKind;
+    maxMegabytes: number;
+    mimeTypes: string[];
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type PageQuickReply = {
+  items: {
+    id: string;
+    /** In lower case, without the leading slash. */
+    shortcut: string;
+    /** `{name}` stands for the customer's first name. */
+    text: LocalizedText;
+    workspaceId: WorkspaceId;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type QuickReply = {
+  id: string;
+  /** In lower case, without the leading slash. */
+  shortcut: string;
+  /** `{name}` stands for the customer's first name. */
+  text: LocalizedText;
+  workspaceId: WorkspaceId;
+};
+export type CreateQuickReplyRequest = {
+  shortcut: string;
+  text: LocalizedText;
+};
+export type UpdateQuickReplyRequest = {
+  shortcut?: string | null;
+  text?: LocalizedText | null;
 };
 export type QuoteResponseForm = {
   isAccepted: boolean;
@@ -2812,6 +3263,10 @@ export const {
   useUpdateAiSettingsMutation,
   useGetAiActivityQuery,
   useLazyGetAiActivityQuery,
+  useDownloadAttachmentQuery,
+  useLazyDownloadAttachmentQuery,
+  useDownloadAttachmentPreviewQuery,
+  useLazyDownloadAttachmentPreviewQuery,
   useRequestPasswordResetMutation,
   useSignInWithGoogleMutation,
   useSignInMutation,
@@ -2829,12 +3284,24 @@ export const {
   useCreateCatalogItemMutation,
   useDeleteCatalogItemMutation,
   useUpdateCatalogItemMutation,
+  useStartChannelAuthorizationMutation,
+  useListAuthorizedAccountsQuery,
+  useLazyListAuthorizedAccountsQuery,
+  useCompleteChannelAuthorizationMutation,
   useListChannelsQuery,
   useLazyListChannelsQuery,
   useCreateChannelMutation,
   useDisconnectChannelMutation,
+  useListTemplatesQuery,
+  useLazyListTemplatesQuery,
+  useSyncTemplatesMutation,
+  useReceiveChannelSignInQuery,
+  useLazyReceiveChannelSignInQuery,
+  useShowChannelSignInQuery,
+  useLazyShowChannelSignInQuery,
   useListConversationsQuery,
   useLazyListConversationsQuery,
+  useOpenConversationMutation,
   useCountConversationsQuery,
   useLazyCountConversationsQuery,
   useSyncConversationsQuery,
@@ -2842,10 +3309,12 @@ export const {
   useGetConversationQuery,
   useLazyGetConversationQuery,
   useUpdateConversationMutation,
+  useUploadAttachmentMutation,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkConversationReadMutation,
+  useMarkConversationUnreadMutation,
   useDeleteCustomerNoteMutation,
   useUpdateCustomerNoteMutation,
   useListCustomersQuery,
@@ -2902,6 +3371,7 @@ export const {
   useChangePasswordMutation,
   useSendVerificationCodeMutation,
   useVerifyEmailMutation,
+  useReactToMessageMutation,
   useRetryMessageMutation,
   useGetPaymentPageQuery,
   useLazyGetPaymentPageQuery,
@@ -2920,6 +3390,13 @@ export const {
   useCreateCallbackSecretMutation,
   useGetPipelineQuery,
   useLazyGetPipelineQuery,
+  useListAttachmentLimitsQuery,
+  useLazyListAttachmentLimitsQuery,
+  useListQuickRepliesQuery,
+  useLazyListQuickRepliesQuery,
+  useCreateQuickReplyMutation,
+  useDeleteQuickReplyMutation,
+  useUpdateQuickReplyMutation,
   useGetQuotePageQuery,
   useLazyGetQuotePageQuery,
   useRespondToQuoteMutation,
@@ -2935,6 +3412,8 @@ export const {
   useGetQuotePdfQuery,
   useLazyGetQuotePdfQuery,
   useSendQuoteMutation,
+  useDownloadSignedFileQuery,
+  useLazyDownloadSignedFileQuery,
   useListStagesQuery,
   useLazyListStagesQuery,
   useCreateStageMutation,

@@ -1,5 +1,5 @@
 //! The WhatsApp Cloud API.
 
-mod errors;
+mod content;
 pub mod send;
 pub mod webhook;

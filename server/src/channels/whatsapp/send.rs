@@ -1,70 +1,97 @@
-use reqwest::Method;
-use serde::Deserialize;
+//! The bodies of `POST /{phone_number_id}/messages`.
+
 use serde_json::{Value, json};
 
-use super::errors::classify_graph_error;
-use crate::channels::graph::{GraphClient, send_graph_request};
-use crate::channels::outbound::{OutboundRequest, SendError};
-use crate::messages::model::FailureCode;
+use crate::attachments::model::{Attachment, AttachmentKind};
+use crate::channels::outbound::OutboundRequest;
+use crate::channels::queries::Destination;
+use crate::channels::template_api::build_template_content;
+use crate::messages::model::Message;
 
 const MAX_INTERACTIVE_BODY_LENGTH: usize = 1024;
 
-#[derive(Deserialize)]
-struct SendResponse {
-    messages: [SentMessage; 1],
+pub fn build_message_body(request: &OutboundRequest) -> Value {
+    let message = request.message;
+    let (message_type, content) = if let Some(template) = &message.template {
+        ("template", build_template_content(template))
+    } else if let Some((attachment, url)) =
+        message.attachments.first().zip(request.file_url.as_ref())
+    {
+        build_media_content(attachment, url, &message.text)
+    } else {
+        build_text_content(message)
+    };
+    let mut body = build_body(request.destination, message_type, content);
+    body["biz_opaque_callback_data"] = json!(request.callback_data);
+    if let Some(quoted_id) = request.get_quoted_external_id() {
+        body["context"] = json!({ "message_id": quoted_id });
+    }
+    body
 }
 
-#[derive(Deserialize)]
-struct SentMessage {
-    id: String,
+pub fn build_reaction_body(
+    destination: &Destination,
+    external_id: &str,
+    emoji: Option<&str>,
+) -> Value {
+    let reaction = json!({ "message_id": external_id, "emoji": emoji.unwrap_or_default() });
+    build_body(destination, "reaction", reaction)
 }
 
-pub async fn send_message(
-    graph: &GraphClient,
-    access_token: &str,
-    request: &OutboundRequest<'_>,
-) -> Result<String, SendError> {
-    let path = format!("{}/messages", request.destination.account_id);
-    let graph_request = graph
-        .build_request(Method::POST, &path, access_token)
-        .map_err(|_| SendError::Retryable(FailureCode::PlatformUnavailable))?;
-    let SendResponse { messages: [sent_message] } =
-        send_graph_request(graph_request.json(&build_body(request)))
-            .await
-            .map_err(classify_graph_error)?;
-    Ok(sent_message.id)
+pub fn build_read_receipt_body(external_id: &str) -> Value {
+    json!({ "messaging_product": "whatsapp", "status": "read", "message_id": external_id })
 }
 
-fn build_body(OutboundRequest { destination, message, callback_data }: &OutboundRequest) -> Value {
+fn build_body(destination: &Destination, message_type: &str, content: Value) -> Value {
     let mut body = json!({
         "messaging_product": "whatsapp",
         "recipient_type": "individual",
-        "biz_opaque_callback_data": callback_data,
+        "type": message_type,
+        message_type: content,
     });
     match &destination.recipient_whatsapp_id {
         // Without the plus sign, Meta may prepend the business's country code.
         Some(whatsapp_id) => body["to"] = json!(format!("+{whatsapp_id}")),
         None => body["recipient"] = json!(destination.recipient_id),
     }
+    body
+}
+
+fn build_media_content(attachment: &Attachment, url: &str, caption: &str) -> (&'static str, Value) {
+    let mut content = json!({ "link": url });
+    if !caption.is_empty() {
+        content["caption"] = json!(caption);
+    }
+    let message_type = match attachment.kind {
+        AttachmentKind::Image => "image",
+        AttachmentKind::Video => "video",
+        AttachmentKind::Audio => "audio",
+        AttachmentKind::Sticker => "sticker",
+        _ => {
+            content["filename"] = json!(attachment.title);
+            "document"
+        }
+    };
+    (message_type, content)
+}
+
+fn build_text_content(message: &Message) -> (&'static str, Value) {
     // The text repeats the choices, so a message too long for buttons is complete without them.
     if message.buttons.is_empty() || message.text.chars().count() > MAX_INTERACTIVE_BODY_LENGTH {
-        body["type"] = json!("text");
-        body["text"] = json!({ "body": message.text });
-    } else {
-        let buttons: Vec<_> = message
-            .buttons
-            .iter()
-            .map(|button| {
-                let reply = json!({ "id": button.payload, "title": button.title });
-                json!({ "type": "reply", "reply": reply })
-            })
-            .collect();
-        body["type"] = json!("interactive");
-        body["interactive"] = json!({
-            "type": "button",
-            "body": { "text": message.text },
-            "action": { "buttons": buttons },
-        });
+        return ("text", json!({ "body": message.text }));
     }
-    body
+    let buttons: Vec<_> = message
+        .buttons
+        .iter()
+        .map(|button| {
+            let reply = json!({ "id": button.payload, "title": button.title });
+            json!({ "type": "reply", "reply": reply })
+        })
+        .collect();
+    let content = json!({
+        "type": "button",
+        "body": { "text": message.text },
+        "action": { "buttons": buttons },
+    });
+    ("interactive", content)
 }

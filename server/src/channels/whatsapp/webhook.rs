@@ -1,185 +1,214 @@
-use anyhow::Context;
-use serde::Deserialize;
-use serde_json::value::RawValue;
+use anyhow::{Context, bail};
+use serde_json::Value;
 
-use super::errors::map_error_code;
+use super::content::parse_content;
+use crate::channels::errors::map_error_code;
 use crate::channels::inbound::{
-    Contact, InboundEvent, InboundMessage, ParsedWebhook, StatusUpdate, UnparsedEvent,
+    AccountEvent, AddressedEvent, Contact, InboundEvent, InboundMessage, MessageChange,
+    ParsedWebhook, Revision, StatusUpdate,
 };
-use crate::messages::model::MessageStatus;
+use crate::channels::model::Platform;
+use crate::channels::payload::{get_id, get_items, get_text, require_id, require_integer};
+use crate::channels::template_api::parse_template_update;
+use crate::messages::model::{Direction, MessageStatus};
 
-#[derive(Deserialize)]
-struct Webhook {
-    entry: Vec<Entry>,
-}
+type ParseResult = anyhow::Result<Option<InboundEvent>>;
 
-#[derive(Deserialize)]
-struct Entry {
-    changes: Vec<FieldChange>,
-}
-
-#[derive(Deserialize)]
-struct FieldChange {
-    field: String,
-    value: Box<RawValue>,
-}
-
-/// Events stay raw here, so that one malformed event does not fail its batch.
-#[derive(Deserialize)]
-struct MessagesValue {
-    metadata: Metadata,
-    #[serde(default)]
-    contacts: Vec<ContactPayload>,
-    #[serde(default)]
-    messages: Vec<Box<RawValue>>,
-    #[serde(default)]
-    statuses: Vec<Box<RawValue>>,
-}
-
-#[derive(Deserialize)]
-struct Metadata {
-    phone_number_id: String,
-}
-
-#[derive(Deserialize)]
-struct ContactPayload {
-    wa_id: Option<String>,
-    user_id: Option<String>,
-    #[serde(default)]
-    profile: Profile,
-}
-
-#[derive(Clone, Default, Deserialize)]
-struct Profile {
-    name: Option<String>,
-    username: Option<String>,
-}
-
-#[derive(Deserialize)]
-struct MessagePayload {
-    id: String,
-    from: Option<String>,
-    from_user_id: Option<String>,
-    timestamp: String,
-    text: Option<Text>,
-    interactive: Option<Interactive>,
-}
-
-#[derive(Deserialize)]
-struct Text {
-    body: String,
-}
-
-#[derive(Deserialize)]
-struct Interactive {
-    #[serde(alias = "list_reply")]
-    button_reply: Option<ButtonReply>,
-}
-
-#[derive(Deserialize)]
-struct ButtonReply {
-    id: String,
-    title: String,
-}
-
-#[derive(Deserialize)]
-struct StatusPayload {
-    id: String,
-    status: String,
-    biz_opaque_callback_data: Option<String>,
-    #[serde(default)]
-    errors: Vec<StatusError>,
-}
-
-#[derive(Deserialize)]
-struct StatusError {
-    code: i64,
-}
-
-pub fn parse_webhook(body: &[u8]) -> ParsedWebhook {
-    let mut parsed = ParsedWebhook::default();
-    let entries = match serde_json::from_slice::<Webhook>(body) {
-        Ok(webhook) => webhook.entry,
-        Err(error) => {
-            record_unparsed(&mut parsed, body, error);
-            return parsed;
-        }
+/// Fields that are not named here, `standby` among them, need no action.
+pub fn parse_entry(parsed: &mut ParsedWebhook, entry: &Value) {
+    let Some(changes) = entry["changes"].as_array() else {
+        return parsed.record_unparsed(entry, "changes is not an array");
     };
-    for change in entries
-        .into_iter()
-        .flat_map(|entry| entry.changes)
-        .filter(|change| change.field == "messages")
-    {
-        match serde_json::from_str(change.value.get()) {
-            Ok(value) => parse_events(&mut parsed, value),
-            Err(error) => record_unparsed(&mut parsed, change.value.get().as_bytes(), error),
-        }
-    }
-    parsed
-}
-
-fn parse_events(parsed: &mut ParsedWebhook, value: MessagesValue) {
-    let messages = value.messages.iter().map(|raw| (raw, parse_message(raw, &value.contacts)));
-    let statuses = value.statuses.iter().map(|raw| (raw, parse_status(raw)));
-    for (raw, result) in messages.chain(statuses) {
-        match result {
-            Ok(event) => parsed.events.push((value.metadata.phone_number_id.clone(), event)),
-            Err(error) => record_unparsed(parsed, raw.get().as_bytes(), error),
+    for change in changes {
+        let value = &change["value"];
+        let result = match change["field"].as_str().unwrap_or_default() {
+            "messages" | "smb_message_echoes" | "history" | "smb_app_state_sync"
+            | "user_id_update" => parse_channel_events(parsed, value),
+            "message_template_status_update" | "template_category_update" => {
+                parse_template_update(parsed, Platform::WhatsApp, entry, value)
+            }
+            "account_update" => parse_account_update(parsed, entry, value),
+            _ => Ok(()),
+        };
+        if let Err(error) = result {
+            parsed.record_unparsed(change, error);
         }
     }
 }
 
-fn parse_message(raw: &RawValue, contacts: &[ContactPayload]) -> anyhow::Result<InboundEvent> {
-    let message: MessagePayload = serde_json::from_str(raw.get())?;
-    let external_id = message
-        .from_user_id
-        .or(message.from.clone())
-        .context("message has neither from nor from_user_id")?;
-    let contact = contacts.iter().find(|contact| {
-        contact.user_id.as_ref() == Some(&external_id)
-            || (contact.wa_id.is_some() && contact.wa_id == message.from)
-    });
-    let profile = contact.map(|contact| contact.profile.clone()).unwrap_or_default();
-    let (text, button_payload) = match message.interactive.and_then(|content| content.button_reply)
-    {
-        Some(reply) => (Some(reply.title), Some(reply.id)),
-        None => (message.text.map(|text| text.body), None),
+fn parse_channel_events(parsed: &mut ParsedWebhook, value: &Value) -> anyhow::Result<()> {
+    let account_id = require_id(&value["metadata"], "phone_number_id")?;
+    let contacts = get_items(&value["contacts"]);
+    let mut parse_each = |events: &Value, parse_event: &dyn Fn(&Value) -> ParseResult| {
+        for event in get_items(events) {
+            parsed.record_result(Platform::WhatsApp, &account_id, event, parse_event(event));
+        }
     };
-    Ok(InboundEvent::Message(InboundMessage {
-        external_id: message.id,
-        sender: Contact {
+    parse_each(&value["messages"], &|message| parse_message(message, contacts, Direction::In));
+    parse_each(&value["message_echoes"], &|echo| parse_message(echo, contacts, Direction::Out));
+    parse_each(&value["statuses"], &parse_status);
+    parse_each(&value["user_id_update"], &parse_user_id_update);
+    parse_each(&value["state_sync"], &parse_contact_sync);
+    for thread in get_items(&value["history"]).iter().flat_map(|chunk| get_items(&chunk["threads"]))
+    {
+        parse_each(&thread["messages"], &|message| parse_history_message(thread, message));
+    }
+    Ok(())
+}
+
+fn parse_message(message: &Value, contacts: &[Value], direction: Direction) -> ParseResult {
+    let external_id = require_id(message, "id")?;
+    let sent_at = jiff::Timestamp::from_second(require_integer(message, "timestamp")?)?.into();
+    // A conversation has one customer, and a reply to it would not reach the group.
+    if message["group_id"].is_string() {
+        return Ok(None);
+    }
+    if message["type"] == "system" {
+        return Ok(parse_system_message(message));
+    }
+    if let Some((external_id, change)) = parse_change(message, direction) {
+        return Ok(Some(InboundEvent::Revision(Revision {
             external_id,
-            whatsapp_id: message.from,
-            name: profile.name,
-            handle: profile.username,
-        },
-        sent_at: jiff::Timestamp::from_second(message.timestamp.parse()?)?.into(),
-        is_unsupported: text.is_none(),
-        text: text.unwrap_or_default().replace('\0', "\u{FFFD}"),
-        button_payload,
-    }))
-}
-
-fn parse_status(raw: &RawValue) -> anyhow::Result<InboundEvent> {
-    let payload: StatusPayload = serde_json::from_str(raw.get())?;
-    let status = match payload.status.as_str() {
-        "sent" => MessageStatus::Sent,
-        "delivered" => MessageStatus::Delivered,
-        "read" | "played" => MessageStatus::Read,
-        "failed" => MessageStatus::Failed,
-        other => anyhow::bail!("unknown status {other:?}"),
+            occurred_at: sent_at,
+            change,
+        })));
+    }
+    let (contact, create_event): (_, fn(_) -> _) = match direction {
+        Direction::In => {
+            (parse_contact(&message["from_user_id"], &message["from"]), InboundEvent::Message)
+        }
+        Direction::Out => {
+            (parse_contact(&message["to_user_id"], &message["to"]), InboundEvent::Echo)
+        }
     };
-    let error_code = payload.errors.first().map_or(0, |error| error.code);
-    Ok(InboundEvent::Status(StatusUpdate {
-        external_id: payload.id,
-        callback_data: payload.biz_opaque_callback_data,
-        status,
-        failure_code: (status == MessageStatus::Failed).then(|| map_error_code(error_code)),
+    let contact = add_profile(contact.context("the message has no customer id")?, contacts);
+    Ok(Some(create_event(InboundMessage {
+        external_id,
+        contact,
+        sent_at,
+        content: parse_content(message),
+    })))
+}
+
+fn parse_change(message: &Value, direction: Direction) -> Option<(String, MessageChange)> {
+    let message_type = message["type"].as_str()?;
+    let body = &message[message_type];
+    let (target_key, change) = match (message_type, direction) {
+        ("reaction", Direction::In) => {
+            ("message_id", MessageChange::CustomerReaction(get_text(&body["emoji"])))
+        }
+        ("reaction", Direction::Out) => {
+            ("message_id", MessageChange::BusinessReaction(get_text(&body["emoji"])))
+        }
+        ("edit", _) => {
+            ("original_message_id", MessageChange::Edit(parse_content(&body["message"]).text))
+        }
+        ("revoke", _) => ("original_message_id", MessageChange::Unsend),
+        _ => return None,
+    };
+    Some((get_id(&body[target_key])?, change))
+}
+
+fn parse_contact(user_id: &Value, whatsapp_id: &Value) -> Option<Contact> {
+    let whatsapp_id = get_id(whatsapp_id).map(|id| id.trim_start_matches('+').to_owned());
+    Some(Contact {
+        external_id: get_id(user_id).or(whatsapp_id.clone())?,
+        whatsapp_id,
+        ..Contact::default()
+    })
+}
+
+/// Completes `contact` from its entry in `contacts`, which can have the id that the message lacks.
+fn add_profile(contact: Contact, contacts: &[Value]) -> Contact {
+    let entry = contacts.iter().find(|entry| {
+        entry["user_id"] == contact.external_id
+            || contact.whatsapp_id.as_ref().is_some_and(|id| entry["wa_id"] == *id)
+    });
+    let Some(entry) = entry else { return contact };
+    Contact {
+        external_id: get_id(&entry["user_id"]).unwrap_or(contact.external_id),
+        whatsapp_id: contact.whatsapp_id.or(get_id(&entry["wa_id"])),
+        name: get_text(&entry["profile"]["name"]),
+        handle: get_id(&entry["profile"]["username"])
+            .map(|name| name.trim_start_matches('@').to_owned()),
+    }
+}
+
+/// A notice without a new id, such as a changed security code, needs no action.
+fn parse_system_message(message: &Value) -> Option<InboundEvent> {
+    let system = &message["system"];
+    let new_whatsapp_id = system.get("wa_id").unwrap_or(&system["new_wa_id"]);
+    let previous_user_id = system.get("previous_user_id").unwrap_or(&message["from_user_id"]);
+    Some(InboundEvent::IdentityChange {
+        previous: parse_contact(previous_user_id, &message["from"])?,
+        current: parse_contact(&system["user_id"], new_whatsapp_id)?,
+    })
+}
+
+fn parse_user_id_update(update: &Value) -> ParseResult {
+    let user_id = &update["user_id"];
+    Ok(Some(InboundEvent::IdentityChange {
+        previous: parse_contact(&user_id["previous"], &Value::Null)
+            .context("user_id.previous is missing")?,
+        current: parse_contact(&user_id["current"], &update["wa_id"])
+            .context("user_id.current is missing")?,
     }))
 }
 
-fn record_unparsed(parsed: &mut ParsedWebhook, payload: &[u8], error: impl ToString) {
-    parsed
-        .unparsed_events
-        .push(UnparsedEvent { payload: payload.to_vec(), error: error.to_string() });
+fn parse_contact_sync(item: &Value) -> ParseResult {
+    let contact = parse_contact(&item["contact"]["user_id"], &item["contact"]["phone_number"]);
+    let name = get_text(&item["contact"]["full_name"]);
+    Ok(contact
+        .filter(|_| item["action"] != "remove")
+        .map(|contact| InboundEvent::ContactSync(Contact { name, ..contact })))
+}
+
+fn parse_history_message(thread: &Value, message: &Value) -> ParseResult {
+    if matches!(message["type"].as_str(), Some("reaction" | "edit" | "revoke" | "system")) {
+        return Ok(None);
+    }
+    let direction = if message["from"] == thread["id"] { Direction::In } else { Direction::Out };
+    let message = InboundMessage {
+        external_id: require_id(message, "id")?,
+        contact: parse_contact(&thread["context"]["user_id"], &thread["id"])
+            .context("the thread has no id")?,
+        sent_at: jiff::Timestamp::from_second(require_integer(message, "timestamp")?)?.into(),
+        content: parse_content(message),
+    };
+    Ok(Some(InboundEvent::History(message, direction)))
+}
+
+fn parse_status(payload: &Value) -> ParseResult {
+    let status = match payload["status"].as_str() {
+        Some("sent") => MessageStatus::Sent,
+        Some("delivered") => MessageStatus::Delivered,
+        Some("read" | "played") => MessageStatus::Read,
+        Some("failed") => MessageStatus::Failed,
+        other => bail!("unknown status {other:?}"),
+    };
+    let error_code = payload["errors"][0]["code"].as_i64().unwrap_or_default();
+    Ok(Some(InboundEvent::Status(StatusUpdate {
+        external_id: require_id(payload, "id")?,
+        callback_data: get_text(&payload["biz_opaque_callback_data"]),
+        status,
+        failure_code: (status == MessageStatus::Failed).then(|| map_error_code(error_code, None)),
+    })))
+}
+
+fn parse_account_update(
+    parsed: &mut ParsedWebhook,
+    entry: &Value,
+    value: &Value,
+) -> anyhow::Result<()> {
+    if matches!(value["event"].as_str(), Some("PARTNER_REMOVED" | "ACCOUNT_OFFBOARDED")) {
+        // With `waba_info`, the entry's id is that of the partner's business.
+        let account_id =
+            require_id(&value["waba_info"], "waba_id").or_else(|_| require_id(entry, "id"))?;
+        parsed.account_events.push(AddressedEvent {
+            platform: Platform::WhatsApp,
+            account_id,
+            event: AccountEvent::AccessRevoked,
+        });
+    }
+    Ok(())
 }

@@ -5,6 +5,7 @@ use wiremock::{Mock, MockServer, Request, ResponseTemplate};
 
 pub const APP_ID: &str = "1000";
 pub const APP_SECRET: &str = "app-secret";
+pub const PAGE_ID: &str = "4000";
 
 /// A Graph API that accepts every token and message unless a test overrides a response.
 pub struct MockGraph {
@@ -23,12 +24,23 @@ impl MockGraph {
             .and(path_regex(r"/\d+$"))
             .respond_with(|request: &Request| {
                 let id = request.url.path_segments().unwrap().next_back();
-                build_json_response(json!({ "id": id, "display_phone_number": "+43 1 555 0188" }))
+                build_json_response(json!({
+                    "id": id, "display_phone_number": "+43 1 555 0188",
+                    "name": "Nora Weiss", "username": "nora.w",
+                }))
             })
             .mount(&server)
             .await;
         Mock::given(path_regex("/messages$"))
             .respond_with(|_: &Request| build_send_response(&format!("wamid.{}", Uuid::new_v4())))
+            .mount(&server)
+            .await;
+        Mock::given(path_regex("/me$"))
+            .respond_with(build_json_response(json!({ "id": PAGE_ID, "name": "Studio Lumen" })))
+            .mount(&server)
+            .await;
+        Mock::given(path_regex("/(subscribed_apps|message_templates|register|smb_app_data)$"))
+            .respond_with(build_json_response(json!({ "success": true, "data": [] })))
             .mount(&server)
             .await;
         Self { server }
@@ -44,14 +56,30 @@ impl MockGraph {
             .await;
     }
 
-    /// Returns the body of each send request, refused ones included.
-    pub async fn list_sends(&self) -> Vec<Value> {
+    /// Answers every request whose path matches `path_pattern` with `response`.
+    pub async fn override_responses(&self, path_pattern: &str, response: ResponseTemplate) {
+        Mock::given(path_regex(path_pattern))
+            .respond_with(response)
+            .with_priority(2)
+            .mount(&self.server)
+            .await;
+    }
+
+    /// Returns the body of each POST whose path ends with `path_suffix`.
+    pub async fn list_posts(&self, path_suffix: &str) -> Vec<Value> {
         let requests = self.server.received_requests().await.unwrap();
         requests
             .iter()
-            .filter(|request| request.url.path().ends_with("/messages"))
+            .filter(|request| request.method == "POST" && request.url.path().ends_with(path_suffix))
             .map(|request| request.body_json().unwrap())
             .collect()
+    }
+
+    /// Returns the body of each send request, refused ones included and read receipts excluded.
+    pub async fn list_sends(&self) -> Vec<Value> {
+        let mut bodies = self.list_posts("/messages").await;
+        bodies.retain(|body| body["status"] != "read" && body["sender_action"] != "mark_seen");
+        bodies
     }
 
     pub async fn list_sent_texts(&self) -> Vec<String> {
@@ -59,6 +87,7 @@ impl MockGraph {
             body["text"]["body"]
                 .as_str()
                 .or(body["interactive"]["body"]["text"].as_str())
+                .or(body["message"]["text"].as_str())
                 .map(str::to_owned)
         };
         self.list_sends().await.iter().filter_map(get_text).collect()
@@ -70,7 +99,7 @@ pub fn build_json_response(body: Value) -> ResponseTemplate {
 }
 
 pub fn build_send_response(external_id: &str) -> ResponseTemplate {
-    build_json_response(json!({ "messages": [{ "id": external_id }] }))
+    build_json_response(json!({ "messages": [{ "id": external_id }], "message_id": external_id }))
 }
 
 pub fn build_error_response(code: i64) -> ResponseTemplate {

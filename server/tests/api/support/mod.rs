@@ -1,6 +1,7 @@
 pub mod client;
 mod database;
 pub mod graph;
+pub mod messaging;
 pub mod server;
 pub mod socket;
 pub mod studio;

@@ -18,7 +18,7 @@ export const OutboxMessage: React.FC<OutboxMessageProps> = memo(
       <>
         <MessageBubble
           variant="outbound"
-          text={command.text}
+          text={command.text ?? ''}
           createdAt={createdAt}
           status={errorCode ? 'failed' : 'queued'}
         />

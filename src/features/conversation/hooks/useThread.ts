@@ -17,7 +17,7 @@ function buildThreadItems(messages: Message[], outboxEntries: OutboxEntry[]): Th
   return [
     ...unstoredEntries.reverse().map(outboxEntry => ({
       _id: outboxEntry.command.clientId,
-      text: outboxEntry.command.text,
+      text: outboxEntry.command.text ?? '',
       createdAt: Date.parse(outboxEntry.createdAt),
       user: { _id: 'out' },
       outboxEntry,

@@ -1,0 +1,5 @@
+//! The Messenger Platform, whose payloads Instagram shares.
+
+mod content;
+pub mod send;
+pub mod webhook;

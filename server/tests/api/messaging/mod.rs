@@ -1,0 +1,10 @@
+mod attachments;
+mod authorization;
+mod echoes;
+mod identity;
+mod messenger_events;
+mod search;
+mod teamwork;
+mod templates;
+mod whatsapp_events;
+mod windows;
