@@ -3,8 +3,12 @@ import { NativeModules, Platform } from 'react-native';
 import { createNativeServices } from '@core/services/createNativeServices';
 import type { Services } from '@core/services/types';
 
+import { createFakeBilling } from './fakeBilling';
+import { createFakeGoogleSignIn } from './fakeGoogleSignIn';
+import { createFakePush } from './fakePush';
 import { browser } from './preview/browser';
 import { createPreviewServices } from './preview/previewServices';
+import { ApiClient } from './stack/ApiClient';
 import { DEFAULT_PORTS } from './stack/ports';
 
 /** The development services run on Metro's host, at fixed distances from its port. */
@@ -18,7 +22,18 @@ function buildServiceUrl(name: keyof typeof DEFAULT_PORTS): string {
 }
 
 export function createDevelopmentServices(): Services {
-  return Platform.OS === 'web'
-    ? createPreviewServices(buildServiceUrl('previewProxy'))
-    : createNativeServices(buildServiceUrl('server'));
+  const mockServer = new ApiClient(buildServiceUrl('mockServer'));
+  const deviceServices =
+    Platform.OS === 'web'
+      ? createPreviewServices(buildServiceUrl('previewProxy'))
+      : createNativeServices(buildServiceUrl('server'));
+  const services = {
+    ...deviceServices,
+    billing: createFakeBilling(mockServer, deviceServices.storage),
+    push: createFakePush(),
+    googleSignIn: createFakeGoogleSignIn(mockServer),
+  };
+  // For the debugger's console and the end-to-end tests: `deskbell.billing.setStatus('grace')`.
+  Object.assign(globalThis, { deskbell: services });
+  return services;
 }

@@ -4,18 +4,42 @@ import { createServer } from 'node:http';
 import express from 'express';
 
 import type { StackConfig } from '../stack/config';
+import { allowPreviewOrigin } from '../stack/previewProxy';
 import { startHttpServer } from '../stack/processes';
 import type { StopFunction } from '../stack/processes';
+import { buildApnsEnvironment, createApnsRouter } from './apns';
+import { buildGoogleEnvironment, createGoogleRouter } from './google';
+import { buildMailEnvironment, startMailSink } from './mail';
 import { buildMetaEnvironment, createMetaRouter } from './meta';
+import { buildStoreEnvironment, createStoreRouter } from './store';
 
 /** The variables that point the server at this mock. */
 export function buildMockEnvironment(config: StackConfig): Record<string, string> {
-  return { ...buildMetaEnvironment(config) };
+  return {
+    ...buildMetaEnvironment(config),
+    ...buildApnsEnvironment(config),
+    ...buildGoogleEnvironment(config),
+    ...buildMailEnvironment(config),
+    ...buildStoreEnvironment(config),
+  };
 }
 
-export function startMockServer(config: StackConfig): Promise<StopFunction> {
+export async function startMockServer(config: StackConfig): Promise<StopFunction> {
+  const mailSink = await startMailSink(config);
   const app = express();
   app.use(express.json());
   app.use(createMetaRouter(config));
-  return startHttpServer(createServer(app), config.ports.mockServer, config.host);
+  app.use(['/google', '/store'], (request, response, next) => {
+    allowPreviewOrigin(config, request, response);
+    next();
+  });
+  app.use(createApnsRouter(), createGoogleRouter(), createStoreRouter(config), mailSink.router);
+  const stopHttpServer = await startHttpServer(
+    createServer(app),
+    config.ports.mockServer,
+    config.host,
+  );
+  return async () => {
+    await Promise.all([stopHttpServer(), mailSink.stop()]);
+  };
 }

@@ -1,6 +1,7 @@
 import { createNativeServices } from '@core/services/createNativeServices';
-import type { FileService, PickedFile, Services } from '@core/services/types';
+import type { FileService, PickedFile, DeviceServices } from '@core/services/types';
 
+import { createFakeNotifications } from '../fakeNotifications';
 import { browser } from './browser';
 
 /** The safe area of a 390 × 844 phone. */
@@ -42,12 +43,13 @@ function createPreviewFiles(files: FileService): FileService {
   };
 }
 
-export function createPreviewServices(proxyUrl: string): Services {
+export function createPreviewServices(proxyUrl: string): DeviceServices {
   const services = createNativeServices(proxyUrl);
   return {
     ...services,
     secureStorage: services.storage,
     files: createPreviewFiles(services.files),
+    notifications: createFakeNotifications(),
     openWebSocket: (url, token) => new WebSocket(appendAccessToken(url, token)),
     buildMediaSource: (url, token) => ({ uri: appendAccessToken(url, token) }),
   };

@@ -30,6 +30,7 @@ export async function createOwner(config: StackConfig, email: string): Promise<S
     currency: 'EUR',
     timeZone: 'Europe/Vienna',
     defaultLang: 'en',
+    country: 'AT',
   };
   await owner.api.post('/workspaces', workspace);
   return owner;

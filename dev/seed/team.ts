@@ -1,5 +1,5 @@
+import type { Invite } from '../../src/core/api/generated';
 import type { StackConfig } from '../stack/config';
-import { runQuery } from '../stack/database';
 import { grantPlan } from '../stack/server';
 import { createOwner, registerUser } from './accounts';
 import type { SeededMember } from './accounts';
@@ -19,16 +19,8 @@ export async function addMember(
   { name, email, role }: { name: string; email: string; role: string },
 ): Promise<SeededMember> {
   const member = await registerUser(config, name, email);
-  await runQuery(
-    config.databaseUrl,
-    `WITH member AS (
-       UPDATE users SET role = $3, workspace_id = (SELECT workspace_id FROM users WHERE id = $1)
-       WHERE id = $2 RETURNING workspace_id
-     )
-     INSERT INTO department_members (workspace_id, user_id, department_id)
-     SELECT workspace_id, $2, id FROM member JOIN departments USING (workspace_id) WHERE is_default`,
-    [owner.id, member.id, role],
-  );
+  const { code } = await owner.api.post<Invite>('/invites', { email, role });
+  await member.api.post('/invites/accept', { code });
   return member;
 }
 
@@ -36,9 +28,14 @@ export async function seedTeam(config: StackConfig): Promise<SampleTeam> {
   const [owner, manager, agent] = SAMPLE_MEMBERS;
   const lena = await createOwner(config, owner.email);
   grantPlan(config, owner.email, 3);
-  return {
-    lena,
-    marco: await addMember(config, lena, manager),
-    aylin: await addMember(config, lena, agent),
-  };
+  await lena.api.patch('/workspace', { address: 'Lindenhof 12, 1070 Vienna' });
+  const marco = await addMember(config, lena, manager);
+  const aylin = await addMember(config, lena, agent);
+  await lena.api.post('/departments', {
+    name: 'Hair',
+    memberIds: [marco.id],
+    permissions: { editCatalog: true, editPipeline: true },
+  });
+  await lena.api.post('/departments', { name: 'Beauty', memberIds: [aylin.id] });
+  return { lena, marco, aylin };
 }

@@ -1,5 +1,5 @@
 import { createServer } from 'node:http';
-import type { IncomingMessage } from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { createProxyServer } from 'http-proxy-3';
 
@@ -17,18 +17,26 @@ function moveTokenToHeader(request: IncomingMessage): void {
   }
 }
 
+export function allowPreviewOrigin(
+  config: StackConfig,
+  request: IncomingMessage,
+  response: ServerResponse,
+): void {
+  const { origin } = request.headers;
+  if (origin?.endsWith(`:${config.ports.metro}`)) {
+    response.setHeader('Access-Control-Allow-Origin', origin);
+    response.setHeader('Access-Control-Allow-Headers', 'Authorization, Content-Type, Range');
+    response.setHeader('Access-Control-Allow-Methods', '*');
+  }
+}
+
 /** Adds what only the browser preview needs: CORS, and a bearer token from the query string. */
 export function startPreviewProxy(config: StackConfig): Promise<StopFunction> {
   const proxy = createProxyServer({ target: config.serverUrl });
   proxy.on('error', (_error, _request, connection) => connection.destroy());
 
   const server = createServer((request, response) => {
-    const { origin } = request.headers;
-    if (origin?.endsWith(`:${config.ports.metro}`)) {
-      response.setHeader('Access-Control-Allow-Origin', origin);
-      response.setHeader('Access-Control-Allow-Headers', 'Authorization, Content-Type, Range');
-      response.setHeader('Access-Control-Allow-Methods', '*');
-    }
+    allowPreviewOrigin(config, request, response);
     if (request.method === 'OPTIONS') {
       response.writeHead(204).end();
     } else {

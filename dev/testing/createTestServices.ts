@@ -2,6 +2,10 @@ import { WebSocket as NodeWebSocket } from 'ws';
 
 import type { KeyValueStorage, Services } from '@core/services/types';
 
+import { SAMPLE_PLANS } from '../fakeBilling';
+import { createFakeNotifications } from '../fakeNotifications';
+import { createFakePush } from '../fakePush';
+
 function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
@@ -41,6 +45,16 @@ export function createTestServices(serverUrl: string): Services {
       pickDocument: jest.fn(),
       shareRemoteFile: jest.fn(),
     },
+    notifications: createFakeNotifications(),
+    push: createFakePush(),
+    billing: {
+      getPlans: jest.fn().mockResolvedValue(SAMPLE_PLANS),
+      purchase: jest.fn(),
+      restore: jest.fn(),
+      status: jest.fn().mockResolvedValue(null),
+      openManagement: jest.fn(),
+    },
+    googleSignIn: { requestIdToken: jest.fn() },
     copyText: jest.fn(),
     openWebSocket: url => new NodeWebSocket(url) as unknown as WebSocket,
     buildMediaSource: uri => ({ uri }),

@@ -4,23 +4,31 @@ import React from 'react';
 import { Portal } from 'react-native-paper';
 
 import { useAppSelector } from '@core/storeHooks';
+import { accountScreens } from '@features/account';
 import { onboardingScreens, signedOutScreens } from '@features/auth';
+import { billingScreens } from '@features/billing';
 import { catalogScreens } from '@features/catalog';
 import { channelScreens } from '@features/channels';
 import { conversationScreens } from '@features/conversation';
+import { notificationScreens } from '@features/notifications';
+import { teamScreens } from '@features/team';
 import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
 import type { RootState } from '@store/types';
 
-import { TabNavigator } from './TabNavigator';
+import { WorkspaceRoot } from './WorkspaceRoot';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
 const workspaceScreens: ScreenRegistry = {
-  Tabs: TabNavigator,
+  Tabs: WorkspaceRoot,
+  ...accountScreens,
+  ...billingScreens,
   ...catalogScreens,
   ...channelScreens,
   ...conversationScreens,
+  ...notificationScreens,
+  ...teamScreens,
 };
 
 /** The first screen of each registry is its initial route. */

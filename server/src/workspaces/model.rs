@@ -61,6 +61,8 @@ pub struct CreateWorkspaceRequest {
     pub time_zone: String,
     #[validate(custom(function = validate_language))]
     pub default_lang: String,
+    #[validate(custom(function = validate_country))]
+    pub country: Option<String>,
 }
 
 #[derive(Serialize, ToSchema)]

@@ -56,13 +56,14 @@ pub async fn insert_workspace(
 ) -> sqlx::Result<WorkspaceId> {
     let id = Uuid::now_v7();
     sqlx::query!(
-        "INSERT INTO workspaces (id, name, currency, time_zone, default_lang, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6)",
+        "INSERT INTO workspaces (id, name, currency, time_zone, default_lang, country, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7)",
         id,
         request.name,
         request.currency,
         request.time_zone,
         request.default_lang,
+        request.country,
         now,
     )
     .execute(connection)

@@ -3200,6 +3200,7 @@ export type UpdateWorkspaceRequest = {
   timeZone?: string | null;
 };
 export type CreateWorkspaceRequest = {
+  country?: string | null;
   currency: string;
   defaultLang: string;
   name: string;

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { NETWORK } from '@shared/constants';
 
 import type { ClientCommand, ServerEvent } from '../api';
-import type { Services } from '../services/types';
+import type { DeviceServices } from '../services/types';
 
 /** `idle` lasts until the first attempt after `connect` succeeds or fails. */
 export type ConnectionStatus = 'idle' | 'online' | 'offline';
@@ -23,7 +23,7 @@ export class RealtimeClient {
   private unsubscribeCallbacks: (() => void)[] = [];
 
   constructor(
-    private readonly services: Services,
+    private readonly services: DeviceServices,
     private readonly handlers: RealtimeHandlers,
   ) {}
 

@@ -1,8 +1,11 @@
+import { addListener, removeListener } from '@reduxjs/toolkit';
+
 import type { AppThunk } from '@store/types';
 
 import { addTagTypes, api } from '../api';
+import type { Notification } from '../api';
 import { refreshAccount } from '../session/sessionThunks';
-import { syncCompleted } from './realtimeActions';
+import { serverEventReceived, syncCompleted } from './realtimeActions';
 
 const UNCACHED = { subscribe: false, forceRefetch: true };
 
@@ -15,6 +18,24 @@ export const disconnectRealtime =
   (): AppThunk<void> =>
   (_dispatch, _getState, { realtime }) =>
     realtime.disconnect();
+
+/** Returns a function that unsubscribes `onNotification`. */
+export const subscribeToNotifications =
+  (onNotification: (notification: Notification) => void): AppThunk<() => void> =>
+  dispatch => {
+    const listener = {
+      actionCreator: serverEventReceived,
+      effect: ({ payload: event }: ReturnType<typeof serverEventReceived>) => {
+        if (event.type === 'notification:new') {
+          onNotification(event.notification);
+        }
+      },
+    };
+    dispatch(addListener(listener));
+    return () => {
+      dispatch(removeListener(listener));
+    };
+  };
 
 /** Fetches everything that may have changed while no events arrived. */
 export const runCatchUpSync = (): AppThunk => async (dispatch, getState) => {

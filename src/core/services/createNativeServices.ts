@@ -6,7 +6,8 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 
 import { nativeFiles } from './nativeFiles';
-import type { DeviceLocale, Services } from './types';
+import { createNativeNotifications } from './nativeNotifications';
+import type { DeviceLocale, DeviceServices } from './types';
 
 // The default class makes the token unreadable when iOS starts the app on a locked phone.
 const SECURE_STORE_OPTIONS = {
@@ -25,7 +26,7 @@ function readDeviceLocale(): DeviceLocale {
   };
 }
 
-export function createNativeServices(serverUrl: string): Services {
+export function createNativeServices(serverUrl: string): DeviceServices {
   // NetInfo would otherwise poll a third-party URL to test reachability.
   NetInfo.configure({ reachabilityShouldRun: () => false });
 
@@ -46,6 +47,7 @@ export function createNativeServices(serverUrl: string): Services {
       playError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
     },
     files: nativeFiles,
+    notifications: createNativeNotifications(),
     copyText: text => setStringAsync(text),
     openWebSocket: (url, token) =>
       new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),

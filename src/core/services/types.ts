@@ -1,5 +1,7 @@
 import type { Haptics } from '@shared/hooks';
 
+import type { NotificationService, VendorServices } from './vendorTypes';
+
 export interface KeyValueStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -40,7 +42,9 @@ export interface FileService {
 }
 
 /** Everything that depends on the device. The entry point passes the implementations to `App`. */
-export interface Services {
+export type Services = DeviceServices & VendorServices;
+
+export interface DeviceServices {
   serverUrl: string;
   locale: DeviceLocale;
   storage: KeyValueStorage;
@@ -48,6 +52,7 @@ export interface Services {
   secureStorage: KeyValueStorage;
   haptics: Haptics;
   files: FileService;
+  notifications: NotificationService;
   copyText(text: string): Promise<unknown>;
   openWebSocket(url: string, token: string): WebSocket;
   buildMediaSource(url: string, token: string): MediaSource;

@@ -11,3 +11,7 @@ export const sessionStarted = createAction<{
 
 /** `isExpired` is true when the server, not the user, ended the session. */
 export const sessionEnded = createAction<{ isExpired: boolean }>('session/ended');
+
+export const notificationPermissionChecked = createAction<boolean>(
+  'session/notificationPermissionChecked',
+);

@@ -4,13 +4,15 @@ import { api } from '../api';
 import type { Account } from '../api';
 import { connectionChanged } from '../realtime/realtimeActions';
 import type { ConnectionStatus } from '../realtime/RealtimeClient';
-import { sessionEnded, sessionStarted } from './sessionActions';
+import { notificationPermissionChecked, sessionEnded, sessionStarted } from './sessionActions';
 
 export interface SessionState {
   status: 'restoring' | 'signedOut' | 'expired' | 'signedIn';
   token: string | null;
   account: Account | null;
   connectionStatus: ConnectionStatus;
+  /** Null until the system has answered. */
+  isNotificationPermissionGranted: boolean | null;
 }
 
 const initialState: SessionState = {
@@ -18,6 +20,7 @@ const initialState: SessionState = {
   token: null,
   account: null,
   connectionStatus: 'idle',
+  isNotificationPermissionGranted: null,
 };
 
 export const sessionSlice = createSlice({
@@ -36,6 +39,9 @@ export const sessionSlice = createSlice({
       })
       .addCase(connectionChanged, (state, { payload }) => {
         state.connectionStatus = payload;
+      })
+      .addCase(notificationPermissionChecked, (state, { payload }) => {
+        state.isNotificationPermissionGranted = payload;
       })
       .addMatcher(api.endpoints.getAccount.matchFulfilled, (state, { payload }) => {
         if (state.account?.user.id === payload.user.id) {

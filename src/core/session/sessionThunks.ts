@@ -5,15 +5,12 @@ import type { Account, AuthResponse } from '../api';
 import { restoreQueries } from '../persistence/querySnapshots';
 import { CACHE_NAMES, UserStorage } from '../persistence/userStorage';
 import { sessionEnded, sessionStarted } from './sessionActions';
-
-const CREDENTIALS_KEY = 'deskbell.v1.credentials';
-
-interface Credentials {
-  token: string;
-  userId: string;
-}
+import { CREDENTIALS_KEY, readCredentials } from './credentials';
+import type { Credentials } from './credentials';
 
 export const refreshAccount = (): AppThunk => async dispatch => {
+  // A request in flight would be reused, although it may predate the change that caused this call.
+  await dispatch(api.util.getRunningQueryThunk('getAccount', undefined));
   await dispatch(
     api.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true }),
   );
@@ -43,9 +40,7 @@ export const restoreSession =
   (): AppThunk =>
   async (dispatch, _getState, { services }) => {
     try {
-      const credentials: Credentials | null = JSON.parse(
-        (await services.secureStorage.getItem(CREDENTIALS_KEY)) ?? 'null',
-      );
+      const credentials = await readCredentials(services.secureStorage);
       const account =
         credentials &&
         (await new UserStorage(services.storage, credentials.userId).read('account'));
@@ -71,6 +66,11 @@ export const endSession =
         isExpired ? CACHE_NAMES : [...CACHE_NAMES, 'outbox'],
       );
     }
+    await Promise.allSettled([
+      services.push.unregister(),
+      services.notifications.dismissAllNotifications(),
+      services.notifications.setBadgeCount(0),
+    ]);
   };
 
 /** Revokes the session on the server if it is reachable, and clears the phone's data in any case. */
@@ -81,4 +81,20 @@ export const signOut =
     realtime.disconnect();
     await dispatch(api.endpoints.signOut.initiate());
     await dispatch(endSession({ isExpired: false }));
+  };
+
+/** Ends the session once `deleteAccount`, which also revokes it on the server, has succeeded. */
+export const closeAccount =
+  (deleteAccount: () => Promise<unknown>): AppThunk =>
+  async (dispatch, getState, { realtime }) => {
+    realtime.disconnect();
+    try {
+      await deleteAccount();
+      await dispatch(endSession({ isExpired: false }));
+    } finally {
+      const { token, account } = getState().session;
+      if (token && account?.workspace) {
+        realtime.connect(token);
+      }
+    }
   };

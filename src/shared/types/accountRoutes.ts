@@ -1,5 +1,25 @@
 export type AccountRoutes = {
   SignIn: undefined;
-  CreateAccount: undefined;
+  CreateAccount: { isJoining: boolean } | undefined;
+  ForgotPassword: { email: string };
+  ResetPassword: { email: string };
+  LinkGoogle: { email: string; idToken: string };
   CreateWorkspace: undefined;
+  JoinWorkspace: undefined;
+  Paywall: undefined;
+  Subscription: undefined;
+  Downgrade: undefined;
+  Team: undefined;
+  InviteMember: undefined;
+  Member: { userId: string };
+  DeactivateMember: { userId: string };
+  Departments: undefined;
+  DepartmentEditor: { departmentId?: string };
+  Profile: undefined;
+  VerifyEmail: undefined;
+  ChangePassword: undefined;
+  BusinessProfile: undefined;
+  DeleteAccount: undefined;
+  DeleteWorkspace: undefined;
+  NotificationSettings: undefined;
 };

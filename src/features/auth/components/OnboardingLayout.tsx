@@ -12,20 +12,23 @@ import {
 import { SPACING } from '@shared/constants';
 
 interface OnboardingLayoutProps extends React.PropsWithChildren {
-  stepNumber: number;
+  /** Omitted on a screen that is not a step of setting up a workspace. */
+  stepNumber?: number;
   title: string;
-  introduction: string;
+  introduction?: string;
+  headerAction?: React.ReactNode;
   backButton?: React.ReactNode;
   footer: React.ReactNode;
 }
 
-const STEP_COUNT = 2;
+export const ONBOARDING_STEP_COUNT = 3;
 
 export const OnboardingLayout: React.FC<OnboardingLayoutProps> = ({
   stepNumber,
   title,
   introduction,
   backButton,
+  headerAction,
   footer,
   children,
 }) => (
@@ -33,12 +36,17 @@ export const OnboardingLayout: React.FC<OnboardingLayoutProps> = ({
     header={
       <AppBar
         leading={backButton}
+        trailing={headerAction}
         title={
-          <ProgressSegments
-            filledCount={stepNumber}
-            totalCount={STEP_COUNT}
-            style={styles.progress}
-          />
+          stepNumber === undefined ? (
+            ''
+          ) : (
+            <ProgressSegments
+              filledCount={stepNumber}
+              totalCount={ONBOARDING_STEP_COUNT}
+              style={styles.progress}
+            />
+          )
         }
       />
     }>
@@ -47,7 +55,7 @@ export const OnboardingLayout: React.FC<OnboardingLayoutProps> = ({
         <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
           {title}
         </Text>
-        <Text color="textSecondary">{introduction}</Text>
+        {introduction ? <Text color="textSecondary">{introduction}</Text> : null}
       </View>
       {children}
     </ScreenScrollView>

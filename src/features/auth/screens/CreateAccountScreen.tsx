@@ -9,11 +9,15 @@ import { useAppDispatch } from '@core/storeHooks';
 import { Button, Card, FormTextField } from '@shared/components';
 import { EMAIL_INPUT_PROPS } from '@shared/constants';
 import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
+import type { ScreenProps } from '@shared/types/navigation';
 
+import { GoogleButton } from '../components/GoogleButton';
+import { NewPasswordField } from '../components/NewPasswordField';
 import { OnboardingLayout } from '../components/OnboardingLayout';
 
-export const CreateAccountScreen: React.FC = () => {
+export const CreateAccountScreen: React.FC<ScreenProps<'CreateAccount'>> = ({ route }) => {
   const { t } = useTranslation('auth');
+  const isJoining = route.params?.isJoining;
   const dispatch = useAppDispatch();
   const [registerUser] = useRegisterUserMutation();
   const form = useForm<RegisterRequest>({ defaultValues: { name: '', email: '', password: '' } });
@@ -24,9 +28,9 @@ export const CreateAccountScreen: React.FC = () => {
 
   return (
     <OnboardingLayout
-      stepNumber={1}
+      stepNumber={isJoining ? undefined : 1}
       title={t('account.title')}
-      introduction={t('account.introduction')}
+      introduction={isJoining ? t('account.joinIntroduction') : t('account.introduction')}
       footer={
         <Button
           label={t('account.create')}
@@ -35,6 +39,7 @@ export const CreateAccountScreen: React.FC = () => {
         />
       }>
       <Card isPadded>
+        <GoogleButton />
         <FormTextField
           isRequired
           control={form.control}
@@ -57,19 +62,11 @@ export const CreateAccountScreen: React.FC = () => {
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <FormTextField
-          isRequired
-          secureTextEntry
+        <NewPasswordField
           control={form.control}
-          name="password"
           label={t('password')}
-          hint={t('account.passwordHint')}
-          icon="lock-outline"
-          autoCapitalize="none"
-          autoComplete="new-password"
-          returnKeyType="go"
-          onSubmitEditing={handleSubmit}
-        />
+          onSubmit={handleSubmit}
+        />{' '}
       </Card>
     </OnboardingLayout>
   );

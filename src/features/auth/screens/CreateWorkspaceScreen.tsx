@@ -1,5 +1,5 @@
-import React, { useMemo } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import React from 'react';
+import { useForm } from 'react-hook-form';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,46 +15,41 @@ import {
   FormTextField,
   IconButton,
   SectionHeader,
-  SelectField,
   Text,
 } from '@shared/components';
-import { CUSTOMER_LANGUAGE_OPTIONS, CUSTOMER_LANGUAGES, RADII, SPACING } from '@shared/constants';
+import { CUSTOMER_LANGUAGES, RADII, SPACING } from '@shared/constants';
 import { useColors, useFormSubmit } from '@shared/hooks';
+import type { ScreenProps } from '@shared/types/navigation';
 
 import { OnboardingLayout } from '../components/OnboardingLayout';
+import { RegionFields } from '../components/RegionFields';
+import { useDeleteAccount } from '../hooks/useDeleteAccount';
 import { useSignOut } from '../hooks/useSignOut';
-import { listCurrencyOptions, listTimeZoneOptions } from '../services/regionOptions';
+import { findCountry } from '../services/regionOptions';
 
-export const CreateWorkspaceScreen: React.FC = () => {
+export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = ({ navigation }) => {
   const { t } = useTranslation('auth');
   const colors = useColors();
   const dispatch = useAppDispatch();
   const { locale } = useServices();
   const { confirmSignOut } = useSignOut();
   const [createWorkspace] = useCreateWorkspaceMutation();
-  const deviceZone = locale.timeZone ?? 'UTC';
+  const { confirmDeletion } = useDeleteAccount();
 
   const form = useForm<CreateWorkspaceRequest>({
     defaultValues: {
       name: '',
       currency: locale.currencyCode ?? 'EUR',
-      timeZone: deviceZone,
+      timeZone: locale.timeZone ?? 'UTC',
       defaultLang: locale.languageCode in CUSTOMER_LANGUAGES ? locale.languageCode : 'en',
     },
   });
-  const selectFields = useMemo(
-    () =>
-      [
-        { name: 'currency', icon: 'cash-multiple', options: listCurrencyOptions() },
-        { name: 'timeZone', icon: 'earth', options: listTimeZoneOptions(deviceZone) },
-        { name: 'defaultLang', icon: 'translate', options: CUSTOMER_LANGUAGE_OPTIONS },
-      ] as const,
-    [deviceZone],
-  );
 
   // The account is refreshed after a failure too: an earlier attempt may have lost its response.
-  const handleSubmit = useFormSubmit(form, createWorkspaceRequest =>
-    createWorkspace({ createWorkspaceRequest })
+  const handleSubmit = useFormSubmit(form, values =>
+    createWorkspace({
+      createWorkspaceRequest: { ...values, country: findCountry(values.timeZone) },
+    })
       .unwrap()
       .finally(() => dispatch(refreshAccount())),
   );
@@ -68,12 +63,20 @@ export const CreateWorkspaceScreen: React.FC = () => {
         <IconButton icon="chevron-left" label={t('signOut.confirm')} onPress={confirmSignOut} />
       }
       footer={
-        <Button
-          label={t('workspace.create')}
-          isLoading={form.formState.isSubmitting}
-          onPress={handleSubmit}
-        />
+        <>
+          <Button
+            label={t('workspace.create')}
+            isLoading={form.formState.isSubmitting}
+            onPress={handleSubmit}
+          />
+          <Button
+            variant="text"
+            label={t('workspace.haveInvite')}
+            onPress={() => navigation.navigate('JoinWorkspace')}
+          />
+        </>
       }>
+      {' '}
       <Card isPadded>
         <FormTextField
           isRequired
@@ -85,23 +88,7 @@ export const CreateWorkspaceScreen: React.FC = () => {
           autoComplete="organization"
           maxLength={100}
         />
-        {selectFields.map(({ name, icon, options }) => (
-          <Controller
-            key={name}
-            control={form.control}
-            name={name}
-            render={({ field, fieldState }) => (
-              <SelectField
-                label={t(`workspace.${name}`)}
-                icon={icon}
-                options={options}
-                value={field.value}
-                errorMessage={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        ))}
+        <RegionFields control={form.control} names={['currency', 'timeZone', 'defaultLang']} />{' '}
       </Card>
       <SectionHeader title={t('workspace.greetingTitle')} />
       <View style={[styles.greeting, { backgroundColor: colors.aiContainer }]}>
@@ -118,10 +105,18 @@ export const CreateWorkspaceScreen: React.FC = () => {
           />
         </Text>
       </View>
+      <Button
+        isCompact
+        variant="destructiveText"
+        label={t('deletion.action')}
+        onPress={confirmDeletion}
+        style={styles.deleteButton}
+      />
     </OnboardingLayout>
   );
 };
 
 const styles = StyleSheet.create({
+  deleteButton: { alignSelf: 'center', marginTop: SPACING.xxl },
   greeting: { gap: 2, padding: SPACING.md, borderRadius: RADII.bubble, borderBottomRightRadius: 6 },
 });

@@ -7,11 +7,12 @@ import { useSignInMutation } from '@core/api';
 import type { SignInRequest } from '@core/api';
 import { beginSession } from '@core/session/sessionThunks';
 import { useAppDispatch, useAppSelector } from '@core/storeHooks';
-import { Banner, Button, FormTextField, ScreenScrollView, Text } from '@shared/components';
+import { Banner, Button, FormTextField, Row, ScreenScrollView, Text } from '@shared/components';
 import { EMAIL_INPUT_PROPS, RADII, SPACING } from '@shared/constants';
 import { useColors, useFormSubmit } from '@shared/hooks';
 import type { ScreenProps } from '@shared/types/navigation';
 
+import { GoogleButton } from '../components/GoogleButton';
 import { SignInHero } from '../components/SignInHero';
 
 export const SignInScreen: React.FC<ScreenProps<'SignIn'>> = ({ navigation }) => {
@@ -40,6 +41,7 @@ export const SignInScreen: React.FC<ScreenProps<'SignIn'>> = ({ navigation }) =>
             message={t('expired.message')}
           />
         )}
+        <GoogleButton />
         <FormTextField
           {...EMAIL_INPUT_PROPS}
           isRequired
@@ -61,20 +63,35 @@ export const SignInScreen: React.FC<ScreenProps<'SignIn'>> = ({ navigation }) =>
           onSubmitEditing={handleSubmit}
         />
         <Button
+          isCompact
+          variant="text"
+          label={t('forgot.action')}
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+          style={styles.forgotButton}
+        />
+        <Button
           label={t('signIn')}
           isLoading={form.formState.isSubmitting}
           onPress={handleSubmit}
-          style={styles.submitButton}
         />
         <View style={styles.registration}>
           <Text variant="label" color="textTertiary" align="center">
             {t('newToDeskbell')}
           </Text>
-          <Button
-            variant="tonal"
-            label={t('workspace.create')}
-            onPress={() => navigation.navigate('CreateAccount')}
-          />
+          <Row style={styles.registrationButtons}>
+            <Button
+              variant="tonal"
+              label={t('workspace.create')}
+              onPress={() => navigation.navigate('CreateAccount')}
+              style={styles.registrationButton}
+            />
+            <Button
+              variant="tonal"
+              label={t('join.action')}
+              onPress={() => navigation.navigate('JoinWorkspace')}
+              style={styles.registrationButton}
+            />
+          </Row>{' '}
         </View>
       </View>
     </ScreenScrollView>
@@ -92,6 +109,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.sheet,
     borderTopRightRadius: RADII.sheet,
   },
-  submitButton: { marginTop: SPACING.sm },
-  registration: { gap: SPACING.sm, marginTop: 'auto', paddingTop: SPACING.md },
+  forgotButton: { alignSelf: 'flex-end', marginVertical: -SPACING.xs, marginRight: -SPACING.md },
+  registration: { gap: SPACING.sm, marginTop: 'auto', paddingTop: SPACING.xs },
+  registrationButtons: { flexWrap: 'wrap' },
+  registrationButton: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

@@ -1,5 +1,6 @@
 import { data as currencies } from 'currency-codes';
 import moment from 'moment-timezone';
+import { countries } from 'moment-timezone/data/meta/latest.json';
 
 import type { Option } from '@shared/components';
 
@@ -30,4 +31,16 @@ export function listTimeZoneOptions(currentZone: string): Option<string>[] {
       return { value: zone, label: `${city} (GMT${offset})`, description: zone };
     })
     .sort((left, right) => left.label.localeCompare(right.label));
+}
+
+export function listCountryOptions(): Option<string>[] {
+  return Object.values(countries)
+    .map(({ abbr, name }) => ({ value: abbr, label: name }))
+    .sort((left, right) => left.label.localeCompare(right.label));
+}
+
+/** Returns the ISO 3166 code of the country that uses `timeZone`, unless several do. */
+export function findCountry(timeZone: string): string | undefined {
+  const codes = moment.tz.zone(timeZone)?.countries() ?? [];
+  return codes.length === 1 ? codes[0] : undefined;
 }

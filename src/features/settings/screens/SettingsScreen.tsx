@@ -16,6 +16,7 @@ import { useCollapsingHeader, useConnection } from '@shared/hooks';
 
 import { AccountSection } from '../components/AccountSection';
 import { WorkspaceCard } from '../components/WorkspaceCard';
+import { WorkspaceSection } from '../components/WorkspaceSection';
 
 export const SettingsScreen: React.FC = () => {
   const { t } = useTranslation('settings');
@@ -33,6 +34,7 @@ export const SettingsScreen: React.FC = () => {
           {isOwner && <ChannelsSettingsItem />}
           <CatalogSettingsItem />
         </ListGroup>
+        <WorkspaceSection />
         <AccountSection />
       </ScreenScrollView>
     </ScreenContainer>

@@ -1,0 +1,6 @@
+export const PERMISSION_NAMES = [
+  'viewAllConversations',
+  'editCatalog',
+  'viewReports',
+  'editPipeline',
+] as const;
