@@ -1,25 +1,32 @@
 import { buildAccessToken } from '../../dev/mock-server/meta/credentials';
-import { grantPlan } from '../../dev/stack/server';
+import { purchasePlan, submitRegistrationForm } from '../support/accounts';
 import { getButton, getField, getVisibleText, openSetting, signIn } from '../support/app';
-import { config, createEmail, expect, test } from '../support/fixtures';
+import { createEmail, expect, test } from '../support/fixtures';
+import { MockCustomer } from '../support/MockCustomer';
 
-test('a new owner registers, creates a workspace and is read-only until a plan is granted', async ({
+test('a new owner registers, subscribes, connects WhatsApp and gets a first AI reply', async ({
   page,
 }) => {
-  const email = createEmail();
   await page.goto('/');
   await getButton(page, 'Create workspace').click();
-  await getField(page, 'Your name').fill('Lena Hofer');
-  await getField(page, 'Email').fill(email);
-  await getField(page, 'Password').fill('a long password');
-  await getButton(page, 'Create account').click();
-  await getField(page, 'Business name').fill('Studio Lumen');
+  await submitRegistrationForm(page, 'Lena Hofer', createEmail());
+  await getField(page, 'Business name').fill('Salon Nord');
   await getButton(page, 'Create workspace').click();
-  await expect(getVisibleText(page, 'No active plan')).toBeVisible();
+  await purchasePlan(page, 1);
+  await openSetting(page, 'Channels');
+  await getButton(page, 'Connect a number').click();
+  await getField(page, 'Phone number ID').fill('7001234');
+  await getField(page, 'WhatsApp Business account ID').fill('8001234');
+  await getField(page, 'Access token').fill(buildAccessToken('7001234'));
+  await getButton(page, 'Connect').click();
+  await getButton(page, '+43 1 555 1234 Connected').waitFor();
 
-  grantPlan(config, email, 1);
+  const customer = new MockCustomer('7001234', 'Sofia Marin');
+  await customer.sendText('Hello');
 
-  await expect(getVisibleText(page, 'No active plan')).toBeHidden();
+  await expect
+    .poll(() => customer.listReceivedTexts())
+    .toEqual([expect.stringContaining('Salon Nord')]);
 });
 
 test('the inbox of a workspace without channels links to Channels', async ({ page, owner }) => {
@@ -29,17 +36,4 @@ test('the inbox of a workspace without channels links to Channels', async ({ pag
   await getButton(page, 'Connect a channel').click();
 
   await expect(page.getByRole('heading', { name: 'Channels' })).toBeVisible();
-});
-
-test('the owner connects WhatsApp with a token', async ({ page, owner }) => {
-  await signIn(page, owner.email);
-  await openSetting(page, 'Channels');
-  await getButton(page, 'Connect a number').click();
-
-  await getField(page, 'Phone number ID').fill('7001234');
-  await getField(page, 'WhatsApp Business account ID').fill('8001234');
-  await getField(page, 'Access token').fill(buildAccessToken('7001234'));
-  await getButton(page, 'Connect').click();
-
-  await expect(getButton(page, '+43 1 555 1234 Connected')).toBeVisible();
 });

@@ -20,5 +20,6 @@ test('onboarding', async ({ page }) => {
   await captureScreen(page, 'onboarding-time-zone');
   await getButton(page, /^Vienna/).click();
   await getButton(page, 'Create workspace').click();
-  await captureScreen(page, 'onboarding-no-plan');
+  await getButton(page, /^Subscribe for/).waitFor();
+  await captureScreen(page, 'onboarding-paywall');
 });

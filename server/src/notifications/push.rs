@@ -56,7 +56,9 @@ pub async fn store_device_token(
     .execute(&mut **transaction)
     .await?;
     sqlx::query!(
-        "INSERT INTO device_tokens (session_id, token) VALUES ($1, $2) ON CONFLICT DO NOTHING",
+        "INSERT INTO device_tokens (session_id, token)
+         SELECT id, $2 FROM sessions WHERE id = $1 FOR KEY SHARE
+         ON CONFLICT DO NOTHING",
         session_id,
         token
     )

@@ -1,10 +1,12 @@
 pub mod client;
 mod database;
 pub mod graph;
+pub mod mail;
 pub mod messaging;
 pub mod server;
 pub mod socket;
 pub mod studio;
+pub mod vendors;
 
 pub use jiff::SignedDuration;
 pub use reqwest::StatusCode;

@@ -1,0 +1,197 @@
+use deskbell_server::notifications::{NewNotification, NotificationKind, NotificationTarget, Recipients, notify};
+use deskbell_server::transaction::Transaction;
+use wiremock::ResponseTemplate;
+
+use crate::support::client::ApiClient;
+use crate::support::socket::open_socket;
+use crate::support::studio::{OWNER_EMAIL, Studio, create_studio};
+use crate::support::vendors::{MockVendors, start_server_with_vendors};
+use crate::support::*;
+
+const OWNER_DEVICE: &str = "aa01";
+const AGENT_DEVICE: &str = "bb02";
+
+struct Fixture {
+    studio: Studio,
+    vendors: MockVendors,
+}
+
+impl Fixture {
+    async fn start() -> Self {
+        let (server, vendors) = start_server_with_vendors().await;
+        let studio = create_studio(server).await;
+        studio.owner.post("/me/device", json!({ "token": OWNER_DEVICE })).await.expect_success();
+        Self { studio, vendors }
+    }
+
+    async fn add_agent(&self, department_name: &str) -> ApiClient {
+        let agent = self
+            .studio
+            .server
+            .add_member(&self.studio.owner, "Aylin", "agent", department_name)
+            .await;
+        agent.post("/me/device", json!({ "token": AGENT_DEVICE })).await.expect_success();
+        agent
+    }
+
+    async fn advance_seconds(&self, second_count: i64) {
+        self.studio.server.advance_time(SignedDuration::from_secs(second_count));
+        self.studio.server.run_due_jobs().await;
+    }
+
+    async fn receive_text(&self, text: &str) {
+        self.studio.receive_text(text).await;
+        self.advance_seconds(3).await;
+    }
+
+    async fn receive_handoff(&self) {
+        self.studio.receive_text("How much is a tattoo?").await;
+        let mut conversation = self.studio.get_conversation().await;
+        let conversation_id = serde_json::from_value(conversation["id"].take()).unwrap();
+        let notification = NewNotification { workspace_id: serde_json::from_value(conversation["workspaceId"].take()).unwrap(), kind: NotificationKind::Handoff, target: NotificationTarget::Conversation(conversation_id), recipients: Recipients::Conversation(conversation_id), actor_id: None, detail: "" };
+        let mut transaction = Transaction::begin(&self.studio.server.state).await.unwrap();
+        notify(&mut transaction, notification).await.unwrap();
+        transaction.commit().await.unwrap();
+        self.advance_seconds(3).await;
+    }
+
+    async fn list_pushes(&self, device_token: &str) -> Vec<Value> {
+        let requests = self.vendors.list_requests(&format!("/3/device/{device_token}")).await;
+        requests.iter().map(|request| request.body_json().unwrap()).collect()
+    }
+}
+
+#[tokio::test]
+async fn pushes_new_message_with_badge_and_target() {
+    let fixture = Fixture::start().await;
+
+    fixture.receive_text("How much is a haircut?").await;
+
+    let push = fixture.list_pushes(OWNER_DEVICE).await.remove(0);
+    assert_eq!(
+        push["aps"]["alert"],
+        json!({ "title": "Sofia Marin", "body": "How much is a haircut?" })
+    );
+    assert_eq!(push["aps"]["badge"], 1);
+    assert_eq!(
+        push["body"]["target"],
+        json!({ "type": "conversation", "id": fixture.studio.get_conversation().await["id"] })
+    );
+}
+
+#[tokio::test]
+async fn publishes_notification_over_socket() {
+    let studio = start_studio().await;
+    let mut socket = open_socket(&studio.owner).await;
+
+    studio.receive_text("Hello").await;
+
+    assert_eq!(socket.wait_for_event("notification:new").await["notification"]["body"], "Hello");
+}
+
+#[tokio::test]
+async fn replaces_pending_message_push_with_handoff() {
+    let fixture = Fixture::start().await;
+
+    fixture.receive_handoff().await;
+
+    let pushes = fixture.list_pushes(OWNER_DEVICE).await;
+    assert_eq!(pushes.len(), 1);
+    assert_eq!(pushes[0]["body"]["category"], "handoffs");
+}
+
+#[tokio::test]
+async fn notifies_only_assignee_of_assigned_conversation() {
+    let fixture = Fixture::start().await;
+    fixture.receive_text("Hello").await;
+    let agent = fixture.add_agent("General").await;
+    agent
+        .patch(
+            &fixture.studio.get_conversation_path().await,
+            json!({ "assigneeId": agent.user_id }),
+        )
+        .await
+        .expect_success();
+
+    fixture.receive_text("How much is a haircut?").await;
+
+    assert_eq!(fixture.list_pushes(AGENT_DEVICE).await.len(), 1);
+    assert_eq!(fixture.list_pushes(OWNER_DEVICE).await.len(), 1);
+}
+
+#[tokio::test]
+async fn withholds_push_from_other_department() {
+    let fixture = Fixture::start().await;
+    fixture.add_agent("Sales").await;
+
+    fixture.receive_text("Hello").await;
+
+    assert!(fixture.list_pushes(AGENT_DEVICE).await.is_empty());
+}
+
+#[tokio::test]
+async fn respects_master_and_category_switches() {
+    for settings in [json!({ "pushEnabled": false }), json!({ "mutedCategories": ["messages"] })] {
+        let fixture = Fixture::start().await;
+        fixture.studio.owner.patch("/me/notifications", settings.clone()).await.expect_success();
+
+        fixture.receive_text("Hello").await;
+
+        assert!(fixture.list_pushes(OWNER_DEVICE).await.is_empty(), "{settings}");
+    }
+}
+
+#[tokio::test]
+async fn deletes_device_token_with_session() {
+    let fixture = Fixture::start().await;
+
+    fixture.studio.owner.post("/auth/logout", json!({})).await.expect_success();
+
+    assert_eq!(fixture.studio.server.count_rows("device_tokens").await, 0);
+}
+
+#[tokio::test]
+async fn deletes_device_token_that_apns_rejects() {
+    let fixture = Fixture::start().await;
+    fixture
+        .vendors
+        .override_next_response(
+            "/3/device/",
+            ResponseTemplate::new(410).set_body_json(json!({ "reason": "Unregistered" })),
+        )
+        .await;
+
+    let response = fixture.studio.owner.post("/me/device/test", json!({})).await;
+
+    assert_eq!(response.body["code"], "push_failed");
+    assert_eq!(fixture.studio.server.count_rows("device_tokens").await, 0);
+}
+
+#[tokio::test]
+async fn mails_urgent_conversation_unread_for_10_minutes() {
+    let fixture = Fixture::start().await;
+    fixture.receive_handoff().await;
+
+    fixture.advance_seconds(600).await;
+
+    assert_eq!(
+        fixture.vendors.mail.list_subjects(OWNER_EMAIL),
+        ["Sofia Marin is waiting for a person"]
+    );
+}
+
+#[tokio::test]
+async fn skips_mail_for_urgent_conversation_that_was_read() {
+    let fixture = Fixture::start().await;
+    fixture.receive_handoff().await;
+    fixture
+        .studio
+        .owner
+        .post(&format!("{}/read", fixture.studio.get_conversation_path().await), json!({}))
+        .await
+        .expect_success();
+
+    fixture.advance_seconds(600).await;
+
+    assert!(fixture.vendors.mail.list_subjects(OWNER_EMAIL).is_empty());
+}
