@@ -1,24 +1,55 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Conversation } from '../../src/core/api/generated';
-import { buildAccessToken } from '../mock-server/meta/credentials';
+import type { Conversation, Platform } from '../../src/core/api/generated';
+import {
+  buildAccessToken,
+  createAccountId,
+  getAccountPlatform,
+} from '../mock-server/meta/credentials';
+import type { CustomerMessage } from '../mock-server/meta/types';
 import { ApiClient } from '../stack/ApiClient';
 import type { StackConfig } from '../stack/config';
 import { runQuery } from '../stack/database';
 import { waitUntil } from '../stack/processes';
 import type { SeededMember } from './accounts';
+import { uploadSampleMedia } from './sampleMedia';
+import type { SampleMediaName } from './sampleMedia';
 import type { SampleTeam } from './team';
 
-const SAMPLE_ACCOUNT_ID = '109000000000188';
+const DAY_MINUTES = 24 * 60;
+
+const getSampleAccountId = (platform: Platform = 'whatsapp') =>
+  createAccountId(platform, '0000188');
+
+const SAMPLE_QUICK_REPLIES = {
+  address: {
+    en: 'We’re at Lindenhof 12, 1070 Vienna.',
+    es: 'Estamos en Lindenhof 12, 1070 Viena.',
+  },
+  deposit: {
+    en: 'A €20 deposit holds your time.',
+    es: 'Con una señal de 20 € te guardamos la hora.',
+  },
+  hours: {
+    en: 'Mon–Fri 9–18, Saturday 9–15.',
+    es: 'De lunes a viernes de 9 a 18, sábados de 9 a 15.',
+  },
+  thanks: { en: 'Thank you, {name}! See you soon.', es: '¡Gracias, {name}! Hasta pronto.' },
+};
 
 interface SampleConversation {
   customerName: string;
+  platform?: Platform;
   ageMinutes: number;
   /** The real assistant answers it. */
   question: string;
   assignee?: keyof SampleTeam;
   assigneeReply?: string;
   customerFollowUp?: string;
+  /** Sent with `customerFollowUp` as its caption. */
+  media?: SampleMediaName;
+  /** Marco's internal note. */
+  note?: string;
 }
 
 const SAMPLE_CONVERSATIONS: SampleConversation[] = [
@@ -28,18 +59,31 @@ const SAMPLE_CONVERSATIONS: SampleConversation[] = [
     question: 'Hi! How much is a haircut?',
     assignee: 'marco',
   },
-  { customerName: 'Nora Weiss', ageMinutes: 4, question: 'How much is a keratin treatment?' },
+  {
+    customerName: 'Nora Weiss',
+    platform: 'instagram',
+    note: '@Lena I can do it on Friday at 10:00 for €120.',
+    ageMinutes: 4,
+    question: 'How much is a keratin treatment?',
+  },
   {
     customerName: 'Amira Haddad',
     ageMinutes: 12,
     question: 'What does the signature facial cost?',
     assignee: 'aylin',
-    assigneeReply: 'Hi Amira, Aylin here. I have time on Saturday at 10:00.',
+    assigneeReply:
+      'Hi Amira, Aylin here. I have time on Saturday at 10:00, and I can put your company on the invoice.',
     customerFollowUp: 'Can my sister come too?',
   },
-  { customerName: 'Carmen Ruiz', ageMinutes: 28, question: '¡Hola! ¿Cuánto cuesta la manicura?' },
+  {
+    customerName: 'Carmen Ruiz',
+    platform: 'instagram',
+    ageMinutes: 28,
+    question: '¡Hola! ¿Cuánto cuesta la manicura?',
+  },
   {
     customerName: 'Jonas Berger',
+    platform: 'messenger',
     ageMinutes: 49,
     question: 'Price for a beard trim?',
     assignee: 'lena',
@@ -55,22 +99,53 @@ const SAMPLE_CONVERSATIONS: SampleConversation[] = [
   },
   {
     customerName: 'Greta Lind',
-    ageMinutes: 11 * 24 * 60,
+    ageMinutes: 11 * DAY_MINUTES,
     question: 'How much is balayage?',
     assignee: 'marco',
     assigneeReply: 'That includes the gloss, Greta.',
     customerFollowUp: 'Thanks, I’ll think about it',
   },
+  {
+    customerName: 'Hanna Roth',
+    ageMinutes: 95,
+    question: 'How much is balayage?',
+    assignee: 'marco',
+    assigneeReply: 'Which shade do you have in mind, Hanna?',
+    customerFollowUp: 'Something like the third one',
+    media: 'photo',
+  },
+  {
+    customerName: 'Tom Novak',
+    ageMinutes: 140,
+    question: 'How much is a haircut?',
+    assignee: 'lena',
+    assigneeReply: 'When would suit you, Tom?',
+    media: 'voiceNote',
+  },
+  {
+    customerName: 'David Stern',
+    platform: 'messenger',
+    ageMinutes: 92 * DAY_MINUTES,
+    question: 'How much is a manicure?',
+    assignee: 'aylin',
+    assigneeReply: 'We also sell it as a gift voucher, David.',
+    customerFollowUp:
+      'Lovely, then I’d like to buy a gift voucher for my wife. Can I get an invoice by email as well?',
+  },
 ];
 
-export async function connectWhatsApp(owner: SeededMember, accountId: string): Promise<void> {
+/** The form of `accountId`, from `createAccountId`, selects the platform. */
+export async function connectChannel(owner: SeededMember, accountId: string): Promise<void> {
+  const platform = getAccountPlatform(accountId);
   await owner.api.post('/channels', {
-    platform: 'whatsapp',
+    platform,
     externalId: accountId,
-    businessAccountId: accountId,
+    businessAccountId: platform === 'whatsapp' ? accountId : undefined,
     accessToken: buildAccessToken(accountId),
   });
 }
+
+export const connectWhatsApp = connectChannel;
 
 /** Moves everything that happened in a conversation `ageMinutes` into the past. */
 async function backdateConversation(
@@ -105,12 +180,13 @@ async function playConversation(
   sample: SampleConversation,
   customerId: string,
 ): Promise<string> {
-  const sendAsCustomer = (text: string) =>
+  const sendAsCustomer = (text: string, media?: CustomerMessage['media']) =>
     new ApiClient(config.mockServerUrl).post('/customer/messages', {
-      accountId: SAMPLE_ACCOUNT_ID,
+      accountId: getSampleAccountId(sample.platform),
       customerId,
       customerName: sample.customerName,
       text,
+      media,
     });
   const waitForDeliveredReply = () =>
     waitUntil(`${sample.customerName} has a reply`, async () => {
@@ -119,7 +195,7 @@ async function playConversation(
         ({ customer, lastMessageAuthor, lastMessageStatus }) =>
           customer.name === sample.customerName &&
           lastMessageAuthor !== 'customer' &&
-          lastMessageStatus === 'delivered',
+          lastMessageStatus !== 'queued',
       );
     });
 
@@ -137,14 +213,29 @@ async function playConversation(
       await waitForDeliveredReply();
     }
   }
-  if (sample.customerFollowUp) {
-    await sendAsCustomer(sample.customerFollowUp);
+  if (sample.customerFollowUp || sample.media) {
+    await sendAsCustomer(
+      sample.customerFollowUp ?? '',
+      sample.media && (await uploadSampleMedia(config.mockServerUrl, sample.media)),
+    );
+  }
+  if (sample.note) {
+    await team.marco.api.post(`/conversations/${id}/messages`, {
+      clientId: randomUUID(),
+      text: sample.note,
+      isNote: true,
+    });
   }
   return id;
 }
 
 export async function seedConversations(config: StackConfig, team: SampleTeam): Promise<void> {
-  await connectWhatsApp(team.lena, SAMPLE_ACCOUNT_ID);
+  for (const platform of ['whatsapp', 'instagram', 'messenger'] as const) {
+    await connectChannel(team.lena, getSampleAccountId(platform));
+  }
+  for (const [shortcut, text] of Object.entries(SAMPLE_QUICK_REPLIES)) {
+    await team.lena.api.post('/quick-replies', { shortcut, text });
+  }
   const conversations = await Promise.all(
     SAMPLE_CONVERSATIONS.map(async (sample, index) => ({
       ...sample,

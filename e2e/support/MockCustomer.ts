@@ -1,9 +1,8 @@
 import { randomInt } from 'node:crypto';
 
-import type {
-  CustomerMessage,
-  SimulatedMessage,
-} from '../../dev/mock-server/meta/WhatsAppSimulator';
+import type { CustomerMessage, Revision, SimulatedMessage } from '../../dev/mock-server/meta/types';
+import { uploadSampleMedia } from '../../dev/seed/sampleMedia';
+import type { SampleMediaName } from '../../dev/seed/sampleMedia';
 import { ApiClient } from '../../dev/stack/ApiClient';
 import { buildE2eConfig } from '../../dev/stack/config';
 
@@ -18,13 +17,30 @@ export class MockCustomer {
     readonly name: string,
   ) {}
 
+  /** Returns the message id. */
   async sendText(text: string, options: Partial<CustomerMessage> = {}) {
-    await mockServer.post('/customer/messages', {
+    const { id } = await mockServer.post<{ id: string }>('/customer/messages', {
       accountId: this.accountId,
       customerId: this.customerId,
       customerName: this.name,
       text,
       ...options,
+    });
+    return id;
+  }
+
+  async sendMedia(name: SampleMediaName, caption = '') {
+    return this.sendText(caption, { media: await uploadSampleMedia(mockServer.baseUrl, name) });
+  }
+
+  async reviseMessage(messageId: string, revision: Revision) {
+    await mockServer.post(`/customer/messages/${messageId}/revisions`, revision);
+  }
+
+  /** Replies to this customer from one of Meta's own apps. */
+  async receiveFromPlatformApp(text: string) {
+    await mockServer.post(`/customer/threads/${this.accountId}/${this.customerId}/echoes`, {
+      text,
     });
   }
 

@@ -1,99 +1,136 @@
 import { Router } from 'express';
-import type { Request, Response } from 'express';
+import type { ErrorRequestHandler, Request } from 'express';
 
-import { ACCESS_TOKEN_PREFIX, buildAccessToken, META_APP } from './credentials';
-import type { WhatsAppSimulator } from './WhatsAppSimulator';
-
-interface SendBody {
-  to?: string;
-  recipient?: string;
-  text?: { body: string };
-  interactive?: {
-    body: { text: string };
-    action: { buttons: { reply: { id: string; title: string } }[] };
-  };
-  biz_opaque_callback_data?: string;
-}
-
-const LIMITS = { TEXT_LENGTH: 4096, BUTTON_COUNT: 3, BUTTON_TITLE_LENGTH: 20 };
+import {
+  buildAccessToken,
+  getAccountPlatform,
+  getTokenAccountId,
+  INSTAGRAM_APP,
+  META_APP,
+} from './credentials';
+import type { MetaSimulator } from './MetaSimulator';
+import { executeMessengerRequest, executeWhatsAppRequest } from './sendRequests';
+import { GraphError } from './types';
 
 function getBearerToken(request: Request): string {
   return request.get('Authorization')?.replace('Bearer ', '') ?? '';
 }
 
-function sendGraphError(response: Response, code: number, message: string): void {
-  response
-    .status(code === 190 ? 401 : 400)
-    .json({ error: { message, type: 'OAuthException', code } });
+function describeAccount(id: string) {
+  return {
+    id,
+    user_id: id,
+    display_phone_number: `+43 1 555 ${id.slice(-4)}`,
+    name: 'Studio Lumen page',
+    username: 'studiolumen',
+  };
 }
 
-export function createGraphRouter(whatsApp: WhatsAppSimulator): Router {
+export const sendGraphError: ErrorRequestHandler = (error, _request, response, next) => {
+  if (!(error instanceof GraphError)) {
+    return next(error);
+  }
+  const { code, message, subcode } = error;
+  response
+    .status(code === 190 ? 401 : 400)
+    .json({ error: { message, type: 'OAuthException', code, error_subcode: subcode } });
+};
+
+export function createGraphRouter(meta: MetaSimulator): Router {
   const router = Router();
-  const isTokenValid = (token: string) =>
-    token.startsWith(ACCESS_TOKEN_PREFIX) && !whatsApp.expiredTokens.has(token);
+  const findAccountId = (token: string) =>
+    meta.expiredTokens.has(token) ? undefined : getTokenAccountId(token);
+
+  /** Returns the account that the request's token controls. */
+  function authenticateRequest(request: Request): string {
+    const accountId = findAccountId(getBearerToken(request));
+    if (!accountId) {
+      throw new GraphError(190, 'Invalid or expired access token');
+    }
+    return accountId;
+  }
 
   router.get('/debug_token', (request, response) => {
-    if (getBearerToken(request) !== `${META_APP.ID}|${META_APP.SECRET}`) {
-      return sendGraphError(response, 190, 'Invalid app access token');
+    const token = String(request.query.input_token);
+    const app = token.startsWith('IG') ? INSTAGRAM_APP : META_APP;
+    if (getBearerToken(request) !== `${app.ID}|${app.SECRET}`) {
+      throw new GraphError(190, 'Invalid app access token');
     }
     response.json({
-      data: {
-        is_valid: isTokenValid(String(request.query.input_token)),
-        app_id: META_APP.ID,
-        expires_at: 0,
-      },
+      data: { is_valid: findAccountId(token) !== undefined, app_id: app.ID, expires_at: 0 },
     });
   });
 
-  router.use((request, response, next) =>
-    isTokenValid(getBearerToken(request))
-      ? next()
-      : sendGraphError(response, 190, 'Invalid or expired access token'),
-  );
-
-  router.param('accountId', (request, response, next, accountId) =>
-    getBearerToken(request).startsWith(buildAccessToken(accountId))
-      ? next()
-      : sendGraphError(response, 100, `Object ${accountId} does not exist or is not accessible`),
-  );
-
-  router.get('/:accountId', ({ params: { accountId } }, response) => {
-    response.json({ id: accountId, display_phone_number: `+43 1 555 ${accountId.slice(-4)}` });
-  });
-
-  router.post('/:businessAccountId/subscribed_apps', (_request, response) => {
-    response.json({ success: true });
-  });
-
-  router.post('/:accountId/messages', (request, response) => {
-    const { accountId } = request.params;
-    const body: SendBody = request.body;
-    const customerId = body.to?.replace('+', '') ?? body.recipient;
-    const text = body.text?.body ?? body.interactive?.body.text;
-    const buttons = body.interactive?.action.buttons.map(button => button.reply) ?? [];
-    const injectedCode = whatsApp.nextSendErrors.get(accountId);
-    whatsApp.nextSendErrors.delete(accountId);
-
-    if (injectedCode) {
-      return sendGraphError(response, injectedCode, 'Injected failure');
-    }
-    if (!customerId || !text || [...text].length > LIMITS.TEXT_LENGTH) {
-      return sendGraphError(response, 100, 'The recipient or the text is invalid');
-    }
-    if (
-      buttons.length > LIMITS.BUTTON_COUNT ||
-      buttons.some(({ title }) => [...title].length > LIMITS.BUTTON_TITLE_LENGTH)
-    ) {
-      return sendGraphError(response, 131009, 'The buttons exceed a limit');
-    }
-    const id = whatsApp.acceptBusinessMessage({
-      accountId,
-      customerId,
-      text,
-      buttons,
-      callbackData: body.biz_opaque_callback_data,
+  router.get(['/me/accounts', '/:businessAccountId/phone_numbers'], (request, response) => {
+    const accountId = authenticateRequest(request);
+    response.json({
+      data: [
+        {
+          ...describeAccount(accountId),
+          access_token: `${buildAccessToken(accountId)}-${Date.now()}`,
+        },
+      ],
     });
-    response.json({ messaging_product: 'whatsapp', messages: [{ id }] });
+  });
+
+  router.get('/:nodeId', (request, response) => {
+    const accountId = authenticateRequest(request);
+    const { nodeId } = request.params;
+    const media = meta.mediaFiles.get(nodeId);
+    const customerName = meta
+      .listThread({ accountId, customerId: nodeId })
+      .findLast(message => message.sender === 'customer')?.customerName;
+    if (nodeId === 'me' || nodeId === accountId) {
+      response.json(describeAccount(accountId));
+    } else if (media) {
+      response.json({ url: meta.buildMediaUrl(nodeId), mime_type: media.mimeType });
+    } else if (customerName) {
+      const isInstagram = getAccountPlatform(accountId) === 'instagram';
+      response.json({
+        name: customerName,
+        username: isInstagram ? customerName.toLowerCase().replaceAll(' ', '.') : undefined,
+      });
+    } else {
+      throw new GraphError(100, `Object ${nodeId} does not exist or is not accessible`);
+    }
+  });
+
+  router.post(
+    ['/:nodeId/subscribed_apps', '/:nodeId/register', '/:nodeId/smb_app_data'],
+    (request, response) => {
+      authenticateRequest(request);
+      response.json({ success: true });
+    },
+  );
+
+  router.get('/:ownerId/message_templates', (request, response) => {
+    response.json({ data: meta.templates.listTemplates(authenticateRequest(request)) });
+  });
+
+  router.post('/:ownerId/message_templates', (request, response) => {
+    meta.templates.saveTemplate(authenticateRequest(request), {
+      ...request.body,
+      status: 'APPROVED',
+    });
+    response.json({ status: 'APPROVED' });
+  });
+
+  router.post('/:accountId/messages', async (request, response) => {
+    const accountId = authenticateRequest(request);
+    const injectedError = meta.nextSendErrors.get(accountId);
+    const isMessage = request.body.type !== undefined || request.body.message !== undefined;
+    if (request.params.accountId !== accountId) {
+      throw new GraphError(100, `The token does not control ${request.params.accountId}`);
+    }
+    if (injectedError && isMessage) {
+      meta.nextSendErrors.delete(accountId);
+      throw injectedError;
+    }
+    const executeRequest =
+      getAccountPlatform(accountId) === 'whatsapp'
+        ? executeWhatsAppRequest
+        : executeMessengerRequest;
+    response.json(await executeRequest(meta, accountId, request.body));
   });
 
   return router;

@@ -19,6 +19,20 @@
         <label
           >Your number <input id="customer-id" value="436605550100" inputmode="numeric"
         /></label>
+        <label
+          >Send as
+          <select id="kind">
+            <option value="text">Text</option>
+            <option value="location">Location</option>
+            <option value="contact">Contact (WhatsApp)</option>
+            <option value="storyReply">Story reply (Instagram)</option>
+            <option value="storyMention">Story mention (Instagram)</option>
+            <option value="ad">Reply to an ad</option>
+            <option value="unsupported">Unsupported type</option>
+            <option value="echo">The business, in Meta’s app</option>
+          </select></label
+        >
+        <label>Send a file <input id="file" type="file" /></label>
       </header>
       <ol id="thread" aria-live="polite"></ol>
       <p id="error" role="alert"></p>

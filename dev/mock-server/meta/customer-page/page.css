@@ -94,3 +94,12 @@ button {
   font-weight: 600;
   padding: 10px 20px;
 }
+li button.action {
+  background: none;
+  color: #4b5563;
+  display: inline;
+  font-size: 12px;
+  margin: 0 10px 0 0;
+  padding: 0;
+  width: auto;
+}

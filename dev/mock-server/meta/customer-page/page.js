@@ -1,4 +1,12 @@
 const POLL_INTERVAL_MS = 500;
+const CONTENT_BY_KIND = {
+  location: { text: '', location: { latitude: 48.2016, longitude: 16.3487 } },
+  contact: { text: '', contact: { name: 'Leila Haddad', phone: '+43 660 555 0177' } },
+  storyReply: { story: 'reply' },
+  storyMention: { text: '', story: 'mention' },
+  ad: { adTitle: 'Spring offer' },
+  unsupported: { text: '', isUnsupported: true },
+};
 
 const getElement = id => document.getElementById(id);
 let renderedThreadJson = '';
@@ -10,33 +18,72 @@ function readThreadKey() {
   };
 }
 
-async function sendMessage(text, buttonPayload) {
-  const response = await fetch('/customer/messages', {
+async function postJson(path, body) {
+  const response = await fetch(`/customer${path}`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify({
-      ...readThreadKey(),
-      customerName: getElement('customer-name').value,
-      text,
-      buttonPayload,
-    }),
+    body: JSON.stringify(body),
   });
   getElement('error').textContent = response.ok
     ? ''
     : 'The Deskbell server did not accept the message.';
 }
 
-function createBubble({ sender, text, buttons = [] }) {
-  const bubble = Object.assign(document.createElement('li'), {
-    className: sender,
-    textContent: text,
+function sendMessage(content) {
+  return postJson('/messages', {
+    ...readThreadKey(),
+    customerName: getElement('customer-name').value,
+    ...content,
   });
-  for (const { id, title } of buttons) {
+}
+
+async function sendFile(file) {
+  const { id } = await (await fetch('/customer/media', { method: 'POST', body: file })).json();
+  const type = ['image', 'video', 'audio'].find(prefix => file.type.startsWith(prefix));
+  await sendMessage({
+    text: '',
+    media: type ? { id, type } : { id, type: 'document', fileName: file.name },
+  });
+}
+
+function createElement(tagName, properties) {
+  return Object.assign(document.createElement(tagName), properties);
+}
+
+function createBubble({ id, sender, text, buttons = [], media, mediaUrl, reaction }) {
+  const bubble = createElement('li', {
+    className: sender,
+    textContent: text || `(${media?.type ?? 'no text'})`,
+  });
+  const createAction = (textContent, buildRevision) =>
+    createElement('button', {
+      textContent,
+      className: 'action',
+      onclick: () => postJson(`/messages/${id}/revisions`, buildRevision()),
+    });
+  if (mediaUrl) {
     bubble.append(
-      Object.assign(document.createElement('button'), {
-        textContent: title,
-        onclick: () => sendMessage(title, id),
+      ' ',
+      createElement('a', { href: mediaUrl, target: '_blank', textContent: 'Open file' }),
+    );
+  }
+  bubble.append(
+    ...buttons.map(button =>
+      createElement('button', {
+        textContent: button.title,
+        onclick: () => sendMessage({ text: button.title, buttonPayload: button.id }),
       }),
+    ),
+    createElement('br'),
+    createAction(reaction || 'React', () => ({ type: 'reaction', emoji: reaction ? '' : '👍' })),
+  );
+  if (sender === 'customer') {
+    bubble.append(
+      createAction('Replace with typed text', () => ({
+        type: 'edit',
+        text: getElement('text').value || text,
+      })),
+      createAction('Unsend', () => ({ type: 'unsend' })),
     );
   }
   return bubble;
@@ -56,8 +103,20 @@ async function refreshThread() {
 
 getElement('composer').addEventListener('submit', event => {
   event.preventDefault();
-  sendMessage(getElement('text').value);
+  const text = getElement('text').value;
+  const kind = getElement('kind').value;
+  const { accountId, customerId } = readThreadKey();
+  if (kind === 'echo') {
+    postJson(`/threads/${accountId}/${customerId}/echoes`, { text });
+  } else {
+    sendMessage({ text, ...CONTENT_BY_KIND[kind] });
+  }
   event.target.reset();
+});
+
+getElement('file').addEventListener('change', async ({ target }) => {
+  await sendFile(target.files[0]);
+  target.value = '';
 });
 
 fetch('/customer/accounts').then(async response => {
