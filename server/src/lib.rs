@@ -2,8 +2,10 @@
 
 pub mod accounts;
 pub mod apple_key;
+pub mod appointments;
 pub mod assistant;
 pub mod attachments;
+pub mod availability;
 pub mod billing;
 pub mod cache;
 pub mod catalog;
@@ -14,6 +16,7 @@ pub mod conversations;
 pub mod crypto;
 pub mod customers;
 pub mod database;
+pub mod date_format;
 pub mod deals;
 pub mod documents;
 pub mod error;

@@ -26,7 +26,9 @@ const SHUTDOWN_TIMEOUT_SECONDS: u64 = 3;
 
 fn configure_routes(config: &mut ServiceConfig) {
     crate::accounts::configure_routes(config);
+    crate::appointments::configure_routes(config);
     crate::assistant::configure_routes(config);
+    crate::availability::configure_routes(config);
     crate::billing::configure_routes(config);
     crate::attachments::configure_routes(config);
     crate::catalog::configure_routes(config);
@@ -50,6 +52,7 @@ fn configure_routes(config: &mut ServiceConfig) {
 
 pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
+    crate::appointments::register_jobs(&mut registry);
     crate::assistant::register_jobs(&mut registry);
     crate::billing::register_jobs(&mut registry);
     crate::attachments::register_jobs(&mut registry);

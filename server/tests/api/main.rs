@@ -1,6 +1,7 @@
 //! Integration tests: real HTTP and WebSockets, one database per test, and a fixed clock.
 
 mod accounts;
+mod agenda;
 mod assistant;
 mod catalog;
 mod channels;

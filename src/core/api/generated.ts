@@ -1,5 +1,6 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "agenda",
   "aiSettings",
   "inboxCounts",
   "files",
@@ -39,6 +40,16 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
+        query: (queryArg) => ({
+          url: `/agenda`,
+          params: {
+            from: queryArg["from"],
+            dayCount: queryArg.dayCount,
+          },
+        }),
+        providesTags: ["agenda"],
+      }),
       getAiSettings: build.query<GetAiSettingsApiResponse, GetAiSettingsApiArg>(
         {
           query: () => ({ url: `/ai-settings` }),
@@ -55,6 +66,51 @@ const injectedRtkApi = api
           body: queryArg.updateAiSettingsRequest,
         }),
         invalidatesTags: ["aiSettings"],
+      }),
+      listAppointments: build.query<
+        ListAppointmentsApiResponse,
+        ListAppointmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          params: {
+            customerId: queryArg.customerId,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["agenda"],
+      }),
+      createAppointment: build.mutation<
+        CreateAppointmentApiResponse,
+        CreateAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: "POST",
+          body: queryArg.createAppointmentRequest,
+        }),
+        invalidatesTags: ["agenda"],
+      }),
+      getAppointment: build.query<
+        GetAppointmentApiResponse,
+        GetAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["agenda"],
+      }),
+      updateAppointment: build.mutation<
+        UpdateAppointmentApiResponse,
+        UpdateAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.updateAppointmentRequest,
+        }),
+        invalidatesTags: ["agenda"],
       }),
       getAiActivity: build.query<GetAiActivityApiResponse, GetAiActivityApiArg>(
         {
@@ -140,6 +196,24 @@ const injectedRtkApi = api
           url: `/avatars/${encodeURIComponent(String(queryArg.id))}`,
         }),
         providesTags: ["files"],
+      }),
+      listBookingRules: build.query<
+        ListBookingRulesApiResponse,
+        ListBookingRulesApiArg
+      >({
+        query: () => ({ url: `/booking-rules` }),
+        providesTags: ["agenda"],
+      }),
+      setBookingRule: build.mutation<
+        SetBookingRuleApiResponse,
+        SetBookingRuleApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/booking-rules`,
+          method: "PUT",
+          body: queryArg.bookingRule,
+        }),
+        invalidatesTags: ["agenda"],
       }),
       getBusinessLogo: build.query<
         GetBusinessLogoApiResponse,
@@ -653,6 +727,22 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["team"],
       }),
+      listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/free-slots`,
+            params: {
+              from: queryArg["from"],
+              dayCount: queryArg.dayCount,
+              durationMin: queryArg.durationMin,
+              catalogItemId: queryArg.catalogItemId,
+              ownerId: queryArg.ownerId,
+              movedAppointmentId: queryArg.movedAppointmentId,
+            },
+          }),
+          providesTags: ["agenda"],
+        },
+      ),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
@@ -1133,6 +1223,31 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["billing"],
       }),
+      listTimeOff: build.query<ListTimeOffApiResponse, ListTimeOffApiArg>({
+        query: () => ({ url: `/time-off` }),
+        providesTags: ["agenda"],
+      }),
+      createTimeOff: build.mutation<
+        CreateTimeOffApiResponse,
+        CreateTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off`,
+          method: "POST",
+          body: queryArg.createTimeOffRequest,
+        }),
+        invalidatesTags: ["agenda"],
+      }),
+      deleteTimeOff: build.mutation<
+        DeleteTimeOffApiResponse,
+        DeleteTimeOffApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/time-off/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["agenda"],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["team"],
@@ -1252,6 +1367,24 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["webhooks"],
       }),
+      getWorkingHours: build.query<
+        GetWorkingHoursApiResponse,
+        GetWorkingHoursApiArg
+      >({
+        query: () => ({ url: `/working-hours` }),
+        providesTags: ["agenda"],
+      }),
+      setWorkingHours: build.mutation<
+        SetWorkingHoursApiResponse,
+        SetWorkingHoursApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/working-hours`,
+          method: "PUT",
+          body: queryArg.setWorkingHoursRequest,
+        }),
+        invalidatesTags: ["agenda"],
+      }),
       getBusinessProfile: build.query<
         GetBusinessProfileApiResponse,
         GetBusinessProfileApiArg
@@ -1305,12 +1438,41 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type GetAgendaApiResponse = /** status 200 undefined */ Agenda;
+export type GetAgendaApiArg = {
+  from: LocalDate;
+  dayCount: number;
+};
 export type GetAiSettingsApiResponse = /** status 200 undefined */ AiSettings;
 export type GetAiSettingsApiArg = void;
 export type UpdateAiSettingsApiResponse =
   /** status 200 undefined */ AiSettings;
 export type UpdateAiSettingsApiArg = {
   updateAiSettingsRequest: UpdateAiSettingsRequest;
+};
+export type ListAppointmentsApiResponse =
+  /** status 200 undefined */ PageAppointment;
+export type ListAppointmentsApiArg = {
+  customerId?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 undefined */ Appointment;
+export type CreateAppointmentApiArg = {
+  createAppointmentRequest: CreateAppointmentRequest;
+};
+export type GetAppointmentApiResponse = /** status 200 undefined */ Appointment;
+export type GetAppointmentApiArg = {
+  id: string;
+};
+export type UpdateAppointmentApiResponse =
+  /** status 200 undefined */ Appointment;
+export type UpdateAppointmentApiArg = {
+  id: string;
+  updateAppointmentRequest: UpdateAppointmentRequest;
 };
 export type GetAiActivityApiResponse = /** status 200 undefined */ AiActivity;
 export type GetAiActivityApiArg = void;
@@ -1349,6 +1511,13 @@ export type ResetPasswordApiArg = {
 export type GetAvatarApiResponse = /** status 200 undefined */ Blob;
 export type GetAvatarApiArg = {
   id: string;
+};
+export type ListBookingRulesApiResponse =
+  /** status 200 undefined */ PageBookingRule;
+export type ListBookingRulesApiArg = void;
+export type SetBookingRuleApiResponse = /** status 200 undefined */ BookingRule;
+export type SetBookingRuleApiArg = {
+  bookingRule: BookingRule;
 };
 export type GetBusinessLogoApiResponse =
   /** status 200 undefined */ BusinessLogo;
@@ -1624,6 +1793,16 @@ export type UpdateDepartmentApiArg = {
   id: string;
   departmentRequest: DepartmentRequest;
 };
+export type ListFreeSlotsApiResponse = /** status 200 undefined */ FreeSlots;
+export type ListFreeSlotsApiArg = {
+  from: LocalDate;
+  dayCount: number;
+  durationMin?: number;
+  catalogItemId?: string;
+  ownerId?: string;
+  /** An appointment that does not block its own new time. */
+  movedAppointmentId?: string;
+};
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
 export type ListInvitesApiResponse = /** status 200 undefined */ PageInvite;
@@ -1858,6 +2037,18 @@ export type SubmitPurchaseApiResponse =
 export type SubmitPurchaseApiArg = {
   purchaseReceipt: PurchaseReceipt;
 };
+export type ListTimeOffApiResponse =
+  /** status 200 undefined */ PageTimeOffWithConflicts;
+export type ListTimeOffApiArg = void;
+export type CreateTimeOffApiResponse =
+  /** status 201 undefined */ TimeOffWithConflicts;
+export type CreateTimeOffApiArg = {
+  createTimeOffRequest: CreateTimeOffRequest;
+};
+export type DeleteTimeOffApiResponse = unknown;
+export type DeleteTimeOffApiArg = {
+  id: string;
+};
 export type ListMembersApiResponse = /** status 200 undefined */ PageUser;
 export type ListMembersApiArg = void;
 export type RemoveMemberApiResponse = unknown;
@@ -1908,6 +2099,14 @@ export type ReceivePlayStoreNotificationApiResponse = unknown;
 export type ReceivePlayStoreNotificationApiArg = {
   playStoreNotification: PlayStoreNotification;
 };
+export type GetWorkingHoursApiResponse =
+  /** status 200 undefined */ WorkingHours;
+export type GetWorkingHoursApiArg = void;
+export type SetWorkingHoursApiResponse =
+  /** status 200 undefined */ WorkingHours;
+export type SetWorkingHoursApiArg = {
+  setWorkingHoursRequest: SetWorkingHoursRequest;
+};
 export type GetBusinessProfileApiResponse =
   /** status 200 undefined */ BusinessProfile;
 export type GetBusinessProfileApiArg = void;
@@ -1926,8 +2125,50 @@ export type CreateWorkspaceApiArg = {
 export type OpenWebSocketApiResponse =
   /** status 200 Never sent; documents the frames */ WebSocketFrames;
 export type OpenWebSocketApiArg = void;
-export type AiSettings = {
-  enabled: boolean;
+export type Timestamp = string;
+export type ReminderStatus = "scheduled" | "sent" | "skipped" | "manual";
+export type Reminder = {
+  dueAt: Timestamp;
+  leadHours: number;
+  sentAt?: Timestamp | null;
+  status: ReminderStatus;
+};
+export type LocalizedText = {
+  [key: string]: string;
+};
+export type AppointmentStatus =
+  "booked" | "rescheduled" | "cancelled" | "done" | "noshow";
+export type Appointment = {
+  /** `ai` or a user id. */
+  bookedBy: string;
+  catalogItemId?: string | null;
+  confirmedAt?: Timestamp | null;
+  customerId: string;
+  customerName: string;
+  durationMin: number;
+  end: Timestamp;
+  id: string;
+  isPaid: boolean;
+  note: string;
+  ownerId: string;
+  reminderSentAt?: Timestamp | null;
+  /** The reminders for the current start time. */
+  reminders: Reminder[];
+  /** Empty without a catalog item. */
+  serviceName: LocalizedText;
+  start: Timestamp;
+  status: AppointmentStatus;
+};
+export type OpenPeriod = {
+  end: Timestamp;
+  ownerId: string;
+  start: Timestamp;
+};
+export type Agenda = {
+  /** Cancelled appointments are omitted. */
+  appointments: Appointment[];
+  /** Working hours less time off. */
+  openPeriods: OpenPeriod[];
 };
 export type ErrorBody = {
   /** A stable identifier, which the app translates. */
@@ -1943,8 +2184,69 @@ export type ErrorBody = {
   /** A technical description in English. */
   message: string;
 };
+export type LocalDate = string;
+export type AiSettings = {
+  enabled: boolean;
+};
 export type UpdateAiSettingsRequest = {
   enabled?: boolean | null;
+};
+export type PageAppointment = {
+  items: {
+    /** `ai` or a user id. */
+    bookedBy: string;
+    catalogItemId?: string | null;
+    confirmedAt?: Timestamp | null;
+    customerId: string;
+    customerName: string;
+    durationMin: number;
+    end: Timestamp;
+    id: string;
+    isPaid: boolean;
+    note: string;
+    ownerId: string;
+    reminderSentAt?: Timestamp | null;
+    /** The reminders for the current start time. */
+    reminders: Reminder[];
+    /** Empty without a catalog item. */
+    serviceName: LocalizedText;
+    start: Timestamp;
+    status: AppointmentStatus;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type TimeInput = string;
+export type CreateAppointmentRequest = {
+  catalogItemId?: string | null;
+  /** Also refuses, with a 409, a time that working hours, time off or a booking rule excludes. */
+  checkAvailability?: boolean;
+  /** The conversation whose channel reminders prefer. */
+  conversationId?: string | null;
+  customerId: string;
+  /** The catalog item's duration by default, else 30. */
+  durationMin?: number | null;
+  note?: string;
+  /** Sends the customer a confirmation. */
+  notifyCustomer?: boolean;
+  /** The caller by default. */
+  ownerId?: string | null;
+  start: TimeInput;
+};
+export type UpdateAppointmentRequest = {
+  catalogItemId?: string | null;
+  /** As in `CreateAppointmentRequest`. */
+  checkAvailability?: boolean;
+  customerId?: string | null;
+  durationMin?: number | null;
+  /** "Done and paid": sets the status to `done` and wins the customer's deal. */
+  isPaid?: boolean;
+  note?: string | null;
+  /** Tells the customer about a new time or a cancellation; true by default. */
+  notifyCustomer?: boolean | null;
+  ownerId?: string | null;
+  start?: TimeInput | null;
+  status?: AppointmentStatus | null;
 };
 export type AiActivity = {
   bookingCount: number;
@@ -1975,7 +2277,6 @@ export type User = {
   visibleDepartmentIds: string[];
   workspaceId?: WorkspaceId | null;
 };
-export type Timestamp = string;
 export type PlanStatus = "active" | "grace" | "expired";
 export type Workspace = {
   address: string;
@@ -2019,6 +2320,24 @@ export type ResetPasswordRequest = {
   email: string;
   password: string;
 };
+export type PageBookingRule = {
+  items: {
+    /** The time kept free after the service. */
+    bufferMin: number;
+    catalogItemId: string;
+    /** The members who perform the service; empty means everyone. */
+    performerIds: string[];
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type BookingRule = {
+  /** The time kept free after the service. */
+  bufferMin: number;
+  catalogItemId: string;
+  /** The members who perform the service; empty means everyone. */
+  performerIds: string[];
+};
 export type BusinessLogo = {
   /** An API path; null without a logo. */
   url?: string | null;
@@ -2029,9 +2348,6 @@ export type UploadForm = {
 export type PackageContent = {
   itemId: string;
   qty: number;
-};
-export type LocalizedText = {
-  [key: string]: string;
 };
 export type CatalogItemKind = "service" | "package";
 export type PageCatalogItem = {
@@ -2778,6 +3094,18 @@ export type DepartmentRequest = {
   name?: string | null;
   permissions?: PermissionChanges;
 };
+export type Slot = {
+  ownerId: string;
+  start: Timestamp;
+};
+export type DaySlots = {
+  date: LocalDate;
+  isOpen: boolean;
+  slots: Slot[];
+};
+export type FreeSlots = {
+  days: DaySlots[];
+};
 export type PageInvite = {
   items: {
     code: string;
@@ -3141,6 +3469,33 @@ export type PurchaseReceipt = {
   receipt: string;
   store: BillingStore;
 };
+export type TimeOff = {
+  end: Timestamp;
+  id: string;
+  note: string;
+  start: Timestamp;
+  /** Null when the whole workspace is closed. */
+  userId?: string | null;
+};
+export type PageTimeOffWithConflicts = {
+  items: (TimeOff & {
+    /** Booked appointments inside the period. They stay booked until someone moves them. */
+    affectedAppointments: Appointment[];
+  })[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type TimeOffWithConflicts = TimeOff & {
+  /** Booked appointments inside the period. They stay booked until someone moves them. */
+  affectedAppointments: Appointment[];
+};
+export type CreateTimeOffRequest = {
+  /** Exclusive. */
+  end: TimeInput;
+  note?: string;
+  start: TimeInput;
+  userId?: string | null;
+};
 export type PageUser = {
   items: {
     active: boolean;
@@ -3187,6 +3542,30 @@ export type PubSubMessage = {
 };
 export type PlayStoreNotification = {
   message: PubSubMessage;
+};
+export type TimeOfDay = string;
+export type WorkingInterval = {
+  end: TimeOfDay;
+  start: TimeOfDay;
+  /** 1 is Monday and 7 is Sunday. */
+  weekday: number;
+};
+export type MemberHours = {
+  intervals: WorkingInterval[];
+  userId: string;
+};
+export type WorkingHours = {
+  intervals: WorkingInterval[];
+  /** False while the workspace still has the default, Monday to Friday from 09:00 to 18:00. */
+  isConfirmed: boolean;
+  /** The members whose hours differ from the workspace's. */
+  members: MemberHours[];
+};
+export type SetWorkingHoursRequest = {
+  /** Null restores the workspace's hours for a member, or the default for the workspace. */
+  intervals: WorkingInterval[] | null;
+  /** Absent for the workspace's hours. */
+  userId?: string | null;
 };
 export type BusinessProfile = Workspace & {
   isCurrencyLocked: boolean;
@@ -3259,9 +3638,17 @@ export type WebSocketFrames = {
   event: ServerEvent;
 };
 export const {
+  useGetAgendaQuery,
+  useLazyGetAgendaQuery,
   useGetAiSettingsQuery,
   useLazyGetAiSettingsQuery,
   useUpdateAiSettingsMutation,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
   useGetAiActivityQuery,
   useLazyGetAiActivityQuery,
   useDownloadAttachmentQuery,
@@ -3276,6 +3663,9 @@ export const {
   useResetPasswordMutation,
   useGetAvatarQuery,
   useLazyGetAvatarQuery,
+  useListBookingRulesQuery,
+  useLazyListBookingRulesQuery,
+  useSetBookingRuleMutation,
   useGetBusinessLogoQuery,
   useLazyGetBusinessLogoQuery,
   useUploadBusinessLogoMutation,
@@ -3347,6 +3737,8 @@ export const {
   useCreateDepartmentMutation,
   useDeleteDepartmentMutation,
   useUpdateDepartmentMutation,
+  useListFreeSlotsQuery,
+  useLazyListFreeSlotsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useListInvitesQuery,
@@ -3424,6 +3816,10 @@ export const {
   useLazyGetSubscriptionQuery,
   useUpdateDowngradeSelectionMutation,
   useSubmitPurchaseMutation,
+  useListTimeOffQuery,
+  useLazyListTimeOffQuery,
+  useCreateTimeOffMutation,
+  useDeleteTimeOffMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
   useRemoveMemberMutation,
@@ -3439,6 +3835,9 @@ export const {
   useReceiveWebhookMutation,
   useReceivePaymentCallbackMutation,
   useReceivePlayStoreNotificationMutation,
+  useGetWorkingHoursQuery,
+  useLazyGetWorkingHoursQuery,
+  useSetWorkingHoursMutation,
   useGetBusinessProfileQuery,
   useLazyGetBusinessProfileQuery,
   useDeleteWorkspaceMutation,

@@ -1,0 +1,9 @@
+appointment-booked = تم حجز موعدك: { $service }، { $time }. نراك قريبًا!
+appointment-moved = تم نقل موعدك ({ $service }) إلى { $time }. نراك قريبًا!
+appointment-cancelled = تم إلغاء موعدك ({ $service }) يوم { $time }.
+appointment-reminder = نذكّرك بموعدك: { $service }، { $time }. يمكنك تأكيده أو تغييره أو إلغاؤه.
+appointment-confirmed = شكرًا على التأكيد. نراك يوم { $time }!
+appointment-outdated = تغيّر هذا الموعد بعد إرسال التذكير، لذلك لم أُجرِ أي تعديل. راسلنا إن احتجت إلى مساعدة.
+appointment-button-confirm = تأكيد
+appointment-button-reschedule = تغيير الموعد
+appointment-button-cancel = إلغاء

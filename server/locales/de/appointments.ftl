@@ -1,0 +1,9 @@
+appointment-booked = Ihr Termin ist gebucht: { $service }, am { $time } Uhr. Bis dann!
+appointment-moved = Ihr Termin ({ $service }) wurde auf { $time } Uhr verschoben. Bis dann!
+appointment-cancelled = Ihr Termin ({ $service }) am { $time } Uhr ist abgesagt.
+appointment-reminder = Erinnerung an Ihren Termin: { $service }, am { $time } Uhr. Sie können ihn bestätigen, verschieben oder absagen.
+appointment-confirmed = Danke für die Bestätigung. Bis { $time } Uhr!
+appointment-outdated = Dieser Termin hat sich seit der Erinnerung geändert, deshalb habe ich nichts unternommen. Schreiben Sie uns, wenn Sie Hilfe brauchen.
+appointment-button-confirm = Bestätigen
+appointment-button-reschedule = Verschieben
+appointment-button-cancel = Absagen

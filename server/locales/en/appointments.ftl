@@ -1,0 +1,9 @@
+appointment-booked = You're booked: { $service }, { $time }. See you then!
+appointment-moved = Your appointment ({ $service }) has moved to { $time }. See you then!
+appointment-cancelled = Your appointment ({ $service }) on { $time } is cancelled.
+appointment-reminder = A reminder of your appointment: { $service }, { $time }. You can confirm, reschedule or cancel it.
+appointment-confirmed = Thank you for confirming. See you on { $time }!
+appointment-outdated = That appointment has changed since this reminder, so I haven't done anything. Write to us if you need help.
+appointment-button-confirm = Confirm
+appointment-button-reschedule = Reschedule
+appointment-button-cancel = Cancel

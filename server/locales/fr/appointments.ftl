@@ -1,0 +1,9 @@
+appointment-booked = Votre rendez-vous est réservé : { $service }, le { $time }. À bientôt !
+appointment-moved = Votre rendez-vous ({ $service }) est déplacé au { $time }. À bientôt !
+appointment-cancelled = Votre rendez-vous ({ $service }) du { $time } est annulé.
+appointment-reminder = Rappel de votre rendez-vous : { $service }, le { $time }. Vous pouvez le confirmer, le déplacer ou l’annuler.
+appointment-confirmed = Merci pour votre confirmation. À { $time } !
+appointment-outdated = Ce rendez-vous a changé depuis ce rappel, je n’ai donc rien modifié. Écrivez-nous si vous avez besoin d’aide.
+appointment-button-confirm = Confirmer
+appointment-button-reschedule = Déplacer
+appointment-button-cancel = Annuler

@@ -1,0 +1,9 @@
+appointment-booked = आपकी अपॉइंटमेंट बुक हो गई है: { $service }, { $time }। मिलते हैं!
+appointment-moved = आपकी अपॉइंटमेंट ({ $service }) का नया समय है: { $time }। मिलते हैं!
+appointment-cancelled = आपकी अपॉइंटमेंट ({ $service }, { $time }) रद्द कर दी गई है।
+appointment-reminder = आपकी अपॉइंटमेंट का रिमाइंडर: { $service }, { $time }। आप इसकी पुष्टि कर सकते हैं, समय बदल सकते हैं या इसे रद्द कर सकते हैं।
+appointment-confirmed = पुष्टि के लिए धन्यवाद। आपका समय है: { $time }।
+appointment-outdated = इस रिमाइंडर के बाद वह अपॉइंटमेंट बदल गई है, इसलिए मैंने कोई बदलाव नहीं किया। मदद चाहिए तो हमें लिखें।
+appointment-button-confirm = पुष्टि करें
+appointment-button-reschedule = समय बदलें
+appointment-button-cancel = रद्द करें

@@ -1,0 +1,9 @@
+appointment-booked = Janji temu Anda sudah dipesan: { $service }, { $time }. Sampai jumpa!
+appointment-moved = Janji temu Anda ({ $service }) dipindahkan ke { $time }. Sampai jumpa!
+appointment-cancelled = Janji temu Anda ({ $service }) pada { $time } telah dibatalkan.
+appointment-reminder = Pengingat janji temu Anda: { $service }, { $time }. Anda dapat mengonfirmasi, mengubah jadwal, atau membatalkannya.
+appointment-confirmed = Terima kasih atas konfirmasinya. Sampai jumpa pada { $time }!
+appointment-outdated = Janji temu itu sudah berubah sejak pengingat ini, jadi saya tidak mengubah apa pun. Hubungi kami jika perlu bantuan.
+appointment-button-confirm = Konfirmasi
+appointment-button-reschedule = Ubah jadwal
+appointment-button-cancel = Batalkan

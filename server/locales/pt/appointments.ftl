@@ -1,0 +1,9 @@
+appointment-booked = Seu horário está marcado: { $service }, { $time }. Até lá!
+appointment-moved = Seu horário ({ $service }) foi remarcado para { $time }. Até lá!
+appointment-cancelled = Seu horário ({ $service }) de { $time } foi cancelado.
+appointment-reminder = Lembrete do seu horário: { $service }, { $time }. Você pode confirmar, remarcar ou cancelar.
+appointment-confirmed = Agradecemos a confirmação. Até { $time }!
+appointment-outdated = Esse horário mudou depois deste lembrete, por isso não alterei nada. Escreva para nós se precisar de ajuda.
+appointment-button-confirm = Confirmar
+appointment-button-reschedule = Remarcar
+appointment-button-cancel = Cancelar

@@ -1,0 +1,9 @@
+appointment-booked = Вы записаны: { $service }, { $time }. До встречи!
+appointment-moved = Ваша запись ({ $service }) перенесена. Новое время: { $time }. До встречи!
+appointment-cancelled = Ваша запись ({ $service }, { $time }) отменена.
+appointment-reminder = Напоминаем о записи: { $service }, { $time }. Её можно подтвердить, перенести или отменить.
+appointment-confirmed = Спасибо за подтверждение. Ждём вас: { $time }.
+appointment-outdated = После этого напоминания запись изменилась, поэтому всё осталось как есть. Напишите нам, если нужна помощь.
+appointment-button-confirm = Подтвердить
+appointment-button-reschedule = Перенести
+appointment-button-cancel = Отменить

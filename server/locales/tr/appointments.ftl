@@ -1,0 +1,9 @@
+appointment-booked = Randevunuz oluşturuldu: { $service }, { $time }. Görüşmek üzere!
+appointment-moved = Randevunuzun ({ $service }) yeni zamanı: { $time }. Görüşmek üzere!
+appointment-cancelled = Randevunuz ({ $service }, { $time }) iptal edildi.
+appointment-reminder = Randevunuzu hatırlatırız: { $service }, { $time }. Onaylayabilir, erteleyebilir veya iptal edebilirsiniz.
+appointment-confirmed = Onayınız için teşekkürler. Sizi bekliyoruz: { $time }.
+appointment-outdated = Bu randevu hatırlatmadan sonra değiştiği için bir işlem yapmadım. Yardım gerekirse bize yazın.
+appointment-button-confirm = Onayla
+appointment-button-reschedule = Ertele
+appointment-button-cancel = İptal et
