@@ -2,9 +2,11 @@
 
 mod avatar;
 mod editing;
+mod erasure;
 pub mod history;
 pub mod identity;
 pub mod lead_score;
+mod merging;
 pub mod model;
 pub mod notes;
 pub mod queries;
@@ -16,6 +18,7 @@ use crate::jobs::JobRegistry;
 use crate::uploads::DeleteStoredFiles;
 
 pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.register_job::<erasure::DeleteConversationFiles>();
     registry.register_job::<DeleteStoredFiles>();
     registry.schedule_task("0 */5 * * * *", lead_score::decay_lead_scores);
 }
@@ -27,6 +30,8 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(routes::get_customer)
         .service(routes::create_customer)
         .service(routes::update_customer)
+        .service(merging::merge_customer)
+        .service(erasure::erase_customer)
         .service(avatar::upload_customer_avatar)
         .service(avatar::delete_customer_avatar)
         .service(avatar::get_avatar)
