@@ -10,7 +10,12 @@ import { billingScreens } from '@features/billing';
 import { catalogScreens } from '@features/catalog';
 import { channelScreens } from '@features/channels';
 import { conversationScreens } from '@features/conversation';
+import { customerScreens } from '@features/customers';
 import { notificationScreens } from '@features/notifications';
+import { paymentScreens } from '@features/payments';
+import { pipelineScreens } from '@features/pipeline';
+import { quoteScreens } from '@features/quotes';
+import { spreadsheetScreens } from '@features/spreadsheets';
 import { teamScreens } from '@features/team';
 import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
@@ -27,7 +32,12 @@ const workspaceScreens: ScreenRegistry = {
   ...catalogScreens,
   ...channelScreens,
   ...conversationScreens,
+  ...customerScreens,
   ...notificationScreens,
+  ...paymentScreens,
+  ...pipelineScreens,
+  ...quoteScreens,
+  ...spreadsheetScreens,
   ...teamScreens,
 };
 

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import React from 'react';
 
 import { useCountConversationsQuery } from '@core/api';
+import { CustomersScreen } from '@features/customers';
 import { InboxScreen } from '@features/inbox';
 import { SettingsScreen } from '@features/settings';
 import type { TabRoutes } from '@shared/types/navigation';
@@ -18,6 +19,7 @@ export const TabNavigator: React.FC = () => {
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: counts?.unread }} />
+      <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -13,9 +13,9 @@ use crate::money::validate_amount;
 use crate::workspaces::model::WorkspaceId;
 
 pub const MAX_CATALOG_ITEM_COUNT: i64 = 2000;
-const MAX_NAME_LENGTH: usize = 120;
+pub const MAX_NAME_LENGTH: usize = 120;
 const MAX_OTHER_NAME_COUNT: usize = 30;
-const MAX_DESCRIPTION_LENGTH: usize = 1000;
+pub const MAX_DESCRIPTION_LENGTH: usize = 1000;
 
 #[derive(
     Clone, Copy, Debug, Default, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema,
@@ -58,7 +58,7 @@ pub struct PackageContent {
     pub qty: i32,
 }
 
-#[derive(Deserialize, ToSchema, Validate)]
+#[derive(Default, Deserialize, ToSchema, Validate)]
 #[serde(rename_all = "camelCase")]
 pub struct CreateCatalogItemRequest {
     #[serde(default)]
@@ -123,7 +123,7 @@ fn validate_name(name: &LocalizedText) -> Result<(), ValidationError> {
     name.validate_translations(MAX_NAME_LENGTH)
 }
 
-fn validate_other_names(names: &[String]) -> Result<(), ValidationError> {
+pub fn validate_other_names(names: &[String]) -> Result<(), ValidationError> {
     validate_labels(names, MAX_OTHER_NAME_COUNT, MAX_NAME_LENGTH)
 }
 

@@ -51,7 +51,7 @@ pub async fn delete_customer_records(
         .execute(&mut **transaction)
         .await?;
     for conversation_id in conversation_ids {
-        transaction.publish_change(workspace_id, Change::ConversationUpdated(conversation_id));
+        transaction.publish_change(workspace_id, Change::ConversationsRemoved);
         transaction.enqueue_job(DeleteConversationFiles { workspace_id, conversation_id }).await?;
     }
     if let Some(path) = avatar_path {

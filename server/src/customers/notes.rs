@@ -46,19 +46,22 @@ pub async fn list_customer_notes(
     id: Path<Uuid>,
     ValidQuery(page_query): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<Page<CustomerNote>>> {
+    let (before_time, before_id) = page_query.decode_cursor::<(Timestamp, Uuid)>()?.unzip();
     let notes = sqlx::query_as!(
         CustomerNote,
         "SELECT id, customer_id, author_id, text, created_at FROM notes
-         WHERE workspace_id = $1 AND customer_id = $2 AND ($3::uuid IS NULL OR id < $3)
-         ORDER BY id DESC LIMIT $4",
+         WHERE workspace_id = $1 AND customer_id = $2
+           AND ($3::timestamptz IS NULL OR (created_at, id) < ($3, $4))
+         ORDER BY created_at DESC, id DESC LIMIT $5",
         member.workspace_id.as_uuid(),
         *id,
-        page_query.decode_cursor::<Uuid>()?,
+        before_time,
+        before_id,
         page_query.row_limit(),
     )
     .fetch_all(&state.pool)
     .await?;
-    Ok(Json(page_query.build_page(notes, |note| note.id)))
+    Ok(Json(page_query.build_page(notes, |note| (note.created_at, note.id))))
 }
 
 /// Adds a note to a customer's card.

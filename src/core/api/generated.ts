@@ -21,6 +21,7 @@ export const addTagTypes = [
   "deals",
   "team",
   "health",
+  "imports",
   "account",
   "pages",
   "devices",
@@ -567,6 +568,16 @@ const injectedRtkApi = api
         }),
         providesTags: ["customers"],
       }),
+      eraseCustomer: build.mutation<
+        EraseCustomerApiResponse,
+        EraseCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["customers"],
+      }),
       updateCustomer: build.mutation<
         UpdateCustomerApiResponse,
         UpdateCustomerApiArg
@@ -620,6 +631,17 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["customers"],
+      }),
+      mergeCustomer: build.mutation<
+        MergeCustomerApiResponse,
+        MergeCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/merge`,
+          method: "POST",
+          body: queryArg.mergeCustomerRequest,
+        }),
+        invalidatesTags: ["customers"],
       }),
       listCustomerNotes: build.query<
         ListCustomerNotesApiResponse,
@@ -727,6 +749,19 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["team"],
       }),
+      exportCatalog: build.query<ExportCatalogApiResponse, ExportCatalogApiArg>(
+        {
+          query: () => ({ url: `/exports/catalog.csv` }),
+          providesTags: ["files"],
+        },
+      ),
+      exportCustomers: build.query<
+        ExportCustomersApiResponse,
+        ExportCustomersApiArg
+      >({
+        query: () => ({ url: `/exports/customers.csv` }),
+        providesTags: ["files"],
+      }),
       listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>(
         {
           query: (queryArg) => ({
@@ -746,6 +781,52 @@ const injectedRtkApi = api
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
         providesTags: ["health"],
+      }),
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/imports`,
+            method: "POST",
+            body: queryArg.createImportRequest,
+          }),
+          invalidatesTags: ["imports"],
+        },
+      ),
+      uploadImportFile: build.mutation<
+        UploadImportFileApiResponse,
+        UploadImportFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/files`,
+          method: "POST",
+          body: queryArg.uploadForm,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["imports"],
+      }),
+      previewImport: build.mutation<
+        PreviewImportApiResponse,
+        PreviewImportApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/preview`,
+          method: "POST",
+          body: queryArg.importOptions,
+        }),
+        invalidatesTags: ["imports"],
+      }),
+      startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
+        query: (queryArg) => ({
+          url: `/imports/${encodeURIComponent(String(queryArg.id))}/start`,
+          method: "POST",
+          body: queryArg.importOptions,
+        }),
+        invalidatesTags: ["imports"],
       }),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
         query: () => ({ url: `/invites` }),
@@ -1704,6 +1785,10 @@ export type GetCustomerApiResponse = /** status 200 undefined */ Customer;
 export type GetCustomerApiArg = {
   id: string;
 };
+export type EraseCustomerApiResponse = unknown;
+export type EraseCustomerApiArg = {
+  id: string;
+};
 export type UpdateCustomerApiResponse = /** status 200 undefined */ Customer;
 export type UpdateCustomerApiArg = {
   id: string;
@@ -1731,6 +1816,11 @@ export type ListCustomerHistoryApiArg = {
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
   id: string;
+};
+export type MergeCustomerApiResponse = /** status 200 undefined */ Customer;
+export type MergeCustomerApiArg = {
+  id: string;
+  mergeCustomerRequest: MergeCustomerRequest;
 };
 export type ListCustomerNotesApiResponse =
   /** status 200 undefined */ PageCustomerNote;
@@ -1793,6 +1883,10 @@ export type UpdateDepartmentApiArg = {
   id: string;
   departmentRequest: DepartmentRequest;
 };
+export type ExportCatalogApiResponse = /** status 200 undefined */ string;
+export type ExportCatalogApiArg = void;
+export type ExportCustomersApiResponse = /** status 200 undefined */ string;
+export type ExportCustomersApiArg = void;
 export type ListFreeSlotsApiResponse = /** status 200 undefined */ FreeSlots;
 export type ListFreeSlotsApiArg = {
   from: LocalDate;
@@ -1805,6 +1899,30 @@ export type ListFreeSlotsApiArg = {
 };
 export type GetHealthApiResponse = unknown;
 export type GetHealthApiArg = void;
+export type CreateImportApiResponse = /** status 201 undefined */ ImportState;
+export type CreateImportApiArg = {
+  createImportRequest: CreateImportRequest;
+};
+export type UploadImportFileApiResponse =
+  /** status 201 undefined */ ImportState;
+export type UploadImportFileApiArg = {
+  uploadForm: UploadForm;
+};
+export type GetImportApiResponse = /** status 200 undefined */ ImportState;
+export type GetImportApiArg = {
+  id: string;
+};
+export type PreviewImportApiResponse =
+  /** status 200 undefined */ ImportPreview;
+export type PreviewImportApiArg = {
+  id: string;
+  importOptions: ImportOptions;
+};
+export type StartImportApiResponse = /** status 202 undefined */ ImportState;
+export type StartImportApiArg = {
+  id: string;
+  importOptions: ImportOptions;
+};
 export type ListInvitesApiResponse = /** status 200 undefined */ PageInvite;
 export type ListInvitesApiArg = void;
 export type CreateInviteApiResponse = /** status 201 undefined */ Invite;
@@ -2984,6 +3102,9 @@ export type PageHistoryEvent = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
+export type MergeCustomerRequest = {
+  duplicateId: string;
+};
 export type PageCustomerNote = {
   items: {
     authorId: string;
@@ -3105,6 +3226,82 @@ export type DaySlots = {
 };
 export type FreeSlots = {
   days: DaySlots[];
+};
+export type ImportStatus = "uploaded" | "running" | "completed" | "failed";
+export type ImportState = {
+  createdCount: number;
+  errorCount: number;
+  id: string;
+  matchedCount: number;
+  progressPct: number;
+  status: ImportStatus;
+};
+export type CreateImportRequest = {
+  /** Rows pasted from a spreadsheet. */
+  text: string;
+};
+export type ImportColumn = {
+  example: string;
+  header: string;
+};
+export type ImportField =
+  | "name"
+  | "last_name"
+  | "phone"
+  | "email"
+  | "language"
+  | "tags"
+  | "note"
+  | "price"
+  | "duration"
+  | "description"
+  | "kind"
+  | "deposit"
+  | "other_names"
+  | "active";
+export type RowError = {
+  field?: ImportField | null;
+  lineNumber: number;
+  /** A code that the app translates. */
+  rule: string;
+  value: string;
+};
+export type ColumnMapping = {
+  columnIndex: number;
+  field: ImportField;
+};
+export type SampleRow = {
+  details: string[];
+  durationMin?: number | null;
+  name: string;
+  price?: string | null;
+};
+export type ImportPreview = {
+  columns: ImportColumn[];
+  createdCount: number;
+  errorCount: number;
+  /** The first 200. */
+  errors: RowError[];
+  /** The fields that a column can be mapped to. */
+  fields: ImportField[];
+  hasHeader: boolean;
+  mappings: ColumnMapping[];
+  /** Rows that match a stored record or an earlier row, which they update. */
+  matchedCount: number;
+  /** Required fields that no column is mapped to. */
+  missingFields: ImportField[];
+  /** The first 3 valid rows, as they were understood. */
+  samples: SampleRow[];
+};
+export type DecimalSeparator = "point" | "comma";
+export type ImportKind = "customers" | "catalog";
+export type ImportOptions = {
+  decimalSeparator?: DecimalSeparator | null;
+  /** By default, true if a header is recognized. */
+  hasHeader?: boolean | null;
+  kind: ImportKind;
+  /** The columns to import. By default those whose header is recognized. */
+  mappings?: ColumnMapping[] | null;
 };
 export type PageInvite = {
   items: {
@@ -3715,6 +3912,7 @@ export const {
   useLazyCountCustomersQuery,
   useGetCustomerQuery,
   useLazyGetCustomerQuery,
+  useEraseCustomerMutation,
   useUpdateCustomerMutation,
   useUploadCustomerAvatarMutation,
   useDeleteCustomerAvatarMutation,
@@ -3722,6 +3920,7 @@ export const {
   useLazyListCustomerConversationsQuery,
   useListCustomerHistoryQuery,
   useLazyListCustomerHistoryQuery,
+  useMergeCustomerMutation,
   useListCustomerNotesQuery,
   useLazyListCustomerNotesQuery,
   useCreateCustomerNoteMutation,
@@ -3737,10 +3936,20 @@ export const {
   useCreateDepartmentMutation,
   useDeleteDepartmentMutation,
   useUpdateDepartmentMutation,
+  useExportCatalogQuery,
+  useLazyExportCatalogQuery,
+  useExportCustomersQuery,
+  useLazyExportCustomersQuery,
   useListFreeSlotsQuery,
   useLazyListFreeSlotsQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
+  useCreateImportMutation,
+  useUploadImportFileMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  usePreviewImportMutation,
+  useStartImportMutation,
   useListInvitesQuery,
   useLazyListInvitesQuery,
   useCreateInviteMutation,

@@ -6,7 +6,7 @@ import type { AccountRoutes } from './accountRoutes';
 import type { InboxRoutes } from './inboxRoutes';
 import type { SalesRoutes } from './salesRoutes';
 
-export type TabRoutes = { Inbox: undefined; Settings: undefined };
+export type TabRoutes = { Inbox: undefined; Customers: undefined; Settings: undefined };
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
   InboxRoutes &

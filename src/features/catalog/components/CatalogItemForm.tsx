@@ -1,23 +1,27 @@
 import React from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { CatalogItem } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
 import {
   Button,
   Card,
+  FormBody,
+  FormAmountField,
+  FormSwitchItem,
   FormTextField,
-  ListItem,
-  ScreenFooter,
-  ScreenScrollView,
+  ListGroup,
+  Row,
   SegmentedControl,
-  Switch,
   Text,
 } from '@shared/components';
-import { parseAmount } from '@shared/utils';
+import { SPACING } from '@shared/constants';
 
 import { useCatalogItemForm } from '../hooks/useCatalogItemForm';
+import { PackageContentsCard } from './PackageContentsCard';
+import { TranslationCards } from './TranslationCards';
 
 interface CatalogItemFormProps {
   item: CatalogItem | undefined;
@@ -32,85 +36,97 @@ export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item }) => {
   const { control } = form;
 
   return (
-    <>
-      <ScreenScrollView>
-        <Card isPadded>
-          <Controller
-            control={control}
-            name="kind"
-            render={({ field }) => (
-              <SegmentedControl
-                segments={KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}
-                value={field.value}
-                onChange={field.onChange}
-              />
-            )}
-          />
-          <FormTextField
-            isRequired
-            control={control}
-            name="name"
-            label={t('editor.name')}
-            maxLength={120}
-            returnKeyType="next"
-            onSubmitEditing={() => form.setFocus('price')}
-          />
-          <FormTextField
-            isRequired
-            control={control}
-            name="price"
-            label={t('editor.price')}
-            inputMode="decimal"
-            trailing={<Text color="textTertiary">{currency}</Text>}
-            validateText={text => parseAmount(text) !== null || t('common:rules.amount')}
-          />
-          <FormTextField
-            control={control}
-            name="durationMin"
-            label={t('editor.duration')}
-            inputMode="numeric"
-            maxLength={3}
-            trailing={<Text color="textTertiary">{t('editor.durationUnit')}</Text>}
-            validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
-          />
-          <FormTextField
-            multiline
-            control={control}
-            name="description"
-            label={t('editor.description')}
-            maxLength={1000}
-          />
-        </Card>
-        <Card>
-          <Controller
-            control={control}
-            name="active"
-            render={({ field }) => (
-              <ListItem
-                title={t('editor.active')}
-                subtitle={t('editor.activeHint')}
-                trailing={
-                  <Switch
-                    label={t('editor.active')}
-                    value={field.value}
-                    onValueChange={field.onChange}
-                  />
-                }
-              />
-            )}
-          />
-        </Card>
-        {item && (
-          <Button variant="destructiveText" label={t('editor.delete')} onPress={handleDelete} />
-        )}
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('common:save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={handleSave}
+    <FormBody
+      submitLabel={t('common:save')}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={handleSave}>
+      <Card isPadded>
+        <Controller
+          control={control}
+          name="kind"
+          render={({ field }) => (
+            <SegmentedControl
+              segments={KINDS.map(value => ({ value, label: t(`kinds.${value}`) }))}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
         />
-      </ScreenFooter>
-    </>
+        <FormTextField
+          isRequired
+          control={control}
+          name="name"
+          label={t('editor.name')}
+          maxLength={120}
+          returnKeyType="next"
+          onSubmitEditing={() => form.setFocus('price')}
+        />
+        <Row style={styles.fieldPair}>
+          <View style={styles.field}>
+            <FormAmountField
+              isRequired
+              control={control}
+              name="price"
+              label={t('editor.price')}
+              currency={currency}
+            />
+          </View>
+          <View style={styles.field}>
+            <FormAmountField
+              control={control}
+              name="deposit"
+              label={t('editor.deposit')}
+              currency={currency}
+            />
+          </View>
+        </Row>
+        <FormTextField
+          control={control}
+          name="durationMin"
+          label={t('editor.duration')}
+          inputMode="numeric"
+          maxLength={3}
+          trailing={<Text color="textTertiary">{t('editor.durationUnit')}</Text>}
+          validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
+        />
+        <FormTextField
+          multiline
+          control={control}
+          name="description"
+          label={t('editor.description')}
+          maxLength={1000}
+        />
+        <FormTextField
+          control={control}
+          name="otherNames"
+          label={t('editor.otherNames')}
+          hint={t('editor.otherNamesHint')}
+          autoCapitalize="none"
+        />
+      </Card>
+      {form.watch('kind') === 'package' && (
+        <PackageContentsCard control={control} packageId={item?.id} />
+      )}
+      <ListGroup dividerInset={SPACING.lg}>
+        <FormSwitchItem
+          control={control}
+          name="isFromPrice"
+          title={t('editor.fromPrice')}
+          subtitle={t('editor.fromPriceHint')}
+        />
+        <FormSwitchItem
+          control={control}
+          name="active"
+          title={t('editor.active')}
+          subtitle={t('editor.activeHint')}
+        />
+      </ListGroup>
+      <TranslationCards control={control} />
+      {item && (
+        <Button variant="destructiveText" label={t('editor.delete')} onPress={handleDelete} />
+      )}
+    </FormBody>
   );
 };
+
+const styles = StyleSheet.create({ fieldPair: { alignItems: 'flex-start' }, field: { flex: 1 } });

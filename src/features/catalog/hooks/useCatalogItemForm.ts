@@ -10,7 +10,8 @@ import {
 import type { CatalogItem } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
 import { useConfirmation, useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
-import { getLocalizedText, parseAmount } from '@shared/utils';
+
+import { buildCatalogFormValues, buildCatalogRequest } from '../services/catalogFormValues';
 
 /** Edits `item`, or creates an item if it is undefined. */
 export function useCatalogItemForm(item: CatalogItem | undefined) {
@@ -23,26 +24,11 @@ export function useCatalogItemForm(item: CatalogItem | undefined) {
   const [updateItem] = useUpdateCatalogItemMutation();
   const [deleteItem] = useDeleteCatalogItemMutation();
 
-  const form = useForm({
-    defaultValues: {
-      kind: item?.kind ?? 'service',
-      name: getLocalizedText(item?.name ?? {}, defaultLang),
-      description: getLocalizedText(item?.description ?? {}, defaultLang),
-      price: item?.price ?? '',
-      durationMin: String(item?.durationMin ?? ''),
-      active: item?.active ?? true,
-    },
-  });
+  const form = useForm({ defaultValues: buildCatalogFormValues(item, defaultLang) });
   useDiscardGuard(form.formState);
 
   const handleSave = useFormSubmit(form, async values => {
-    const fields = {
-      ...values,
-      name: { ...item?.name, [defaultLang]: values.name },
-      description: { ...item?.description, [defaultLang]: values.description },
-      price: parseAmount(values.price) ?? values.price,
-      durationMin: values.durationMin.trim() ? Number(values.durationMin) : null,
-    };
+    const fields = buildCatalogRequest(values, defaultLang);
     await (
       item
         ? updateItem({ id: item.id, updateCatalogItemRequest: fields })

@@ -13,6 +13,7 @@ import {
   ListGroupCell,
   QueryBoundary,
   ScreenContainer,
+  ScreenScrollView,
   Text,
 } from '@shared/components';
 import { SPACING } from '@shared/constants';
@@ -23,9 +24,19 @@ import { CatalogItemRow } from '../components/CatalogItemRow';
 export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) => {
   const { t } = useTranslation(['catalog', 'common']);
   const insets = useSafeAreaInsets();
-  const canEdit = useAccount().permissions.editCatalog;
+  const { user, permissions } = useAccount();
+  const canEdit = permissions.editCatalog;
   const catalogQuery = useListCatalogItemsQuery();
   const openEditor = (itemId?: string) => navigation.navigate('CatalogItemEditor', { itemId });
+  const importButton =
+    canEdit && user.role !== 'agent' ? (
+      <Button
+        variant="text"
+        icon="tray-arrow-down"
+        label={t('import')}
+        onPress={() => navigation.navigate('Import', { kind: 'catalog' })}
+      />
+    ) : undefined;
 
   return (
     <ScreenContainer
@@ -40,15 +51,18 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
       <QueryBoundary query={catalogQuery}>
         {({ items }) =>
           items.length === 0 ? (
-            <ContentPlaceholder
-              illustration="book-open-outline"
-              tone="success"
-              title={t('empty.title')}
-              message={t('introduction')}
-              action={
-                canEdit ? { label: t('empty.add'), icon: 'plus', onPress: openEditor } : undefined
-              }
-            />
+            <ScreenScrollView>
+              <ContentPlaceholder
+                illustration="book-open-outline"
+                tone="success"
+                title={t('empty.title')}
+                message={t('introduction')}
+                action={
+                  canEdit ? { label: t('empty.add'), icon: 'plus', onPress: openEditor } : undefined
+                }
+              />
+              {importButton}
+            </ScreenScrollView>
           ) : (
             <FlashList
               data={items}
@@ -59,6 +73,7 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
                   {t('introduction')}
                 </Text>
               }
+              ListFooterComponent={importButton}
               renderItem={({ item, index }) => (
                 <ListGroupCell isFirst={index === 0} isLast={index === items.length - 1}>
                   <CatalogItemRow

@@ -15,6 +15,7 @@ import {
 import { useCollapsingHeader, useConnection } from '@shared/hooks';
 
 import { AccountSection } from '../components/AccountSection';
+import { SalesSection } from '../components/SalesSection';
 import { WorkspaceCard } from '../components/WorkspaceCard';
 import { WorkspaceSection } from '../components/WorkspaceSection';
 
@@ -34,6 +35,7 @@ export const SettingsScreen: React.FC = () => {
           {isOwner && <ChannelsSettingsItem />}
           <CatalogSettingsItem />
         </ListGroup>
+        <SalesSection />
         <WorkspaceSection />
         <AccountSection />
       </ScreenScrollView>

@@ -5,9 +5,14 @@ import catalog from './catalog.json';
 import channels from './channels.json';
 import common from './common.json';
 import conversation from './conversation.json';
+import customers from './customers.json';
 import inbox from './inbox.json';
 import notifications from './notifications.json';
+import payments from './payments.json';
+import pipeline from './pipeline.json';
+import quotes from './quotes.json';
 import settings from './settings.json';
+import spreadsheets from './spreadsheets.json';
 import team from './team.json';
 
 export const en = {
@@ -18,8 +23,13 @@ export const en = {
   catalog,
   channels,
   conversation,
+  customers,
   inbox,
   notifications,
+  payments,
+  pipeline,
+  quotes,
   settings,
+  spreadsheets,
   team,
 };

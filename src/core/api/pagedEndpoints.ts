@@ -1,0 +1,70 @@
+import { api } from './generated';
+import type {
+  addTagTypes,
+  ListCustomerHistoryApiResponse,
+  ListCustomerNotesApiResponse,
+  ListCustomersApiArg,
+  ListCustomersApiResponse,
+  ListDealsApiArg,
+  ListDealsApiResponse,
+  ListPaymentLinksApiArg,
+  ListPaymentLinksApiResponse,
+  ListQuotesApiArg,
+  ListQuotesApiResponse,
+} from './generated';
+
+interface CursorPage {
+  nextCursor?: string | null;
+}
+
+/** The generator emits one query per page. These follow `nextCursor` and refresh all their pages. */
+export const {
+  useCustomerPagesInfiniteQuery,
+  useCustomerHistoryPagesInfiniteQuery,
+  useCustomerNotePagesInfiniteQuery,
+  useDealPagesInfiniteQuery,
+  usePaymentLinkPagesInfiniteQuery,
+  useQuotePagesInfiniteQuery,
+} = api.injectEndpoints({
+  endpoints: build => {
+    const definePagedEndpoint = <Page extends CursorPage, Argument>(
+      tag: (typeof addTagTypes)[number],
+      buildRequest: (argument: Argument) => { url: string; params?: object },
+    ) =>
+      build.infiniteQuery<Page, Argument, string>({
+        infiniteQueryOptions: { initialPageParam: '', getNextPageParam: page => page.nextCursor },
+        query: ({ queryArg, pageParam }) => {
+          const { url, params } = buildRequest(queryArg);
+          return { url, params: { ...params, cursor: pageParam } };
+        },
+        providesTags: [tag],
+      });
+
+    return {
+      customerPages: definePagedEndpoint<ListCustomersApiResponse, ListCustomersApiArg>(
+        'customers',
+        params => ({ url: '/customers', params }),
+      ),
+      customerHistoryPages: definePagedEndpoint<ListCustomerHistoryApiResponse, string>(
+        'customers',
+        customerId => ({ url: `/customers/${customerId}/history` }),
+      ),
+      customerNotePages: definePagedEndpoint<ListCustomerNotesApiResponse, string>(
+        'customers',
+        customerId => ({ url: `/customers/${customerId}/notes` }),
+      ),
+      dealPages: definePagedEndpoint<ListDealsApiResponse, ListDealsApiArg>('deals', params => ({
+        url: '/deals',
+        params,
+      })),
+      paymentLinkPages: definePagedEndpoint<ListPaymentLinksApiResponse, ListPaymentLinksApiArg>(
+        'payments',
+        params => ({ url: '/payment-links', params }),
+      ),
+      quotePages: definePagedEndpoint<ListQuotesApiResponse, ListQuotesApiArg>(
+        'quotes',
+        params => ({ url: '/quotes', params }),
+      ),
+    };
+  },
+});

@@ -1,0 +1,12 @@
+import type { ScreenRegistry } from '@shared/types/navigation';
+
+import { CustomerEditorScreen } from './screens/CustomerEditorScreen';
+import { CustomerScreen } from './screens/CustomerScreen';
+
+export { CustomerField } from './components/CustomerField';
+export { CustomersScreen } from './screens/CustomersScreen';
+
+export const customerScreens: ScreenRegistry = {
+  Customer: CustomerScreen,
+  CustomerEditor: CustomerEditorScreen,
+};

@@ -1,0 +1,3 @@
+import type { LeadScore } from '@core/api';
+
+export const LEAD_SCORES: LeadScore[] = ['hot', 'warm', 'cold'];
