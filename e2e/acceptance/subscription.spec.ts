@@ -2,6 +2,7 @@ import { grantPlan } from '../../dev/stack/server';
 import { addAgent, openPaywall, purchasePlan, setStoreStatus } from '../support/accounts';
 import { getButton, getVisibleText, openSetting, signIn } from '../support/app';
 import { config, expect, test } from '../support/fixtures';
+import { mockServer } from '../support/MockCustomer';
 
 test('the app follows a plan through grace, expiry and renewal', async ({ page }) => {
   await openPaywall(page);
@@ -60,4 +61,20 @@ test('an agent is told to ask the owner when the plan expires', async ({ page, o
   grantPlan(config, owner.email, 3, 0);
 
   await expect(page.getByRole('heading', { name: 'Ask your owner to renew' })).toBeVisible();
+});
+
+test('the server follows an App Store subscription', async ({ owner }) => {
+  const workspace = await owner.api.get<{ id: string }>('/workspace');
+  const accountPath = `/store/accounts/${owner.id}`;
+  const order = { store: 'app_store', seats: 5, workspaceId: workspace.id };
+  await owner.api.post(
+    '/subscription/purchases',
+    await mockServer.post<object>(`${accountPath}/purchases`, order),
+  );
+
+  await mockServer.post(accountPath, { status: 'grace' });
+
+  await expect
+    .poll(() => owner.api.get('/workspace'))
+    .toMatchObject({ planSeats: 5, planStatus: 'grace' });
 });

@@ -1,4 +1,6 @@
-use deskbell_server::notifications::{NewNotification, NotificationKind, NotificationTarget, Recipients, notify};
+use deskbell_server::notifications::{
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+};
 use deskbell_server::transaction::Transaction;
 use wiremock::ResponseTemplate;
 
@@ -48,7 +50,14 @@ impl Fixture {
         self.studio.receive_text("How much is a tattoo?").await;
         let mut conversation = self.studio.get_conversation().await;
         let conversation_id = serde_json::from_value(conversation["id"].take()).unwrap();
-        let notification = NewNotification { workspace_id: serde_json::from_value(conversation["workspaceId"].take()).unwrap(), kind: NotificationKind::Handoff, target: NotificationTarget::Conversation(conversation_id), recipients: Recipients::Conversation(conversation_id), actor_id: None, detail: "" };
+        let notification = NewNotification {
+            workspace_id: serde_json::from_value(conversation["workspaceId"].take()).unwrap(),
+            kind: NotificationKind::Handoff,
+            target: NotificationTarget::Conversation(conversation_id),
+            recipients: Recipients::Conversation(conversation_id),
+            actor_id: None,
+            detail: "",
+        };
         let mut transaction = Transaction::begin(&self.studio.server.state).await.unwrap();
         notify(&mut transaction, notification).await.unwrap();
         transaction.commit().await.unwrap();

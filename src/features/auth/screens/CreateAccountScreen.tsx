@@ -62,11 +62,7 @@ export const CreateAccountScreen: React.FC<ScreenProps<'CreateAccount'>> = ({ ro
           returnKeyType="next"
           onSubmitEditing={() => form.setFocus('password')}
         />
-        <NewPasswordField
-          control={form.control}
-          label={t('password')}
-          onSubmit={handleSubmit}
-        />{' '}
+        <NewPasswordField control={form.control} label={t('password')} onSubmit={handleSubmit} />
       </Card>
     </OnboardingLayout>
   );

@@ -76,7 +76,6 @@ export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = (
           />
         </>
       }>
-      {' '}
       <Card isPadded>
         <FormTextField
           isRequired
@@ -88,7 +87,7 @@ export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = (
           autoComplete="organization"
           maxLength={100}
         />
-        <RegionFields control={form.control} names={['currency', 'timeZone', 'defaultLang']} />{' '}
+        <RegionFields control={form.control} names={['currency', 'timeZone', 'defaultLang']} />
       </Card>
       <SectionHeader title={t('workspace.greetingTitle')} />
       <View style={[styles.greeting, { backgroundColor: colors.aiContainer }]}>

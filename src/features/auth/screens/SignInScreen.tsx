@@ -91,7 +91,7 @@ export const SignInScreen: React.FC<ScreenProps<'SignIn'>> = ({ navigation }) =>
               onPress={() => navigation.navigate('JoinWorkspace')}
               style={styles.registrationButton}
             />
-          </Row>{' '}
+          </Row>
         </View>
       </View>
     </ScreenScrollView>

@@ -29,7 +29,9 @@ export function usePurchase() {
       return null;
     }
     await dispatch(refreshAccount());
-    showSuccess(subscription.renewalSeats ? t('outcomes.scheduled') : t('outcomes.active'));
+    if (!subscription.renewalSeats) {
+      showSuccess(t('outcomes.active'));
+    }
     return subscription;
   };
 

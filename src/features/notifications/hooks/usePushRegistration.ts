@@ -3,7 +3,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useRegisterDeviceMutation } from '@core/api';
 import { useServices } from '@core/services/ServicesContext';
 import { notificationPermissionChecked } from '@core/session/sessionActions';
-import { useAccount } from '@core/session/sessionHooks';
+import { useAccount, useWorkspace } from '@core/session/sessionHooks';
 import { useAppDispatch, useAppSelector } from '@core/storeHooks';
 
 import { useForegroundEffect } from './useForegroundEffect';
@@ -13,16 +13,18 @@ export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const { notifications, push } = useServices();
   const { pushEnabled } = useAccount().user;
+  const hasHadPlan = useWorkspace().planSeats > 0;
   const isGranted = useAppSelector(state => state.session.isNotificationPermissionGranted);
   const isOnline = useAppSelector(state => state.session.connectionStatus === 'online');
   const [token, setToken] = useState<string>();
   const [registerDevice] = useRegisterDeviceMutation();
 
+  // The system asks only once, so the prompt must not cover a new owner's Paywall.
   useEffect(() => {
-    if (pushEnabled) {
+    if (pushEnabled && hasHadPlan) {
       notifications.requestPermission().then(notificationPermissionChecked).then(dispatch);
     }
-  }, [dispatch, notifications, pushEnabled]);
+  }, [dispatch, hasHadPlan, notifications, pushEnabled]);
 
   useForegroundEffect(
     useCallback(

@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useAccount } from '@core/session/sessionHooks';
 import { useSignOut } from '@features/auth';
-import { IconTile, ListGroup, ListItem, SectionHeader } from '@shared/components';
+import { IconTile, ListGroup, ListItem, SectionHeader, Tag } from '@shared/components';
 
 export const AccountSection: React.FC = () => {
   const { t } = useTranslation(['settings', 'account', 'auth', 'notifications']);
   const navigation = useNavigation();
-  const { pushEnabled } = useAccount().user;
+  const { user, isEmailVerified } = useAccount();
   const { confirmSignOut } = useSignOut();
   return (
     <>
@@ -18,11 +18,14 @@ export const AccountSection: React.FC = () => {
         <ListItem
           title={t('account:profile.title')}
           leading={<IconTile icon="account-outline" tone="primary" />}
+          trailing={
+            !isEmailVerified && <Tag tone="primary" label={t('account:verification.submit')} />
+          }
           onPress={() => navigation.navigate('Profile')}
         />
         <ListItem
           title={t('notifications:title')}
-          value={pushEnabled ? t('notifications:on') : t('notifications:off')}
+          value={user.pushEnabled ? t('notifications:on') : t('notifications:off')}
           leading={<IconTile icon="bell-outline" tone="warning" />}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
