@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import moment from 'moment';
 
 import { SAMPLE_MEMBERS } from '../../dev/seed/team';
 import { grantPlan } from '../../dev/stack/server';
@@ -108,5 +109,20 @@ test('screens of an agent without a plan or the notification permission', async 
     ['Delete account', 'account-delete-member'],
     ['Back', 'billing-ask-owner'],
     ['View inbox', 'billing-read-only'],
+  ]);
+});
+
+test('handover of an overlapping appointment', async ({ page, owner }) => {
+  const customer = await owner.api.post<{ id: string }>('/customers', { name: 'Amira Haddad' });
+  const start = moment().add(2, 'days').toISOString();
+  for (const { id } of [owner, await addAgent(owner)]) {
+    await owner.api.post('/appointments', { customerId: customer.id, ownerId: id, start });
+  }
+  await signIn(page, owner.email);
+  await openSetting(page, 'Team');
+  await captureSteps(page, [
+    [/^Aylin/],
+    ['Deactivate', 'team-handover'],
+    ['Deactivate', 'team-handover-overlap'],
   ]);
 });

@@ -26,17 +26,9 @@ async fn get_workload(studio: &Studio, member: &ApiClient) -> Value {
 }
 
 async fn book_appointment(studio: &Studio, member: &ApiClient, start: &str) {
-    let statement = "INSERT INTO appointments
-                         (id, workspace_id, customer_id, owner_id, start_at, end_at, duration_min, created_at)
-                     SELECT gen_random_uuid(), workspace_id, id, $1::uuid, $2::timestamptz,
-                            $2::timestamptz + interval '30 minutes', 30, created_at
-                     FROM customers";
-    sqlx::query(statement)
-        .bind(&member.user_id)
-        .bind(start)
-        .execute(&studio.server.state.pool)
-        .await
-        .unwrap();
+    let customer_id = &studio.get_conversation().await["customerId"];
+    let body = json!({ "customerId": customer_id, "ownerId": member.user_id, "start": start, "durationMin": 30 });
+    studio.owner.post("/appointments", body).await.expect_success();
 }
 
 #[tokio::test]
@@ -78,6 +70,22 @@ async fn refuses_handover_of_overlapping_appointment() {
 
     assert_eq!(response.body["code"], "handover_overlap");
     assert_eq!(agent.get("/me").await.status, StatusCode::OK);
+}
+
+#[tokio::test]
+async fn leaves_overlapping_appointment_with_member_on_request() {
+    let (studio, agent) = start_staffed_studio().await;
+    for member in [&agent, &studio.owner] {
+        book_appointment(&studio, member, "2030-03-05T10:00:00Z").await;
+    }
+
+    studio
+        .owner
+        .post(&format!("/users/{}/deactivate", agent.user_id), json!({ "skipOverlaps": true }))
+        .await
+        .expect_success();
+
+    assert_eq!(get_workload(&studio, &agent).await["futureAppointmentCount"], 1);
 }
 
 #[tokio::test]

@@ -6,6 +6,7 @@ use object_store::ObjectStoreExt;
 use object_store::path::Path;
 use reqwest::Method;
 
+use crate::authorization::fixture::create_records;
 use crate::support::studio::Studio;
 use crate::support::*;
 
@@ -77,7 +78,7 @@ async fn omits_other_workspaces_from_export() {
 #[tokio::test]
 async fn deletes_every_tenant_row_and_file() {
     let studio = start_studio().await;
-    create_deal(&studio).await;
+    create_records(&studio).await;
     studio.queue_reply("See you").await.expect_success();
     let file_path = store_file(&studio).await;
 

@@ -24,6 +24,13 @@ const RECORDS: &[(&str, &str, &str)] = &[
         r#"{"customerId":"{customer}","lines":[{"label":"Cut","qty":1,"unitPrice":"30"}]}"#,
     ),
     ("paymentLink", "/payment-links", r#"{"customerId":"{customer}","amount":"30"}"#),
+    ("import", "/imports", r#"{"text":"Name\nBen"}"#),
+    (
+        "appointment",
+        "/appointments",
+        r#"{"customerId":"{customer}","start":"2030-03-05T10:00:00Z"}"#,
+    ),
+    ("timeOff", "/time-off", r#"{"start":"2030-04-01T00:00:00Z","end":"2030-04-02T00:00:00Z"}"#),
 ];
 
 #[derive(Default)]

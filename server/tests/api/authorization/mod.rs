@@ -4,7 +4,7 @@
 //! order, and optionally a JSON or form body, or `IMAGE` for an upload. `{name}` stands for a value of
 //! `fixture::create_records`. Every call starts from the same data.
 
-mod fixture;
+pub mod fixture;
 mod snapshot;
 
 use std::collections::BTreeSet;

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateWorkspaceMutation } from '@core/api';
 import type { BusinessProfile } from '@core/api';
 import { RegionFields } from '@features/auth';
+import { BusinessLogoCard } from '@features/quotes';
 import { Card, FormBody, FormTextField, HelperText, SectionHeader } from '@shared/components';
 import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
 
@@ -58,6 +59,7 @@ export const BusinessProfileForm: React.FC<BusinessProfileFormProps> = ({ profil
       <HelperText>
         {isCurrencyLocked ? t('business.currencyLocked', { currency }) : t('business.currencyHint')}
       </HelperText>
+      <BusinessLogoCard />
       <SectionHeader title={t('business.data')} />
       <WorkspaceDataGroup />
     </FormBody>

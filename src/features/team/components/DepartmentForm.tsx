@@ -14,14 +14,13 @@ import {
   Card,
   CheckboxGroup,
   FormBody,
+  FormSwitchItem,
   FormTextField,
   HelperText,
   ListGroup,
-  ListItem,
   MemberAvatar,
   PlatformIcon,
   SectionHeader,
-  Switch,
 } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useConfirmation, useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
@@ -127,23 +126,12 @@ export const DepartmentForm: React.FC<DepartmentFormProps> = ({
       <SectionHeader title={t('departments.permissions')} />
       <ListGroup dividerInset={SPACING.lg}>
         {PERMISSION_NAMES.map(name => (
-          <Controller
+          <FormSwitchItem
             key={name}
             control={control}
             name={`permissions.${name}`}
-            render={({ field }) => (
-              <ListItem
-                title={t(`permissions.${name}.title`)}
-                subtitle={t(`permissions.${name}.hint`)}
-                trailing={
-                  <Switch
-                    label={t(`permissions.${name}.title`)}
-                    value={field.value}
-                    onValueChange={field.onChange}
-                  />
-                }
-              />
-            )}
+            title={t(`permissions.${name}.title`)}
+            subtitle={t(`permissions.${name}.hint`)}
           />
         ))}
       </ListGroup>
