@@ -2,6 +2,8 @@ import type { StackConfig } from '../stack/config';
 import { runQuery } from '../stack/database';
 import { seedCatalog } from './catalog';
 import { seedConversations } from './conversations';
+import { seedCustomers } from './customers';
+import { seedSales } from './sales';
 import { SAMPLE_MEMBERS, seedTeam } from './team';
 
 /** Creates Studio Lumen, a hair and beauty studio in Vienna, unless the database already has it. */
@@ -16,4 +18,6 @@ export async function seedSampleStudio(config: StackConfig): Promise<void> {
   const team = await seedTeam(config);
   await seedCatalog(team);
   await seedConversations(config, team);
+  await seedCustomers(team);
+  await seedSales(team);
 }

@@ -18,6 +18,8 @@
 #set text(
   font: ("Noto Sans", "Noto Sans Arabic", "Noto Sans Devanagari"),
   size: 10pt,
+  // The fonts differ in cap height, which would give neighboring cells different baselines.
+  top-edge: 0.72em,
   fill: ink,
   lang: data.language,
   dir: if data.direction == "rtl" { rtl } else { ltr },

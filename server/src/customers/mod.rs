@@ -3,6 +3,7 @@
 mod avatar;
 mod editing;
 mod erasure;
+mod export;
 pub mod history;
 pub mod identity;
 pub mod lead_score;
@@ -32,6 +33,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
         .service(routes::update_customer)
         .service(merging::merge_customer)
         .service(erasure::erase_customer)
+        .service(export::export_customer)
         .service(avatar::upload_customer_avatar)
         .service(avatar::delete_customer_avatar)
         .service(avatar::get_avatar)

@@ -1,5 +1,6 @@
 //! HTTP infrastructure that the domains share.
 
+pub mod archive;
 mod health;
 pub mod openapi;
 pub mod pagination;

@@ -7,7 +7,9 @@ use rust_decimal::Decimal;
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::cells::{Price, parse_boolean, parse_duration, parse_price, parse_text, split_labels};
+use super::cells::{
+    Price, parse_boolean, parse_duration, parse_name, parse_price, parse_text, split_labels,
+};
 use super::columns::VOCABULARY;
 use super::model::{DecimalSeparator, ImportField, RowError, SampleRow};
 use super::table::RowReader;
@@ -39,11 +41,11 @@ pub fn parse_catalog_row(
     currency: &str,
     separator: Option<DecimalSeparator>,
 ) -> Result<CatalogRow, RowError> {
-    let name = row.parse_required(ImportField::Name, |cell| parse_text(cell, MAX_NAME_LENGTH))?;
+    let name = row.parse_required(ImportField::Name, |cell| parse_name(cell, MAX_NAME_LENGTH))?;
     let price =
         row.parse_required(ImportField::Price, |cell| parse_price(cell, currency, separator))?;
     Ok(CatalogRow {
-        name: name.split_whitespace().collect::<Vec<_>>().join(" "),
+        name,
         duration_min: row.parse_optional(ImportField::Duration, parse_duration)?,
         description: row.parse_optional(ImportField::Description, |cell| {
             parse_text(cell, MAX_DESCRIPTION_LENGTH)

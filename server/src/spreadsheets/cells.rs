@@ -21,6 +21,16 @@ pub fn parse_text(cell: &str, max_length: usize) -> CellResult<String> {
     if cell.chars().count() <= max_length { Ok(cell.to_owned()) } else { Err("too_long") }
 }
 
+/// Collapses white space, and refuses the label of a sum row or a line of punctuation.
+pub fn parse_name(cell: &str, max_length: usize) -> CellResult<String> {
+    if VOCABULARY.total.contains(cell)
+        || cell.chars().all(|character| character.is_ascii_punctuation())
+    {
+        return Err("name");
+    }
+    parse_text(&cell.split_whitespace().collect::<Vec<_>>().join(" "), max_length)
+}
+
 pub fn split_labels(cell: &str) -> Vec<String> {
     normalize_labels(cell.split([',', ';', '|']))
 }
@@ -141,6 +151,13 @@ mod tests {
 
     fn parse_amount(cell: &str) -> CellResult<String> {
         parse_price(cell, "EUR", None).map(|price| price.amount.to_string())
+    }
+
+    #[test]
+    fn rejects_sum_label_and_punctuation_as_name() {
+        for cell in ["TOTAL:", "Summe", "```", "---"] {
+            assert_eq!(parse_name(cell, 120), Err("name"), "{cell}");
+        }
     }
 
     #[test]

@@ -21,6 +21,7 @@ pub struct Vocabulary {
     pub yes: Phrases,
     pub no: Phrases,
     pub package: Phrases,
+    pub total: Phrases,
     pub hours: Phrases,
     pub minutes: Phrases,
     pub languages: HashMap<String, Phrases>,

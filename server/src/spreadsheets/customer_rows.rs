@@ -9,7 +9,7 @@ use sqlx::types::Json;
 use uuid::Uuid;
 use validator::ValidateEmail;
 
-use super::cells::{parse_language, parse_text, split_labels};
+use super::cells::{parse_language, parse_name, parse_text, split_labels};
 use super::model::{ImportField, RowError, SampleRow};
 use super::table::RowReader;
 use crate::customers::model::{MAX_NAME_LENGTH, MAX_TAG_COUNT, validate_tags};
@@ -49,11 +49,12 @@ enum MatchKey {
 
 pub fn parse_customer_row(row: &RowReader, workspace: &Workspace) -> Result<CustomerRow, RowError> {
     let name_cells = row.list_cells(ImportField::Name).chain(row.list_cells(ImportField::LastName));
-    let name = parse_text(&join_name_parts(name_cells), MAX_NAME_LENGTH as usize)
-        .map_err(|rule| row.create_error(ImportField::Name, rule, ""))?;
+    let name = join_name_parts(name_cells);
     if name.is_empty() {
         return Err(row.create_error(ImportField::Name, "missing", ""));
     }
+    let name = parse_name(&name, MAX_NAME_LENGTH as usize)
+        .map_err(|rule| row.create_error(ImportField::Name, rule, &name))?;
     let tags = normalize_labels(row.list_cells(ImportField::Tags).flat_map(split_labels));
     validate_tags(&tags)
         .map_err(|_| row.create_error(ImportField::Tags, "too_long", &tags.join(", ")))?;

@@ -52,3 +52,43 @@ async fn hides_item_from_other_workspace() {
 
     assert_eq!(response.status, StatusCode::NOT_FOUND);
 }
+
+async fn create_haircut_package(studio: &Studio) -> Value {
+    let haircut = studio.owner.list_items("/catalog-items").await.remove(0);
+    let contents = json!([{ "itemId": haircut["id"], "qty": 5 }]);
+    let body = json!({
+        "kind": "package", "name": { "en": "Five cuts" }, "price": "120", "contents": contents,
+    });
+    studio.owner.post("/catalog-items", body).await.expect_success()
+}
+
+#[tokio::test]
+async fn removes_deleted_service_from_package() {
+    let studio = start_studio().await;
+    assert_eq!(create_haircut_package(&studio).await["contents"][0]["qty"], 5);
+
+    studio.owner.delete(&get_haircut_path(&studio).await).await.expect_success();
+
+    assert_eq!(studio.owner.list_items("/catalog-items").await[0]["contents"], json!([]));
+}
+
+#[tokio::test]
+async fn rejects_package_inside_package() {
+    let studio = start_studio().await;
+    let package = create_haircut_package(&studio).await;
+    let body = json!({ "contents": [{ "itemId": package["id"], "qty": 1 }] });
+
+    let response = studio.owner.patch(&format!("/catalog-items/{}", get_id(&package)), body).await;
+
+    assert_eq!(response.body["fields"], json!({ "contents": "package_contents" }));
+}
+
+#[tokio::test]
+async fn rejects_deposit_above_price() {
+    let studio = start_studio().await;
+
+    let response =
+        studio.owner.patch(&get_haircut_path(&studio).await, json!({ "deposit": "31" })).await;
+
+    assert_eq!(response.body["fields"], json!({ "deposit": "deposit" }));
+}

@@ -619,6 +619,15 @@ const injectedRtkApi = api
         }),
         providesTags: ["customers"],
       }),
+      exportCustomer: build.query<
+        ExportCustomerApiResponse,
+        ExportCustomerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/customers/${encodeURIComponent(String(queryArg.id))}/export`,
+        }),
+        providesTags: ["files"],
+      }),
       listCustomerHistory: build.query<
         ListCustomerHistoryApiResponse,
         ListCustomerHistoryApiArg
@@ -1806,6 +1815,10 @@ export type DeleteCustomerAvatarApiArg = {
 export type ListCustomerConversationsApiResponse =
   /** status 200 undefined */ PageCustomerConversation;
 export type ListCustomerConversationsApiArg = {
+  id: string;
+};
+export type ExportCustomerApiResponse = /** status 200 undefined */ Blob;
+export type ExportCustomerApiArg = {
   id: string;
 };
 export type ListCustomerHistoryApiResponse =
@@ -3918,6 +3931,8 @@ export const {
   useDeleteCustomerAvatarMutation,
   useListCustomerConversationsQuery,
   useLazyListCustomerConversationsQuery,
+  useExportCustomerQuery,
+  useLazyExportCustomerQuery,
   useListCustomerHistoryQuery,
   useLazyListCustomerHistoryQuery,
   useMergeCustomerMutation,

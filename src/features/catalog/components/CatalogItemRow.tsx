@@ -18,7 +18,7 @@ export const CatalogItemRow: React.FC<CatalogItemRowProps> = ({ item, onPress })
   const { formatMoney, formatDuration } = useFormatters();
   const { formatName, formatPrice } = useCatalogLabels();
   const details = [
-    item.active ? t(`kinds.${item.kind}`) : t('inactive'),
+    item.active ? item.kind === 'package' && t('kinds.package') : t('inactive'),
     item.durationMin && formatDuration(item.durationMin),
     item.deposit && t('deposit', { amount: formatMoney(item.deposit, { isCompact: true }) }),
   ];

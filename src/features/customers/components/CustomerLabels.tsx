@@ -111,6 +111,6 @@ export const CustomerLabels: React.FC<CustomerLabelsProps> = ({
 };
 
 const styles = StyleSheet.create({
-  chips: { flexWrap: 'wrap', columnGap: 6 },
-  score: { minHeight: 32, paddingHorizontal: SPACING.md, borderRadius: RADII.full },
+  chips: { flexWrap: 'wrap', columnGap: SPACING.xs },
+  score: { minHeight: 32, paddingHorizontal: SPACING.sm, borderRadius: RADII.full },
 });

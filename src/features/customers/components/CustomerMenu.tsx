@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useEraseCustomerMutation, useMergeCustomerMutation } from '@core/api';
 import type { Customer } from '@core/api';
+import { useShareFile } from '@core/api/useShareFile';
 import { OverflowMenu } from '@shared/components';
 import { useConfirmation, useSheetState, useToast } from '@shared/hooks';
 
@@ -18,6 +19,7 @@ export const CustomerMenu: React.FC<CustomerMenuProps> = ({ customer: { id, name
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { showApiError, showSuccess } = useToast();
+  const { shareFile } = useShareFile();
   const duplicateSheet = useSheetState();
   const [mergeCustomer] = useMergeCustomerMutation();
   const [eraseCustomer] = useEraseCustomerMutation();
@@ -57,6 +59,11 @@ export const CustomerMenu: React.FC<CustomerMenuProps> = ({ customer: { id, name
         title={name}
         actions={[
           { icon: 'call-merge', label: t('merge.action'), onPress: duplicateSheet.openSheet },
+          {
+            icon: 'tray-arrow-up',
+            label: t('exportData'),
+            onPress: () => shareFile(`/customers/${id}/export`, 'customer.zip'),
+          },
           {
             icon: 'trash-can-outline',
             label: t('erase.action'),

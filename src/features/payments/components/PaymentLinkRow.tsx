@@ -17,11 +17,16 @@ export const PaymentLinkRow: React.FC<PaymentLinkRowProps> = ({ link, showsCusto
   const { t } = useTranslation('payments');
   const navigation = useNavigation();
   const { formatDate, formatMoney } = useFormatters();
-  const kind = link.isDeposit ? t('deposit') : t('paymentLink');
+  const details = [
+    link.reference,
+    showsCustomer && link.customerName,
+    link.isDeposit && t('deposit'),
+    formatDate(link.paidAt ?? link.createdAt),
+  ];
   return (
     <ListItem
-      title={`${link.reference} · ${formatMoney(link.amount)}`}
-      subtitle={`${showsCustomer ? link.customerName : kind} · ${formatDate(link.paidAt ?? link.createdAt)}`}
+      title={formatMoney(link.amount)}
+      subtitle={details.filter(Boolean).join(' · ')}
       leading={<IconTile icon="credit-card-outline" tone="success" />}
       trailing={<PaymentStatusTag status={link.status} />}
       onPress={() => navigation.navigate('PaymentLink', { paymentLinkId: link.id })}

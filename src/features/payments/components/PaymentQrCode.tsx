@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 
 import { useGetPaymentCodesQuery } from '@core/api';
@@ -13,12 +13,14 @@ interface PaymentQrCodeProps {
   link: PaymentLink;
 }
 
+const MAX_CODE_SIZE = 208;
 const CODE_KINDS = ['page', 'epc', 'pix'] as const;
 
 /** The code that a customer scans from this phone to pay in person. */
 export const PaymentQrCode: React.FC<PaymentQrCodeProps> = ({ link }) => {
   const { t } = useTranslation('payments');
   const colors = useColors();
+  const size = Math.min(MAX_CODE_SIZE, useWindowDimensions().height * 0.3);
   const codes = { page: link.url, ...useGetPaymentCodesQuery({ id: link.id }).data };
   const [kind, setKind] = useState<(typeof CODE_KINDS)[number]>('page');
   const segments = CODE_KINDS.filter(value => codes[value]).map(value => ({
@@ -35,7 +37,7 @@ export const PaymentQrCode: React.FC<PaymentQrCodeProps> = ({ link }) => {
         role="img"
         aria-label={t('codes.label')}
         style={[styles.code, { borderColor: colors.outlineVariant }]}>
-        <QRCode value={codes[kind] ?? link.url} size={208} quietZone={20} ecl="M" />
+        <QRCode value={codes[kind] ?? link.url} size={size} quietZone={20} ecl="M" />
       </View>
       <Text variant="label" color="textTertiary" align="center">
         {kind === 'page' ? t('codes.cameraHint') : t('codes.bankHint')}

@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useListStagesQuery } from '@core/api';
 import type { Deal, DealStatus } from '@core/api';
@@ -7,10 +8,11 @@ import { useDealPagesInfiniteQuery } from '@core/api/pagedEndpoints';
 import {
   AppBar,
   ContentPlaceholder,
-  FilterTabs,
+  SegmentedControl,
   PagedList,
   ScreenContainer,
 } from '@shared/components';
+import { SPACING } from '@shared/constants';
 import { useSheetState } from '@shared/hooks';
 import type { ScreenProps } from '@shared/types/navigation';
 
@@ -31,8 +33,9 @@ export const DealsScreen: React.FC<ScreenProps<'Deals'>> = ({ route }) => {
       header={
         <>
           <AppBar title={stage?.name ?? t('deals')} />
-          <FilterTabs
-            tabs={STATUSES.map(value => ({ value, label: t(`statuses.${value}`) }))}
+          <SegmentedControl
+            style={styles.statuses}
+            segments={STATUSES.map(value => ({ value, label: t(`statuses.${value}`) }))}
             value={status}
             onChange={setStatus}
           />
@@ -55,3 +58,7 @@ export const DealsScreen: React.FC<ScreenProps<'Deals'>> = ({ route }) => {
     </ScreenContainer>
   );
 };
+
+const styles = StyleSheet.create({
+  statuses: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
+});

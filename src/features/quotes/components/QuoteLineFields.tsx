@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useFormatters } from '@core/i18n/useFormatters';
-import { FormTextField, IconButton, QuantityStepper, Row, Text } from '@shared/components';
+import { FormTextField, Icon, IconButton, QuantityStepper, Row, Text } from '@shared/components';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
@@ -71,10 +71,7 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
           maxValue={MAX_QUANTITY}
           onChange={quantity.onChange}
         />
-        <Text aria-hidden color="textTertiary">
-          {' '}
-          ×{' '}
-        </Text>
+        <Icon name="close" size={14} color="textTertiary" />
         <TextInput
           ref={unitPrice.ref}
           selectTextOnFocus
