@@ -3,6 +3,7 @@ import type { FileService, PickedFile, DeviceServices } from '@core/services/typ
 
 import { createFakeNotifications } from '../fakeNotifications';
 import { browser } from './browser';
+import { createPreviewLinks } from './previewLinks';
 
 /** The safe area of a 390 × 844 phone. */
 export const PREVIEW_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
@@ -13,10 +14,7 @@ function appendAccessToken(url: string, token: string): string {
 }
 
 /** A browser's FormData takes a Blob where React Native's takes a file URI. */
-async function attachBlob(file: PickedFile | null): Promise<PickedFile | null> {
-  if (!file) {
-    return null;
-  }
+async function addBlob(file: PickedFile): Promise<PickedFile> {
   const blob = await (await fetch(file.uri)).blob();
   return {
     ...file,
@@ -24,12 +22,15 @@ async function attachBlob(file: PickedFile | null): Promise<PickedFile | null> {
   };
 }
 
+const attachBlob = (file: PickedFile | null) => file && addBlob(file);
+
 function createPreviewFiles(files: FileService): FileService {
   return {
     pickImage: () => files.pickImage().then(attachBlob),
     pickImageOrVideo: () => files.pickImageOrVideo().then(attachBlob),
     takePhoto: () => files.pickImage().then(attachBlob),
     pickDocument: mimeTypes => files.pickDocument(mimeTypes).then(attachBlob),
+    readRecording: uri => files.readRecording(uri).then(addBlob),
     async shareRemoteFile({ uri }, fileName) {
       const response = await fetch(uri);
       if (!response.ok) {
@@ -50,6 +51,7 @@ export function createPreviewServices(proxyUrl: string): DeviceServices {
     secureStorage: services.storage,
     files: createPreviewFiles(services.files),
     notifications: createFakeNotifications(),
+    links: createPreviewLinks(proxyUrl),
     openWebSocket: (url, token) => new WebSocket(appendAccessToken(url, token)),
     buildMediaSource: (url, token) => ({ uri: appendAccessToken(url, token) }),
   };

@@ -6,6 +6,7 @@ import { createProxyServer } from 'http-proxy-3';
 import type { StackConfig } from './config';
 import { startHttpServer } from './processes';
 import type { StopFunction } from './processes';
+import { proxySignInPage } from './signInPages';
 
 function moveTokenToHeader(request: IncomingMessage): void {
   const url = new URL(request.url ?? '/', 'http://localhost');
@@ -39,6 +40,8 @@ export function startPreviewProxy(config: StackConfig): Promise<StopFunction> {
     allowPreviewOrigin(config, request, response);
     if (request.method === 'OPTIONS') {
       response.writeHead(204).end();
+    } else if (request.url?.startsWith('/connect/')) {
+      proxySignInPage(config, request, response).catch(() => response.destroy());
     } else {
       moveTokenToHeader(request);
       proxy.web(request, response);

@@ -15,6 +15,7 @@ test('a new owner registers, subscribes, connects WhatsApp and gets a first AI r
   await purchasePlan(page, 1);
   await openSetting(page, 'Channels');
   await getButton(page, 'Connect a number').click();
+  await getButton(page, 'Use an access token').click();
   await getField(page, 'Phone number ID').fill('7001234');
   await getField(page, 'WhatsApp Business account ID').fill('8001234');
   await getField(page, 'Access token').fill(buildAccessToken('7001234'));

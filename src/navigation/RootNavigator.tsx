@@ -14,6 +14,7 @@ import { customerScreens } from '@features/customers';
 import { notificationScreens } from '@features/notifications';
 import { paymentScreens } from '@features/payments';
 import { pipelineScreens } from '@features/pipeline';
+import { quickReplyScreens } from '@features/quickReplies';
 import { quoteScreens } from '@features/quotes';
 import { spreadsheetScreens } from '@features/spreadsheets';
 import { teamScreens } from '@features/team';
@@ -32,6 +33,7 @@ const workspaceScreens: ScreenRegistry = {
   ...catalogScreens,
   ...channelScreens,
   ...conversationScreens,
+  ...quickReplyScreens,
   ...customerScreens,
   ...notificationScreens,
   ...paymentScreens,

@@ -1,6 +1,8 @@
 import { api } from './generated';
 import type {
   addTagTypes,
+  ListConversationsApiArg,
+  ListConversationsApiResponse,
   ListCustomerHistoryApiResponse,
   ListCustomerNotesApiResponse,
   ListCustomersApiArg,
@@ -19,6 +21,7 @@ interface CursorPage {
 
 /** The generator emits one query per page. These follow `nextCursor` and refresh all their pages. */
 export const {
+  useConversationPagesInfiniteQuery,
   useCustomerPagesInfiniteQuery,
   useCustomerHistoryPagesInfiniteQuery,
   useCustomerNotePagesInfiniteQuery,
@@ -41,6 +44,10 @@ export const {
       });
 
     return {
+      conversationPages: definePagedEndpoint<ListConversationsApiResponse, ListConversationsApiArg>(
+        'inbox',
+        params => ({ url: '/conversations', params }),
+      ),
       customerPages: definePagedEndpoint<ListCustomersApiResponse, ListCustomersApiArg>(
         'customers',
         params => ({ url: '/customers', params }),

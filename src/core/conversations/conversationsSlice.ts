@@ -1,4 +1,5 @@
 import { createEntityAdapter, createSlice, isAnyOf } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
 
 import { api } from '../api';
 import type { Conversation } from '../api';
@@ -14,6 +15,12 @@ export function compareConversations(left: Conversation, right: Conversation): n
   );
 }
 
+/** Text that was typed in a conversation and not sent. */
+export interface Draft {
+  text: string;
+  isNote: boolean;
+}
+
 const adapter = createEntityAdapter<Conversation>({ sortComparer: compareConversations });
 
 const initialState = adapter.getInitialState({
@@ -22,6 +29,7 @@ const initialState = adapter.getInitialState({
   syncedAt: null as string | null,
   /** Increases when a sync discards the cache, so that lists return to their first page. */
   resetCount: 0,
+  drafts: {} as Record<string, Draft>,
 });
 
 type ConversationsState = typeof initialState;
@@ -42,12 +50,32 @@ function mergeConversations(state: ConversationsState, conversations: Conversati
 export const conversationsSlice = createSlice({
   name: 'conversations',
   initialState,
-  reducers: {},
+  reducers: {
+    draftSaved(
+      state,
+      {
+        payload: { conversationId, draft },
+      }: PayloadAction<{ conversationId: string; draft: Draft }>,
+    ) {
+      if (draft.text.trim() && state.entities[conversationId]) {
+        state.drafts[conversationId] = draft;
+      } else {
+        delete state.drafts[conversationId];
+      }
+    },
+  },
   extraReducers: builder =>
     builder
       .addCase(sessionStarted, (_state, { payload }) => {
         const { conversations = [], ...syncState } = payload.storedData.inbox ?? {};
-        return adapter.setAll({ ...initialState, ...syncState }, conversations);
+        return adapter.setAll(
+          {
+            ...initialState,
+            ...syncState,
+            drafts: Object.fromEntries(payload.storedData.drafts ?? []),
+          },
+          conversations,
+        );
       })
       .addCase(serverEventReceived, (state, { payload: event, meta }) => {
         state.syncedAt = meta.receivedAt;
@@ -69,11 +97,15 @@ export const conversationsSlice = createSlice({
         isAnyOf(
           api.endpoints.getConversation.matchFulfilled,
           api.endpoints.updateConversation.matchFulfilled,
+          api.endpoints.openConversation.matchFulfilled,
+          api.endpoints.markConversationUnread.matchFulfilled,
           api.endpoints.markConversationRead.matchFulfilled,
         ),
         (state, { payload }) => mergeConversations(state, [payload]),
       ),
 });
+
+export const { draftSaved } = conversationsSlice.actions;
 
 export const { selectAll: selectAllConversations, selectById: selectConversation } =
   adapter.getSelectors((state: { conversations: ConversationsState }) => state.conversations);

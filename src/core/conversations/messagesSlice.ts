@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
 
 import { api } from '../api';
 import type { Message } from '../api';
@@ -48,7 +48,11 @@ export const messagesSlice = createSlice({
         payload.removedIds.forEach(conversationId => delete state[conversationId]);
       })
       .addMatcher(api.endpoints.listMessages.matchFulfilled, (state, { payload, meta }) => {
-        const { id: conversationId, cursor } = meta.arg.originalArgs;
+        const { id: conversationId, cursor, aroundId } = meta.arg.originalArgs;
+        // A thread holds only consecutive messages, starting with the newest.
+        if (aroundId) {
+          return;
+        }
         const oldestMessage = payload.items.at(-1);
         // Messages cached before the first page may be separated from it by a gap.
         if (!cursor && oldestMessage) {
@@ -58,7 +62,11 @@ export const messagesSlice = createSlice({
         }
         payload.items.forEach(message => mergeMessage(state, message));
       })
-      .addMatcher(api.endpoints.retryMessage.matchFulfilled, (state, { payload }) =>
-        mergeMessage(state, payload),
+      .addMatcher(
+        isAnyOf(
+          api.endpoints.retryMessage.matchFulfilled,
+          api.endpoints.reactToMessage.matchFulfilled,
+        ),
+        (state, { payload }) => mergeMessage(state, payload),
       ),
 });

@@ -1,16 +1,30 @@
 import { createSlice } from '@reduxjs/toolkit';
 import type { PayloadAction } from '@reduxjs/toolkit';
 
-import type { SendMessageCommand } from '../api';
+import { CACHE } from '@shared/constants';
+
+import type { Attachment, SendMessageCommand } from '../api';
 import { serverEventReceived } from '../realtime/realtimeActions';
 import { sessionStarted } from '../session/sessionActions';
 
 /** A message that the server has not stored yet. */
 export interface OutboxEntry {
   command: SendMessageCommand;
+  /** The uploaded file that `command.fileId` names. */
+  attachment?: Attachment;
   createdAt: string;
   /** Set when the server refused the message; it then waits for the user's retry. */
   errorCode?: string;
+}
+
+export const MAX_MESSAGE_LENGTH = 10_000;
+
+/** The outbox must fit in one stored value. */
+export function isOutboxFull(entries: OutboxEntry[]): boolean {
+  return (
+    entries.length >= CACHE.MAX_OUTBOX_ENTRY_COUNT ||
+    JSON.stringify(entries).length + MAX_MESSAGE_LENGTH > CACHE.MAX_VALUE_LENGTH
+  );
 }
 
 const initialState: OutboxEntry[] = [];

@@ -59,6 +59,12 @@ export function addPersistenceListeners(startListening: StartListening) {
   const selectOutbox = (state: RootState) => state.outbox;
   persistOnChange('account', selectAccount, selectAccount, 0);
   persistOnChange('outbox', selectOutbox, selectOutbox, 0);
+  persistOnChange(
+    'drafts',
+    state => state.conversations.drafts,
+    state => limitToStorageSize(Object.entries(state.conversations.drafts)),
+    0,
+  );
   persistOnChange('inbox', state => state.conversations, selectStoredInbox);
   persistOnChange('threads', state => state.messages, selectStoredThreads);
   persistOnChange(

@@ -7,6 +7,7 @@ export type QuerySnapshot = Parameters<typeof api.util.upsertQueryEntries>[0][nu
 /** The conversations and messages slices hold and persist these endpoints' data. */
 const SLICE_ENDPOINT_NAMES = [
   'listConversations',
+  'conversationPages',
   'getConversation',
   'syncConversations',
   'listMessages',

@@ -1,4 +1,5 @@
 import type { Account, Conversation, Message } from '../api';
+import type { Draft } from '../conversations/conversationsSlice';
 import type { OutboxEntry } from '../outbox/outboxSlice';
 import type { KeyValueStorage } from '../services/types';
 import type { QuerySnapshot } from './querySnapshots';
@@ -7,6 +8,7 @@ import type { QuerySnapshot } from './querySnapshots';
 export interface StoredUserData {
   account: Account;
   outbox: OutboxEntry[];
+  drafts: [conversationId: string, Draft][];
   inbox: { conversations: Conversation[]; syncCursor: string | null; syncedAt: string | null };
   /** The newest messages of recently active threads. */
   threads: Message[][];
@@ -22,6 +24,7 @@ export const CACHE_NAMES: ValueName[] = ['account', 'inbox', 'threads', 'queries
 const FORMAT_VERSIONS: Record<ValueName, number> = {
   account: 1,
   outbox: 1,
+  drafts: 1,
   inbox: 1,
   threads: 1,
   queries: 1,
@@ -40,13 +43,14 @@ export class UserStorage {
   }
 
   async readAll(): Promise<Partial<StoredUserData>> {
-    const [outbox, inbox, threads, queries] = await Promise.all([
+    const [outbox, drafts, inbox, threads, queries] = await Promise.all([
       this.read('outbox'),
+      this.read('drafts'),
       this.read('inbox'),
       this.read('threads'),
       this.read('queries'),
     ]);
-    return { outbox, inbox, threads, queries };
+    return { outbox, drafts, inbox, threads, queries };
   }
 
   write<Name extends ValueName>(name: Name, value: StoredUserData[Name]): Promise<void> {

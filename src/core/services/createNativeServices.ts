@@ -6,6 +6,7 @@ import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 
 import { nativeFiles } from './nativeFiles';
+import { nativeLinks } from './nativeLinks';
 import { createNativeNotifications } from './nativeNotifications';
 import type { DeviceLocale, DeviceServices } from './types';
 
@@ -47,6 +48,7 @@ export function createNativeServices(serverUrl: string): DeviceServices {
       playError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
     },
     files: nativeFiles,
+    links: nativeLinks,
     notifications: createNativeNotifications(),
     copyText: text => setStringAsync(text),
     openWebSocket: (url, token) =>

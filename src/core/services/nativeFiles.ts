@@ -53,6 +53,9 @@ export const nativeFiles: FileService = {
     const asset = (await getDocumentAsync({ type: mimeTypes })).assets?.[0];
     return asset ? createPickedFile(asset.uri, asset.name, asset.mimeType, asset.size) : null;
   },
+  async readRecording(uri) {
+    return createPickedFile(uri, 'recording.m4a', 'audio/mp4');
+  },
   async shareRemoteFile({ uri, headers }, fileName) {
     const destination = new File(Paths.cache, Paths.basename(fileName));
     await File.downloadFileAsync(uri, destination, { headers, idempotent: true });

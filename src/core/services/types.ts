@@ -37,8 +37,17 @@ export interface FileService {
   /** Rejects when the camera permission is denied. */
   takePhoto(): Promise<PickedFile | null>;
   pickDocument(mimeTypes?: string[]): Promise<PickedFile | null>;
+  /** Describes the M4A file that the recorder wrote to `uri`. */
+  readRecording(uri: string): Promise<PickedFile>;
   /** Downloads `source` and opens the share sheet with it. */
   shareRemoteFile(source: MediaSource, fileName: string): Promise<void>;
+}
+
+export interface LinkService {
+  /** Opens one of the server's pages in the browser; it ends with a `deskbell://` link. */
+  openSignInPage(url: string): Promise<unknown>;
+  /** Reports each link that opens the app. Returns a function that unsubscribes `listener`. */
+  subscribeToLinks(listener: (url: string) => void): () => void;
 }
 
 /** Everything that depends on the device. The entry point passes the implementations to `App`. */
@@ -52,6 +61,7 @@ export interface DeviceServices {
   secureStorage: KeyValueStorage;
   haptics: Haptics;
   files: FileService;
+  links: LinkService;
   notifications: NotificationService;
   copyText(text: string): Promise<unknown>;
   openWebSocket(url: string, token: string): WebSocket;

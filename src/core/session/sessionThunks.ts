@@ -63,7 +63,7 @@ export const endSession =
     await services.secureStorage.removeItem(CREDENTIALS_KEY);
     if (userId) {
       await new UserStorage(services.storage, userId).remove(
-        isExpired ? CACHE_NAMES : [...CACHE_NAMES, 'outbox'],
+        isExpired ? CACHE_NAMES : [...CACHE_NAMES, 'outbox', 'drafts'],
       );
     }
     await Promise.allSettled([

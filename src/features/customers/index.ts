@@ -4,6 +4,7 @@ import { CustomerEditorScreen } from './screens/CustomerEditorScreen';
 import { CustomerScreen } from './screens/CustomerScreen';
 
 export { CustomerField } from './components/CustomerField';
+export { CustomerPickerSheet } from './components/CustomerPickerSheet';
 export { CustomersScreen } from './screens/CustomersScreen';
 
 export const customerScreens: ScreenRegistry = {

@@ -3,7 +3,6 @@ export const CACHE = {
   MAX_VALUE_LENGTH: 330_000,
   MAX_ITEM_COUNT: 300,
   MESSAGES_PER_THREAD: 30,
-  /** With 4,096 characters each, a full outbox still fits in one stored value. */
   MAX_OUTBOX_ENTRY_COUNT: 75,
   WRITE_DELAY_MS: 500,
   QUERY_MAX_AGE_SECONDS: 30,

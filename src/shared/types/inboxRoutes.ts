@@ -1,6 +1,15 @@
+import type { PlatformName } from '../constants';
+
 export type InboxRoutes = {
-  Conversation: { conversationId: string };
+  /** With `messageId`, the thread opens at that message. */
+  Conversation: { conversationId: string; messageId?: string };
+  MediaViewer: { type: 'image' | 'video'; url: string; mimeType: string };
   Channels: undefined;
   /** With `channelId`, the screen reconnects that channel. */
-  ConnectChannel: { channelId?: string };
+  ConnectChannel: { platform: PlatformName; channelId?: string };
+  ChannelToken: { platform: PlatformName; channelId?: string };
+  ChannelAuthorization: { authorizationId: string };
+  ChannelTemplates: { channelId: string };
+  QuickReplies: undefined;
+  QuickReplyEditor: { quickReplyId?: string };
 };

@@ -7,28 +7,38 @@ import { useIsOwner } from '@core/session/sessionHooks';
 import { Banner } from '@shared/components';
 import { PLATFORMS } from '@shared/constants';
 
-export const ChannelErrorBanners: React.FC = () => {
+interface ChannelErrorBannersProps {
+  /** Limits the banners to this channel, and also reports it if it is disconnected. */
+  channelId?: string;
+}
+
+export const ChannelErrorBanners: React.FC<ChannelErrorBannersProps> = ({ channelId }) => {
   const { t } = useTranslation('channels');
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const { data: channels } = useListChannelsQuery();
   return channels?.items
-    .filter(channel => channel.status === 'error')
-    .map(channel => (
-      <Banner
-        key={channel.id}
-        tone="warning"
-        icon="alert"
-        title={t('expired.title', { platform: PLATFORMS[channel.platform].name })}
-        message={isOwner ? t('expired.message') : t('expired.askOwner')}
-        action={
-          isOwner
-            ? {
-                label: t('reconnect'),
-                onPress: () => navigation.navigate('ConnectChannel', { channelId: channel.id }),
-              }
-            : undefined
-        }
-      />
-    ));
+    .filter(({ id, status }) =>
+      channelId ? id === channelId && status !== 'connected' : status === 'error',
+    )
+    .map(({ id, platform, status }) => {
+      const cause = status === 'error' ? 'expired' : 'disconnected';
+      return (
+        <Banner
+          key={id}
+          tone="warning"
+          icon="alert"
+          title={t(`${cause}.title`, { platform: PLATFORMS[platform].name })}
+          message={isOwner ? t(`${cause}.message`) : t(`${cause}.askOwner`)}
+          action={
+            isOwner
+              ? {
+                  label: t('reconnect'),
+                  onPress: () => navigation.navigate('ConnectChannel', { platform, channelId: id }),
+                }
+              : undefined
+          }
+        />
+      );
+    });
 };

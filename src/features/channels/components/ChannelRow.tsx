@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useDisconnectChannelMutation } from '@core/api';
 import type { Channel } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
-import { BottomSheet, Button, ListItem, Tag } from '@shared/components';
-import { useConfirmation, useToast } from '@shared/hooks';
+import { BottomSheet, Button, ListItem, Row, Tag } from '@shared/components';
+import { SPACING } from '@shared/constants';
+import { useColors, useConfirmation, useToast } from '@shared/hooks';
 
 interface ChannelRowProps {
   channel: Channel;
@@ -14,17 +16,23 @@ interface ChannelRowProps {
 
 export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
   const { t } = useTranslation('channels');
+  const colors = useColors();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
   const { showApiError } = useToast();
-  const { formatDate } = useFormatters();
+  const { formatDate, formatTimeOrDate } = useFormatters();
   const [disconnectChannel] = useDisconnectChannelMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const hasError = channel.status === 'error';
 
   const handleReconnect = () => {
     setIsSheetVisible(false);
-    navigation.navigate('ConnectChannel', { channelId: channel.id });
+    navigation.navigate('ConnectChannel', { platform: channel.platform, channelId: channel.id });
+  };
+
+  const handleTemplatesPress = () => {
+    setIsSheetVisible(false);
+    navigation.navigate('ChannelTemplates', { channelId: channel.id });
   };
 
   const handleDisconnect = async () => {
@@ -42,18 +50,21 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
 
   return (
     <>
-      <ListItem
-        title={channel.displayName}
-        subtitle={hasError ? t('expired.message') : undefined}
-        onPress={() => setIsSheetVisible(true)}
-        trailing={
-          hasError ? (
-            <Tag tone="error" icon="alert-circle" label={t('expired.tag')} />
-          ) : (
-            <Tag tone="success" icon="check" label={t('connected')} />
-          )
-        }
-      />
+      <Row style={hasError && [styles.error, { backgroundColor: colors.errorContainer }]}>
+        <View style={styles.fill}>
+          <ListItem
+            hasChevron={!hasError}
+            title={channel.displayName}
+            subtitle={
+              hasError ? t('expired.since', { time: formatTimeOrDate(channel.errorAt) }) : undefined
+            }
+            titleColor={hasError ? 'error' : undefined}
+            onPress={() => setIsSheetVisible(true)}
+            trailing={!hasError && <Tag tone="success" icon="check" label={t('connected')} />}
+          />
+        </View>
+        {hasError && <Button isCompact label={t('reconnect')} onPress={handleReconnect} />}
+      </Row>
       <BottomSheet
         isVisible={isSheetVisible}
         title={channel.displayName}
@@ -64,6 +75,9 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
           label={t('reconnect')}
           onPress={handleReconnect}
         />
+        {channel.platform !== 'instagram' && (
+          <Button variant="tonal" label={t('templates.title')} onPress={handleTemplatesPress} />
+        )}
         <Button
           variant="destructiveText"
           label={t('disconnect.confirm')}
@@ -73,3 +87,8 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  error: { gap: 0, paddingRight: SPACING.lg },
+  fill: { flex: 1 },
+});

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { Channel, Platform } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
 import {
+  Button,
   Icon,
   ListGroup,
   ListItem,
@@ -57,17 +58,27 @@ export const PlatformCard: React.FC<PlatformCardProps> = ({ platform, channels }
       ))}
       {hasPlan && usedChannels.length < planSeats ? (
         <ListItem
-          title={usedChannels.length === 0 ? t('connectFirst') : t('connectAnother')}
+          title={t(
+            `platforms.${platform}.${usedChannels.length === 0 ? 'connectFirst' : 'connectAnother'}`,
+          )}
           titleColor="primaryText"
           leading={<Icon name="plus" color="primaryText" />}
           hasChevron={false}
-          onPress={() => navigation.navigate('ConnectChannel', {})}
+          onPress={() => navigation.navigate('ConnectChannel', { platform })}
         />
       ) : (
         <ListItem
           title={hasPlan ? t('limitReached') : t('planRequired')}
           titleColor="textSecondary"
           leading={<Icon name="lock-outline" />}
+          trailing={
+            <Button
+              isCompact
+              variant="tonal"
+              label={t('seePlans')}
+              onPress={() => navigation.navigate('Subscription')}
+            />
+          }
         />
       )}
     </ListGroup>

@@ -12,6 +12,8 @@ import {
   ScreenScrollView,
   Text,
 } from '@shared/components';
+import { PLATFORMS } from '@shared/constants';
+import type { PlatformName } from '@shared/constants';
 
 import { PlatformCard } from '../components/PlatformCard';
 
@@ -41,7 +43,9 @@ export const ChannelsScreen: React.FC = () => {
                   />
                 </Text>
               )}
-              <PlatformCard platform="whatsapp" channels={items} />
+              {(Object.keys(PLATFORMS) as PlatformName[]).map(platform => (
+                <PlatformCard key={platform} platform={platform} channels={items} />
+              ))}
             </ScreenScrollView>
           )}
         </QueryBoundary>

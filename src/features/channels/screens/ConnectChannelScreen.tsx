@@ -1,21 +1,24 @@
-import React from 'react';
-import { useForm } from 'react-hook-form';
+import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { useCreateChannelMutation, useListChannelsQuery } from '@core/api';
+import { useStartChannelAuthorizationMutation } from '@core/api';
+import { useServices } from '@core/services/ServicesContext';
 import {
   AppBar,
-  Banner,
-  Button,
   Card,
-  FormTextField,
+  FormBody,
+  IconTile,
+  ListGroup,
   ListItem,
   PlatformIcon,
   ScreenContainer,
-  ScreenFooter,
-  ScreenScrollView,
+  SectionHeader,
+  Switch,
+  Text,
 } from '@shared/components';
-import { useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
+import { PLATFORMS, SPACING } from '@shared/constants';
+import { useToast } from '@shared/hooks';
 import type { ScreenProps } from '@shared/types/navigation';
 
 export const ConnectChannelScreen: React.FC<ScreenProps<'ConnectChannel'>> = ({
@@ -23,81 +26,80 @@ export const ConnectChannelScreen: React.FC<ScreenProps<'ConnectChannel'>> = ({
   route,
 }) => {
   const { t } = useTranslation('channels');
-  const { showSuccess } = useToast();
-  const [createChannel] = useCreateChannelMutation();
-  const existingChannel = useListChannelsQuery().data?.items.find(
-    channel => channel.id === route.params.channelId,
-  );
-  const form = useForm({
-    defaultValues: {
-      externalId: existingChannel?.externalId ?? '',
-      businessAccountId: existingChannel?.businessAccountId ?? '',
-      accessToken: '',
-    },
-  });
-  useDiscardGuard(form.formState);
+  const { platform, channelId } = route.params;
+  const { links } = useServices();
+  const { showApiError } = useToast();
+  const [startAuthorization, { isLoading }] = useStartChannelAuthorizationMutation();
+  const [keepsBusinessApp, setKeepsBusinessApp] = useState(platform === 'whatsapp');
 
-  const handleSubmit = useFormSubmit(form, async values => {
-    const channel = await createChannel({
-      createChannelRequest: { platform: 'whatsapp', ...values },
-    }).unwrap();
-    showSuccess(t('form.connected', { name: channel.displayName }));
-    navigation.goBack();
-  });
+  const handleSignIn = () =>
+    startAuthorization({ startAuthorizationRequest: { platform, keepsBusinessApp } })
+      .unwrap()
+      .then(({ url }) => links.openSignInPage(url))
+      .catch(showApiError);
 
   return (
-    <ScreenContainer header={<AppBar title={t('form.title')} />}>
-      <ScreenScrollView>
+    <ScreenContainer
+      header={
+        <AppBar
+          title={t(channelId ? 'signIn.reconnectTitle' : 'form.title', {
+            platform: PLATFORMS[platform].name,
+          })}
+        />
+      }>
+      <FormBody
+        submitLabel={t(`platforms.${platform}.signIn`)}
+        isSubmitting={isLoading}
+        onSubmit={handleSignIn}>
+        <View style={styles.introduction}>
+          <PlatformIcon platform={platform} size={64} />
+          <Text variant="titleLarge" align="center">
+            {t(`platforms.${platform}.headline`)}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {t(`platforms.${platform}.requirement`)}
+          </Text>
+        </View>
+        {platform === 'whatsapp' && (
+          <Card>
+            <ListItem
+              title={t('signIn.keepApp')}
+              subtitle={t('signIn.keepAppHint')}
+              trailing={
+                <Switch
+                  label={t('signIn.keepApp')}
+                  value={keepsBusinessApp}
+                  onValueChange={setKeepsBusinessApp}
+                />
+              }
+            />
+          </Card>
+        )}
+        <ListGroup>
+          <ListItem
+            title={t('signIn.browserStep')}
+            subtitle={t('signIn.browserStepHint')}
+            leading={<IconTile icon="shield-lock-outline" tone="primary" />}
+          />
+          <ListItem
+            title={t('signIn.returnStep')}
+            subtitle={t('signIn.returnStepHint')}
+            leading={<IconTile icon="check" tone="success" />}
+          />
+        </ListGroup>
+        <SectionHeader title={t('signIn.advanced')} />
         <Card>
           <ListItem
-            title={t('form.sourceTitle')}
-            subtitle={t('form.sourceMessage')}
-            leading={<PlatformIcon platform="whatsapp" size={40} />}
+            title={t('signIn.useToken')}
+            leading={<IconTile icon="key-outline" tone="neutral" />}
+            onPress={() => navigation.replace('ChannelToken', route.params)}
           />
         </Card>
-        <Card isPadded>
-          <FormTextField
-            isRequired
-            control={form.control}
-            name="externalId"
-            label={t('form.phoneNumberId')}
-            hint={t('form.phoneNumberIdHint')}
-            inputMode="numeric"
-          />
-          <FormTextField
-            isRequired
-            control={form.control}
-            name="businessAccountId"
-            label={t('form.businessAccountId')}
-            inputMode="numeric"
-          />
-          <FormTextField
-            isRequired
-            secureTextEntry
-            control={form.control}
-            name="accessToken"
-            label={t('form.accessToken')}
-            hint={t('form.accessTokenHint')}
-            autoCapitalize="none"
-            autoComplete="off"
-            returnKeyType="go"
-            onSubmitEditing={handleSubmit}
-          />
-        </Card>
-        <Banner
-          tone="neutral"
-          icon="shield-lock-outline"
-          title={t('form.securityTitle')}
-          message={t('form.securityMessage')}
-        />
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('form.connect')}
-          isLoading={form.formState.isSubmitting}
-          onPress={handleSubmit}
-        />
-      </ScreenFooter>
+      </FormBody>
     </ScreenContainer>
   );
 };
+
+const styles = StyleSheet.create({
+  introduction: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.lg },
+});

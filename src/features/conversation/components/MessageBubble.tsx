@@ -1,15 +1,17 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
-import type { MessageStatus } from '@core/api';
+import type { Attachment, MessageStatus } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { AiLabel, Row, Text } from '@shared/components';
 import { RADII, SPACING } from '@shared/constants';
 import type { ColorToken } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
+import { AttachmentView } from './AttachmentView';
 import { MessageStatusIcon } from './MessageStatusIcon';
+import { MessageText } from './MessageText';
 
 export type BubbleVariant = 'inbound' | 'outbound' | 'ai';
 
@@ -18,7 +20,14 @@ interface MessageBubbleProps extends React.PropsWithChildren {
   text: string;
   createdAt: string;
   status: MessageStatus;
+  attachments: Attachment[];
+  /** `text` describes missing content. */
+  isPlaceholder?: boolean;
+  isEdited?: boolean;
   authorName?: string;
+  /** Shown above the content; `children` follow it. */
+  header?: React.ReactNode;
+  onLongPress?(): void;
 }
 
 const BUBBLE_COLORS: Record<
@@ -36,7 +45,12 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
   text,
   createdAt,
   status,
+  attachments,
+  isPlaceholder,
+  isEdited,
   authorName,
+  header,
+  onLongPress,
   children,
 }) => {
   const { t } = useTranslation('conversation');
@@ -48,8 +62,14 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
   const hasStatusLabel = status === 'read' && variant === 'outbound';
 
   const metadata = (
-    <Row gap="xs" style={styles.metadata}>
+    <Row
+      gap="xs"
+      accessible
+      accessibilityActions={onLongPress && [{ name: 'activate', label: t('menu.title') }]}
+      onAccessibilityAction={onLongPress}
+      style={styles.metadata}>
       <Text variant="micro" weight="400" color={tokens.metadata}>
+        {isEdited && `${t('edited')} · `}
         {status === 'queued' ? t('status.queued') : formatTime(createdAt)}
         {hasStatusLabel && ` · ${t('status.read')}`}
       </Text>
@@ -63,7 +83,9 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
   );
 
   return (
-    <View
+    <Pressable
+      accessible={false}
+      onLongPress={onLongPress}
       testID="message-bubble"
       style={[
         styles.bubble,
@@ -82,21 +104,34 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
           {authorName}
         </Text>
       ) : null}
+      {header}
+      {attachments.map((attachment, index) => (
+        <AttachmentView
+          key={index}
+          attachment={attachment}
+          isOnPrimary={tokens.fill === 'primary'}
+          onLongPress={onLongPress}
+        />
+      ))}
       <View style={styles.content}>
-        <Text selectable color={tokens.text} style={styles.text}>
-          {text}
-        </Text>
+        {text ? (
+          <MessageText
+            text={text}
+            color={isPlaceholder ? tokens.metadata : tokens.text}
+            isPlaceholder={isPlaceholder}
+          />
+        ) : null}
         {variant !== 'ai' && metadata}
       </View>
       {children}
-    </View>
+    </Pressable>
   );
 };
 
 const styles = StyleSheet.create({
   bubble: {
     maxWidth: '80%',
-    gap: 2,
+    gap: 5,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.bubble,
@@ -110,6 +145,5 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     columnGap: SPACING.sm,
   },
-  text: { flexShrink: 1, maxWidth: '100%', fontSize: 16, lineHeight: 21 },
   metadata: { marginLeft: 'auto', minHeight: 17 },
 });

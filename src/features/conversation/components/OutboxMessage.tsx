@@ -2,8 +2,10 @@ import React, { memo } from 'react';
 
 import { entryDiscarded, entryRetried } from '@core/outbox/outboxSlice';
 import type { OutboxEntry } from '@core/outbox/outboxSlice';
+import { useAccount } from '@core/session/sessionHooks';
 import { useAppDispatch } from '@core/storeHooks';
 
+import { InternalNote } from './InternalNote';
 import { MessageBubble } from './MessageBubble';
 import { SendFailure } from './SendFailure';
 
@@ -12,16 +14,22 @@ interface OutboxMessageProps {
 }
 
 export const OutboxMessage: React.FC<OutboxMessageProps> = memo(
-  ({ entry: { command, createdAt, errorCode } }) => {
+  ({ entry: { command, attachment, createdAt, errorCode } }) => {
     const dispatch = useAppDispatch();
+    const { user } = useAccount();
+    const content = { text: command.text ?? '', attachments: attachment ? [attachment] : [] };
     return (
       <>
-        <MessageBubble
-          variant="outbound"
-          text={command.text ?? ''}
-          createdAt={createdAt}
-          status={errorCode ? 'failed' : 'queued'}
-        />
+        {command.isNote ? (
+          <InternalNote {...content} authorName={user.name} />
+        ) : (
+          <MessageBubble
+            {...content}
+            variant="outbound"
+            createdAt={createdAt}
+            status={errorCode ? 'failed' : 'queued'}
+          />
+        )}
         {errorCode && (
           <SendFailure
             code={errorCode}

@@ -6,6 +6,8 @@ import { Chip, Icon, Row, Text } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useErrorMessages } from '@shared/hooks';
 
+import { useThreadActions } from '../hooks/useThreadActions';
+
 interface SendFailureProps {
   code: string;
   onRetry?(): void;
@@ -15,6 +17,7 @@ interface SendFailureProps {
 export const SendFailure: React.FC<SendFailureProps> = ({ code, onRetry, onDiscard }) => {
   const { t } = useTranslation(['conversation', 'common']);
   const { describeCode } = useErrorMessages();
+  const { openTemplates } = useThreadActions();
   return (
     <View style={styles.failure}>
       <Row>
@@ -36,6 +39,9 @@ export const SendFailure: React.FC<SendFailureProps> = ({ code, onRetry, onDisca
       <Text variant="caption" color="textSecondary" align="right">
         {describeCode(code)}
       </Text>
+      {code === 'window_closed' && openTemplates && (
+        <Chip label={t('useTemplate')} onPress={openTemplates} />
+      )}
     </View>
   );
 };

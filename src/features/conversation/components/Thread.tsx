@@ -1,88 +1,99 @@
-import React from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
-import type { MessageProps } from 'react-native-gifted-chat';
+import React, { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { ActivityIndicator } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Conversation } from '@core/api';
-import { Banner, QueryBoundary } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import type { Conversation, Message } from '@core/api';
+import { useWorkspace } from '@core/session/sessionHooks';
+import { TemplateSheet } from '@features/channels';
 
 import { useMarkAsRead } from '../hooks/useMarkAsRead';
-import { useThread } from '../hooks/useThread';
-import type { ThreadItem } from '../hooks/useThread';
+import { useReplyWindow } from '../hooks/useReplyWindow';
+import { useSendMessage } from '../hooks/useSendMessage';
+import type { OutgoingContent } from '../hooks/useSendMessage';
+import { ThreadActionsContext } from '../hooks/useThreadActions';
+import type { ThreadActions } from '../hooks/useThreadActions';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { MessageMenu } from './MessageMenu';
 import { ThreadFooter } from './ThreadFooter';
-import { ThreadRow } from './ThreadRow';
-import { ThreadSkeleton } from './ThreadSkeleton';
 
 interface ThreadProps {
   conversation: Conversation;
+  initialMessageId: string | undefined;
 }
 
-disableMaintenanceNotice();
-
-const renderNothing = () => null;
-
-const renderMessage = ({ currentMessage, previousMessage }: MessageProps<ThreadItem>) => (
-  <ThreadRow item={currentMessage} previousCreatedAt={previousMessage?.createdAt} />
-);
-
-/** The footer is outside GiftedChat, so that it stays usable while the messages cannot load. */
-export const Thread: React.FC<ThreadProps> = ({ conversation }) => {
-  const { t } = useTranslation('conversation');
+/** The footer is outside the list, so that it stays usable while the messages cannot load. */
+export const Thread: React.FC<ThreadProps> = ({ conversation, initialMessageId }) => {
   const insets = useSafeAreaInsets();
-  const { items, firstPageQuery, loadOlderMessages, isLoadingOlder } = useThread(conversation.id);
+  const hasPlan = useWorkspace().planStatus !== 'expired';
+  const replyWindow = useReplyWindow(conversation);
+  const { queueMessage } = useSendMessage(conversation.id);
+  const [anchorId, setAnchorId] = useState(initialMessageId);
+  const [quotedMessage, setQuotedMessage] = useState<Message>();
+  const [menu, setMenu] = useState<{ message: Message; isVisible: boolean }>();
+  const [areTemplatesVisible, setAreTemplatesVisible] = useState(false);
+  const [activeAudioId, setActiveAudioId] = useState<string>();
+  const canReply = hasPlan && replyWindow.isOpen;
   useMarkAsRead(conversation);
 
+  const actions = useMemo<ThreadActions>(
+    () => ({
+      openMessageMenu: message => setMenu({ message, isVisible: true }),
+      openTemplates:
+        conversation.platform === 'instagram' ? undefined : () => setAreTemplatesVisible(true),
+      showMessage: setAnchorId,
+      activeAudioId,
+      setActiveAudioId,
+    }),
+    [activeAudioId, conversation.platform],
+  );
+
+  const handleSend = (content: OutgoingContent) => {
+    setAnchorId(undefined);
+    setQuotedMessage(undefined);
+    return queueMessage({ ...content, replyToId: quotedMessage?.id });
+  };
+
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-insets.bottom}
-      style={styles.fill}>
-      {conversation.handoffReason && (
-        <View style={styles.banner}>
-          <Banner
-            tone="error"
-            icon="hand-back-right"
-            title={t('handoff.title')}
-            message={t(`handoff.${conversation.handoffReason}`)}
+    <ThreadActionsContext value={actions}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={styles.fill}>
+        <MessageList
+          key={anchorId}
+          conversation={conversation}
+          anchorId={anchorId}
+          onAnchorChange={setAnchorId}
+        />
+        <ThreadFooter conversation={conversation} bottomInset={insets.bottom}>
+          <Composer
+            conversation={conversation}
+            quotedMessage={quotedMessage}
+            onQuoteClear={() => setQuotedMessage(undefined)}
+            onSend={handleSend}
           />
-        </View>
+        </ThreadFooter>
+      </KeyboardAvoidingView>
+      {menu && (
+        <MessageMenu
+          {...menu}
+          canReply={canReply}
+          canReact={canReply && !replyWindow.isExtended}
+          onReply={() => setQuotedMessage(menu.message)}
+          onClose={() => setMenu({ ...menu, isVisible: false })}
+        />
       )}
-      <QueryBoundary
-        query={{
-          ...firstPageQuery,
-          data: items.length > 0 || firstPageQuery.data ? items : undefined,
-        }}
-        skeleton={<ThreadSkeleton />}>
-        {messages => (
-          <GiftedChat
-            disableKeyboardProvider
-            keyboardAvoidingViewProps={{ enabled: false }}
-            messages={messages}
-            isDayAnimationEnabled={false}
-            renderDay={renderNothing}
-            renderInputToolbar={renderNothing}
-            renderMessage={renderMessage}
-            listProps={{
-              keyboardDismissMode: 'on-drag',
-              onEndReached: loadOlderMessages,
-              ListFooterComponent: isLoadingOlder ? (
-                <ActivityIndicator style={styles.banner} />
-              ) : undefined,
-            }}
-          />
-        )}
-      </QueryBoundary>
-      <ThreadFooter conversation={conversation} bottomInset={insets.bottom} />
-    </KeyboardAvoidingView>
+      <TemplateSheet
+        isVisible={areTemplatesVisible}
+        conversation={conversation}
+        isWindowOpen={replyWindow.isOpen}
+        onSend={handleSend}
+        onClose={() => setAreTemplatesVisible(false)}
+      />
+    </ThreadActionsContext>
   );
 };
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

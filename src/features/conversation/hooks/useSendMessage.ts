@@ -1,28 +1,33 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import { entryQueued } from '@core/outbox/outboxSlice';
+import type { SendMessageRequest } from '@core/api';
+import { entryQueued, isOutboxFull } from '@core/outbox/outboxSlice';
+import type { OutboxEntry } from '@core/outbox/outboxSlice';
 import { useAppDispatch, useAppSelector } from '@core/storeHooks';
-import { CACHE } from '@shared/constants';
 import { useHaptics, useToast } from '@shared/hooks';
+
+export type OutgoingContent = Omit<SendMessageRequest, 'clientId' | 'fileId'> &
+  Pick<OutboxEntry, 'attachment'>;
 
 export function useSendMessage(conversationId: string) {
   const { t } = useTranslation('conversation');
   const dispatch = useAppDispatch();
   const haptics = useHaptics();
   const { showFailure } = useToast();
-  const isOutboxFull = useAppSelector(state => state.outbox.length >= CACHE.MAX_OUTBOX_ENTRY_COUNT);
+  const outbox = useAppSelector(state => state.outbox);
 
   /** Returns whether the outbox accepted the message. */
-  const queueMessage = (text: string): boolean => {
-    if (isOutboxFull) {
-      showFailure(t('outboxFull', { limit: CACHE.MAX_OUTBOX_ENTRY_COUNT }));
+  const queueMessage = ({ attachment, ...content }: OutgoingContent): boolean => {
+    if (isOutboxFull(outbox)) {
+      showFailure(t('outboxFull', { limit: outbox.length }));
       return false;
     }
     haptics.playLightImpact();
     dispatch(
       entryQueued({
-        command: { conversationId, clientId: nanoid(), text },
+        command: { ...content, conversationId, clientId: nanoid(), fileId: attachment?.file?.id },
+        attachment,
         createdAt: new Date().toISOString(),
       }),
     );

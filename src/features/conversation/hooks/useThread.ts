@@ -7,6 +7,8 @@ import type { OutboxEntry } from '@core/outbox/outboxSlice';
 import { useAppSelector } from '@core/storeHooks';
 import { useToast } from '@shared/hooks';
 
+import { useMessagesAround } from './useMessagesAround';
+
 /** A row of the thread: a stored message, or one that is still in the outbox. */
 export type ThreadItem = IMessage & ({ message: Message } | { outboxEntry: OutboxEntry });
 
@@ -32,9 +34,15 @@ function buildThreadItems(messages: Message[], outboxEntries: OutboxEntry[]): Th
   ];
 }
 
-export function useThread(conversationId: string) {
+/** Returns whether `older` reaches `newest`, so that no message lies between them. */
+function areConnected(newest: Message[], older: Message[]): boolean {
+  return newest.some(({ id }) => id === older[0]?.id);
+}
+
+/** With `anchorId`, the thread shows the messages around it, and the newest ones if they adjoin. */
+export function useThread(conversationId: string, anchorId: string | undefined) {
   const { showApiError } = useToast();
-  const messages = useAppSelector(state => state.messages[conversationId]);
+  const cachedMessages = useAppSelector(state => state.messages[conversationId]);
   const outbox = useAppSelector(state => state.outbox);
   const firstPageQuery = useListMessagesQuery(
     { id: conversationId },
@@ -42,14 +50,20 @@ export function useThread(conversationId: string) {
   );
   const [fetchPage, olderPageQuery] = useLazyListMessagesQuery();
 
-  const items = useMemo(
-    () =>
-      buildThreadItems(
-        messages ?? [],
-        outbox.filter(entry => entry.command.conversationId === conversationId),
-      ),
-    [conversationId, messages, outbox],
-  );
+  const around = useMessagesAround(conversationId, anchorId);
+  const hasGap =
+    around.messages !== undefined && !areConnected(cachedMessages ?? [], around.messages);
+
+  const items = useMemo(() => {
+    const newestMessages = hasGap ? [] : (cachedMessages ?? []);
+    const olderMessages = (around.messages ?? []).filter(
+      message => !newestMessages.some(({ id }) => id === message.id),
+    );
+    return buildThreadItems(
+      [...newestMessages, ...olderMessages],
+      outbox.filter(entry => !hasGap && entry.command.conversationId === conversationId),
+    );
+  }, [around.messages, cachedMessages, conversationId, hasGap, outbox]);
 
   // A refetched first page replaces the older pages, so paging continues from the latest response.
   const isOlderPageLatest =
@@ -62,5 +76,13 @@ export function useThread(conversationId: string) {
     }
   };
 
-  return { items, firstPageQuery, loadOlderMessages, isLoadingOlder: olderPageQuery.isFetching };
+  const isLocatingAnchor = anchorId !== undefined && (around.isLoading || firstPageQuery.isLoading);
+  const hasData = !isLocatingAnchor && (items.length > 0 || firstPageQuery.data !== undefined);
+  return {
+    threadQuery: { ...firstPageQuery, data: hasData ? items : undefined },
+    /** Set while newer messages exist than those shown. */
+    newestLoadedId: hasGap ? around.messages?.[0]?.id : undefined,
+    loadOlderMessages: around.messages ? around.loadOlderMessages : loadOlderMessages,
+    isLoadingOlder: around.isLoadingOlder || olderPageQuery.isFetching,
+  };
 }

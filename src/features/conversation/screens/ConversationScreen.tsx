@@ -13,7 +13,7 @@ import { ThreadSkeleton } from '../components/ThreadSkeleton';
 
 export const ConversationScreen: React.FC<ScreenProps<'Conversation'>> = ({ route }) => {
   const { t } = useTranslation('conversation');
-  const { conversationId } = route.params;
+  const { conversationId, messageId } = route.params;
   const conversationQuery = useGetConversationQuery(
     { id: conversationId },
     { refetchOnMountOrArgChange: true },
@@ -33,7 +33,7 @@ export const ConversationScreen: React.FC<ScreenProps<'Conversation'>> = ({ rout
   }
   return (
     <ScreenContainer header={<ThreadHeader conversation={conversation} />}>
-      <Thread conversation={conversation} />
+      <Thread key={conversationId} conversation={conversation} initialMessageId={messageId} />
     </ScreenContainer>
   );
 };

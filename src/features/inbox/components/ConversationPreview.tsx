@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 
 import type { Conversation } from '@core/api';
 import type { OutboxEntry } from '@core/outbox/outboxSlice';
-import { useAccount, useMember } from '@core/session/sessionHooks';
-import { MessageStatusIcon } from '@features/conversation';
-import { AiLabel, Row, Text } from '@shared/components';
-import { getFirstName } from '@shared/utils';
+import { useAccount } from '@core/session/sessionHooks';
+import { useAppSelector } from '@core/storeHooks';
+import { ATTACHMENT_ICONS, MessageStatusIcon, useAttachmentLabels } from '@features/conversation';
+import { AiLabel, Icon, Row, Text } from '@shared/components';
+
+import { useAuthorPrefix } from '../hooks/useAuthorPrefix';
 
 interface ConversationPreviewProps {
   conversation: Conversation;
@@ -18,29 +20,62 @@ export const ConversationPreview: React.FC<ConversationPreviewProps> = ({
   conversation,
   outboxEntry,
 }) => {
-  const { t } = useTranslation('inbox');
+  const { t } = useTranslation(['inbox', 'conversation']);
+  const { describeAttachment } = useAttachmentLabels();
   const userId = useAccount().user.id;
-  const author = outboxEntry ? userId : conversation.lastMessageAuthor;
-  const member = useMember(author);
-  const outboxStatus = outboxEntry?.errorCode ? 'failed' : 'queued';
-  const status = outboxEntry ? outboxStatus : conversation.lastMessageStatus;
-  const text =
-    (outboxEntry?.command.text ?? conversation.lastMessageText).replace(/\s+/g, ' ') || t('noText');
-  const authorName = author === userId ? t('you') : member && getFirstName(member.name);
+  const draft = useAppSelector(state => state.conversations.drafts[conversation.id]);
+  const { author, status, text, attachment } = outboxEntry
+    ? ({
+        author: userId,
+        status: outboxEntry.errorCode ? 'failed' : 'queued',
+        text: outboxEntry.command.text,
+        attachment: outboxEntry.attachment,
+      } as const)
+    : {
+        author: conversation.lastMessageAuthor,
+        status: conversation.lastMessageStatus,
+        text: conversation.lastMessageText,
+        attachment: conversation.lastMessageAttachment,
+      };
+  const authorPrefix = useAuthorPrefix(author);
   const isUnanswered = conversation.unreadCount > 0 && author === 'customer';
 
+  const describeMissingText = () => {
+    if (attachment) {
+      return describeAttachment(attachment);
+    }
+    if (conversation.lastMessageContext) {
+      return t(`conversation:context.${conversation.lastMessageContext.kind}`);
+    }
+    return conversation.isLastMessageDeleted ? t('conversation:unsent') : t('noText');
+  };
+  const renderText = (content: string) => (
+    <Text
+      color={isUnanswered ? 'textPrimary' : 'textTertiary'}
+      numberOfLines={1}
+      style={styles.fill}>
+      {content.replace(/\s+/g, ' ')}
+    </Text>
+  );
+
+  if (draft && !isUnanswered) {
+    return (
+      <Row gap="xs" style={styles.fill}>
+        <Text weight="600" color="warning">
+          {t('draft')}
+        </Text>
+        {renderText(draft.text)}
+      </Row>
+    );
+  }
   return (
     <Row gap="xs" style={styles.fill}>
       {author === 'ai' && <AiLabel />}
-      {status && (authorName !== undefined || status === 'failed') && (
+      {status && (authorPrefix !== '' || status === 'failed') && (
         <MessageStatusIcon status={status} />
       )}
-      <Text
-        color={isUnanswered ? 'textPrimary' : 'textTertiary'}
-        numberOfLines={1}
-        style={styles.fill}>
-        {authorName ? `${authorName}: ${text}` : text}
-      </Text>
+      {attachment && <Icon name={ATTACHMENT_ICONS[attachment.type]} size={16} />}
+      {renderText(authorPrefix + (text || describeMissingText()))}
     </Row>
   );
 };

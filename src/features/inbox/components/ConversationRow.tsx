@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import React, { memo } from 'react';
+import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
@@ -9,6 +9,7 @@ import { useMediaSource } from '@core/api/useMediaSource';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMember } from '@core/session/sessionHooks';
 import { useAppSelector } from '@core/storeHooks';
+import type { ConversationAction } from '@features/conversation';
 import { Avatar, Badge, LeadScoreChip, MemberAvatar, Row, Text } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
@@ -18,9 +19,16 @@ import { HandoffLabel } from './HandoffLabel';
 
 interface ConversationRowProps {
   conversation: Conversation;
+  /** The swipe actions, for screen readers. */
+  actions: ConversationAction[];
+  isDisabled: boolean;
 }
 
-export const ConversationRow: React.FC<ConversationRowProps> = memo(({ conversation }) => {
+export const ConversationRow: React.FC<ConversationRowProps> = ({
+  conversation,
+  actions,
+  isDisabled,
+}) => {
   const { t } = useTranslation('inbox');
   const colors = useColors();
   const navigation = useNavigation();
@@ -29,12 +37,19 @@ export const ConversationRow: React.FC<ConversationRowProps> = memo(({ conversat
   const imageSource = useMediaSource(customer.avatarUrl);
   const assignee = useMember(conversation.assigneeId);
   const outboxEntry = useAppSelector(state =>
-    state.outbox.filter(entry => entry.command.conversationId === conversationId).at(-1),
+    state.outbox
+      .filter(({ command }) => command.conversationId === conversationId && !command.isNote)
+      .at(-1),
   );
 
   return (
     <TouchableRipple
       role="button"
+      disabled={isDisabled}
+      accessibilityActions={actions.map(({ label }) => ({ name: label, label }))}
+      onAccessibilityAction={({ nativeEvent }) =>
+        actions.find(({ label }) => label === nativeEvent.actionName)?.onPress()
+      }
       onPress={() => navigation.navigate('Conversation', { conversationId })}
       style={isUrgent && { backgroundColor: colors.errorContainer }}>
       <Row gap="md" style={styles.row}>
@@ -74,7 +89,7 @@ export const ConversationRow: React.FC<ConversationRowProps> = memo(({ conversat
       </Row>
     </TouchableRipple>
   );
-});
+};
 
 const styles = StyleSheet.create({
   row: { minHeight: 68, paddingHorizontal: SPACING.md, paddingVertical: 10 },

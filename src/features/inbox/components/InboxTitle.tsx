@@ -2,13 +2,15 @@ import React from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useGetAiActivityQuery } from '@core/api';
+import { useGetAiActivityQuery, useListChannelsQuery } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useAccount, useWorkspace } from '@core/session/sessionHooks';
 import { useAppSelector } from '@core/storeHooks';
 import { Icon, LargeHeader, Row, Text } from '@shared/components';
 import { useConnection, useCurrentTime } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
+
+import { NewConversationButton } from './NewConversationButton';
 
 interface InboxTitleProps {
   isFirstRun: boolean;
@@ -31,6 +33,10 @@ export const InboxTitle: React.FC<InboxTitleProps> = ({ isFirstRun, isCollapsed 
   const currentTime = useCurrentTime();
   const syncedAt = useAppSelector(state => (isOffline ? state.conversations.syncedAt : null));
   const { data: activity } = useGetAiActivityQuery();
+
+  const hasChannel = useListChannelsQuery().data?.items.some(
+    ({ status }) => status !== 'disconnected',
+  );
 
   const renderSubtitle = (text: React.ReactNode, icon?: React.ReactNode) => (
     <Row gap="xs">
@@ -67,6 +73,7 @@ export const InboxTitle: React.FC<InboxTitleProps> = ({ isFirstRun, isCollapsed 
     <LargeHeader
       title={t(`greeting.${greeting}`, { name: getFirstName(user.name) })}
       subtitle={subtitle}
+      trailing={hasChannel && workspace.planStatus !== 'expired' && <NewConversationButton />}
       isCollapsed={isCollapsed}
     />
   );

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { useListConversationsQuery } from '@core/api';
-import type { Conversation, InboxCounts } from '@core/api';
+import { useCountConversationsQuery, useListConversationsQuery } from '@core/api';
+import type { Conversation, ConversationStatus, InboxCounts, Platform, User } from '@core/api';
 import {
   compareConversations,
   selectAllConversations,
@@ -11,7 +11,19 @@ import { useAppSelector } from '@core/storeHooks';
 import type { QueryState } from '@shared/components';
 import { useConnection } from '@shared/hooks';
 
-export type InboxFilter = keyof InboxCounts;
+type InboxFilter = keyof InboxCounts;
+
+export interface InboxView {
+  filter: InboxFilter;
+  platform?: Platform;
+  status?: ConversationStatus;
+}
+
+export const DEFAULT_VIEW: InboxView = { filter: 'all', status: 'open' };
+
+export function isDefaultView({ filter, platform, status }: InboxView): boolean {
+  return filter === DEFAULT_VIEW.filter && status === DEFAULT_VIEW.status && !platform;
+}
 
 function matchesFilter(conversation: Conversation, filter: InboxFilter, userId: string): boolean {
   switch (filter) {
@@ -26,20 +38,36 @@ function matchesFilter(conversation: Conversation, filter: InboxFilter, userId: 
   }
 }
 
+/** A conversation without a message is not listed. */
+export function matchesView(
+  conversation: Conversation,
+  { filter, platform, status }: InboxView,
+  user: User,
+): boolean {
+  return (
+    Boolean(conversation.lastMessageAuthor) &&
+    user.visibleDepartmentIds.includes(conversation.departmentId) &&
+    (!platform || conversation.platform === platform) &&
+    (!status || conversation.status === status) &&
+    matchesFilter(conversation, filter, user.id)
+  );
+}
+
 /** Pages fill the conversations slice; the list reads the slice, so events update it at once. */
-export function useInbox(filter: InboxFilter) {
-  const userId = useAccount().user.id;
+export function useInbox(view: InboxView) {
+  const { user } = useAccount();
+  const { data: totals } = useCountConversationsQuery({});
   const { isOffline } = useConnection();
   const cachedConversations = useAppSelector(selectAllConversations);
   const hasSynced = useAppSelector(state => state.conversations.syncCursor !== null);
-  const listKey = `${filter}:${useAppSelector(state => state.conversations.resetCount)}`;
+  const listKey = `${JSON.stringify(view)}:${useAppSelector(state => state.conversations.resetCount)}`;
   const [lastPage, setLastPage] = useState<{ listKey: string; cursor?: string }>({ listKey });
   if (lastPage.listKey !== listKey) {
     setLastPage({ listKey });
   }
 
   const pageQuery = useListConversationsQuery(
-    { filter, cursor: lastPage.cursor },
+    { ...view, cursor: lastPage.cursor },
     { refetchOnMountOrArgChange: true },
   );
   const nextCursor = pageQuery.currentData?.nextCursor;
@@ -51,10 +79,10 @@ export function useInbox(filter: InboxFilter) {
     () =>
       cachedConversations.filter(
         conversation =>
-          matchesFilter(conversation, filter, userId) &&
+          matchesView(conversation, view, user) &&
           (!lastLoaded || compareConversations(conversation, lastLoaded) <= 0),
       ),
-    [cachedConversations, filter, lastLoaded, userId],
+    [cachedConversations, lastLoaded, user, view],
   );
   const hasData =
     conversations.length > 0 || pageQuery.currentData !== undefined || (hasSynced && isOffline);
@@ -69,5 +97,11 @@ export function useInbox(filter: InboxFilter) {
     }
   };
 
-  return { inboxQuery, loadNextPage };
+  const isFirstRun =
+    isDefaultView(view) &&
+    inboxQuery.data?.length === 0 &&
+    !totals?.all &&
+    cachedConversations.length === 0;
+
+  return { inboxQuery, isFirstRun, loadNextPage };
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { CatalogSettingsItem } from '@features/catalog';
 import { ChannelsSettingsItem } from '@features/channels';
+import { QuickRepliesSettingsItem } from '@features/quickReplies';
 import { useIsOwner } from '@core/session/sessionHooks';
 import {
   LargeHeader,
@@ -34,6 +35,7 @@ export const SettingsScreen: React.FC = () => {
         <ListGroup>
           {isOwner && <ChannelsSettingsItem />}
           <CatalogSettingsItem />
+          <QuickRepliesSettingsItem />
         </ListGroup>
         <SalesSection />
         <WorkspaceSection />

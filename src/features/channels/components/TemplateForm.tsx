@@ -1,0 +1,111 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import type { ConversationCustomer, TemplateSelection } from '@core/api';
+import { useWorkspace } from '@core/session/sessionHooks';
+import { Button, TextField } from '@shared/components';
+import { SPACING } from '@shared/constants';
+import { getFirstName } from '@shared/utils';
+
+import { useTemplateLabels } from '../hooks/useTemplateLabels';
+import {
+  fillTemplate,
+  getTemplateLanguage,
+  isSendable,
+  listParameters,
+  selectTranslations,
+} from '../services/templateText';
+import type { MessageTemplate, ParameterValues } from '../services/templateText';
+import { TemplateLanguageChip } from './TemplateLanguageChip';
+import { TemplateOption } from './TemplateOption';
+import { TemplatePreview } from './TemplatePreview';
+
+export interface TemplateContent {
+  text: string;
+  template: TemplateSelection;
+}
+
+interface TemplateFormProps {
+  templates: MessageTemplate[];
+  customer: ConversationCustomer;
+  header: React.ReactNode;
+  onSubmit(content: TemplateContent): void;
+}
+
+export const TemplateForm: React.FC<TemplateFormProps> = ({
+  templates,
+  customer,
+  header,
+  onSubmit,
+}) => {
+  const { t } = useTranslation(['channels', 'common']);
+  const { defaultLang } = useWorkspace();
+  const { getParameterLabel } = useTemplateLabels();
+  const [language, setLanguage] = useState(customer.language);
+  const [selectedName, setSelectedName] = useState<string>();
+  const [values, setValues] = useState<ParameterValues>({
+    header: {},
+    body: { name: getFirstName(customer.name) },
+  });
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const options = selectTranslations(templates, [language, defaultLang]);
+  const selected = options.filter(isSendable).find(({ name }) => name === (selectedName ?? name));
+  const parameters = selected ? listParameters(selected) : [];
+
+  const handleSubmit = () => {
+    setIsSubmitted(true);
+    if (selected && parameters.every(({ component, name }) => values[component][name]?.trim())) {
+      onSubmit({ text: fillTemplate(selected, values), template: { id: selected.id, values } });
+    }
+  };
+
+  return (
+    <>
+      <ScrollView
+        role="radiogroup"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.options}>
+        {header}
+        {options.map(template => (
+          <TemplateOption
+            key={template.name}
+            template={template}
+            isSelected={template === selected}
+            onSelect={() => {
+              setSelectedName(template.name);
+              setIsSubmitted(false);
+            }}>
+            <TemplatePreview template={template} values={values} />
+            {parameters.map(({ component, name }) => (
+              <TextField
+                key={`${component}.${name}`}
+                label={getParameterLabel(name)}
+                value={values[component][name] ?? ''}
+                maxLength={200}
+                errorMessage={
+                  isSubmitted && !values[component][name]?.trim()
+                    ? t('common:rules.required')
+                    : undefined
+                }
+                onChangeText={text =>
+                  setValues({ ...values, [component]: { ...values[component], [name]: text } })
+                }
+              />
+            ))}
+            <TemplateLanguageChip
+              templates={templates.filter(
+                other => other.name === template.name && isSendable(other),
+              )}
+              value={getTemplateLanguage(template)}
+              onChange={setLanguage}
+            />
+          </TemplateOption>
+        ))}
+      </ScrollView>
+      <Button label={t('templates.send')} isDisabled={!selected} onPress={handleSubmit} />
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ options: { gap: SPACING.sm } });

@@ -1,0 +1,99 @@
+import React from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useReactToMessageMutation } from '@core/api';
+import type { Message } from '@core/api';
+import { useServices } from '@core/services/ServicesContext';
+import { ActionItem, BottomSheet, PressableSurface, Row, Text } from '@shared/components';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
+import { useColors, useToast } from '@shared/hooks';
+import type { SheetProps } from '@shared/hooks';
+
+interface MessageMenuProps extends SheetProps {
+  message: Message;
+  canReply: boolean;
+  canReact: boolean;
+  onReply(): void;
+}
+
+const EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'];
+
+export const MessageMenu: React.FC<MessageMenuProps> = ({
+  message,
+  canReply,
+  canReact,
+  onReply,
+  ...sheetProps
+}) => {
+  const { t } = useTranslation('conversation');
+  const colors = useColors();
+  const { copyText } = useServices();
+  const { showSuccess, showApiError } = useToast();
+  const [reactToMessage] = useReactToMessageMutation();
+
+  const handleReact = (emoji: string) => {
+    sheetProps.onClose();
+    reactToMessage({
+      id: message.id,
+      reactionRequest: { emoji: emoji === message.businessReaction ? null : emoji },
+    })
+      .unwrap()
+      .catch(showApiError);
+  };
+  const handleReply = () => {
+    sheetProps.onClose();
+    onReply();
+  };
+  const handleCopy = async () => {
+    sheetProps.onClose();
+    await copyText(message.text);
+    showSuccess(t('menu.copied'));
+  };
+
+  return (
+    <BottomSheet {...sheetProps} title={t('menu.title')}>
+      {canReact && message.direction === 'in' && (
+        <Row gap="xs" style={styles.emojis}>
+          {EMOJIS.map(emoji => (
+            <PressableSurface
+              key={emoji}
+              aria-selected={emoji === message.businessReaction}
+              onPress={() => handleReact(emoji)}
+              style={[
+                styles.emoji,
+                {
+                  backgroundColor:
+                    emoji === message.businessReaction ? colors.primary : colors.surfaceVariant,
+                },
+              ]}>
+              <Text variant="titleLarge" maxFontSizeMultiplier={1.2}>
+                {emoji}
+              </Text>
+            </PressableSurface>
+          ))}
+        </Row>
+      )}
+      <View style={styles.actions}>
+        {canReply && message.externalId ? (
+          <ActionItem icon="reply-outline" title={t('menu.reply')} onPress={handleReply} />
+        ) : null}
+        {message.text ? (
+          <ActionItem icon="content-copy" title={t('menu.copy')} onPress={handleCopy} />
+        ) : null}
+      </View>
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  emojis: { justifyContent: 'space-between' },
+  emoji: {
+    width: MIN_TOUCH_TARGET,
+    height: MIN_TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.full,
+  },
+  actions: { marginHorizontal: -SPACING.lg },
+});
