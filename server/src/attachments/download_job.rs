@@ -1,13 +1,12 @@
 //! The job that copies an inbound message's media from the platform, where it expires.
 
-use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
 use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::files::{FileKey, NewFile, StoreFileError, claim_file, delete_files, store_file};
 use super::model::Attachment;
-use crate::channels::media::{MediaError, MediaSource, open_media};
+use crate::channels::media::{MediaError, MediaSource, RECONNECTION_POLL_INTERVAL, open_media};
 use crate::channels::queries::{ChannelAccess, find_destination, mark_token_rejected};
 use crate::conversations::queries::lock_conversation_row;
 use crate::jobs::{Job, JobContext, JobOutcome};
@@ -16,7 +15,6 @@ use crate::state::AppState;
 use crate::transaction::Transaction;
 
 const MAX_DOWNLOAD_MEGABYTES: u64 = 100;
-const RECONNECTION_POLL_INTERVAL: SignedDuration = SignedDuration::from_mins(5);
 
 #[derive(Serialize, Deserialize)]
 pub struct DownloadMedia {

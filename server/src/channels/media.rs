@@ -2,6 +2,7 @@
 
 use std::time::Duration;
 
+use jiff::SignedDuration;
 use reqwest::header::{CONTENT_TYPE, LOCATION};
 use reqwest::{Response, StatusCode};
 use serde::{Deserialize, Serialize};
@@ -13,6 +14,8 @@ use super::graph::{GraphClient, GraphError};
 use super::model::validate_graph_id;
 use super::outbound::SendError;
 
+/// How often a download that failed with `TokenRejected` checks for a new token.
+pub const RECONNECTION_POLL_INTERVAL: SignedDuration = SignedDuration::from_mins(5);
 const META_DOMAINS: [&str; 4] = ["fbsbx.com", "fbcdn.net", "cdninstagram.com", "whatsapp.net"];
 const MAX_REDIRECT_COUNT: usize = 3;
 const DOWNLOAD_TIMEOUT: Duration = Duration::from_secs(300);

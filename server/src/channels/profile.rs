@@ -3,7 +3,7 @@
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
-use super::media::{MediaError, MediaSource, open_media};
+use super::media::{MediaError, MediaSource, RECONNECTION_POLL_INTERVAL, open_media};
 use super::model::{Platform, validate_graph_id};
 use super::queries::{Destination, find_destination};
 use crate::attachments::avatar::store_avatar;
@@ -39,6 +39,14 @@ impl Job for FetchProfile {
             }
             // Some accounts have no readable profile; the customer keeps the provisional name.
             Err(MediaError::Unavailable) => {}
+            Err(MediaError::TokenRejected)
+                if destination.channel.encrypted_access_token.is_some() =>
+            {
+                return Ok(JobOutcome::DeferredUntil(
+                    state.clock.now() + RECONNECTION_POLL_INTERVAL,
+                ));
+            }
+            Err(MediaError::TokenRejected) => {}
             Err(error) => return Err(error.into()),
         }
         Ok(JobOutcome::Completed)

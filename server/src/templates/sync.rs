@@ -47,11 +47,13 @@ impl Job for SyncTemplates {
         for submission in &submissions {
             match submit_template(&state.graph, owner_id, &account.access_token, submission).await {
                 // The next token check submits it again.
-                Err(error @ GraphError::Rejected { .. }) => tracing::warn!(
-                    submission.name,
-                    submission.language,
-                    "cannot submit the template: {error}"
-                ),
+                Err(error @ GraphError::Rejected { .. }) if !error.is_token_rejection() => {
+                    tracing::warn!(
+                        submission.name,
+                        submission.language,
+                        "cannot submit the template: {error}"
+                    )
+                }
                 result => result?,
             }
         }

@@ -1,7 +1,7 @@
 use crate::support::client::get_id;
 use crate::support::messaging::*;
 use crate::support::socket::open_socket;
-use crate::support::studio::Studio;
+use crate::support::studio::{CUSTOMER_WHATSAPP_ID, Studio};
 use crate::support::*;
 
 async fn start_conversation() -> Studio {
@@ -149,4 +149,25 @@ async fn hides_quick_reply_from_other_workspace() {
         .await;
 
     assert_eq!(response.status, StatusCode::NOT_FOUND);
+}
+
+#[tokio::test]
+async fn sends_no_ai_reply_if_person_answers_first() {
+    let studio = start_studio().await;
+    studio.post_customer_text(CUSTOMER_WHATSAPP_ID, "How much is a haircut?").await;
+
+    studio.queue_reply("Lena here").await.expect_success();
+    studio.server.run_due_jobs().await;
+
+    assert_eq!(studio.server.graph.list_sent_texts().await, ["Lena here"]);
+}
+
+#[tokio::test]
+async fn does_not_notify_again_for_redelivered_message() {
+    let studio = start_conversation().await;
+    sqlx::query("DELETE FROM notifications").execute(&studio.server.state.pool).await.unwrap();
+
+    studio.receive_whatsapp_event(json!({ "id": "wamid.A" })).await;
+
+    assert_eq!(studio.server.count_rows("notifications").await, 0);
 }

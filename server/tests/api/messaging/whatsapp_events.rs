@@ -142,7 +142,7 @@ async fn replaces_text_on_edit() {
 }
 
 #[tokio::test]
-async fn erases_unsent_message_from_thread_preview_and_search() {
+async fn erases_every_copy_of_unsent_text() {
     let studio = start_studio_without_ai().await;
     studio.receive_whatsapp_event(json!({ "id": "wamid.A" })).await;
 
@@ -151,6 +151,7 @@ async fn erases_unsent_message_from_thread_preview_and_search() {
     assert_eq!(studio.get_latest_message().await["text"], "");
     assert_eq!(studio.get_conversation().await["lastMessageText"], "");
     assert!(studio.owner.list_items("/conversations?search=hello").await.is_empty());
+    assert_eq!(studio.server.count_rows("notifications").await, 0);
 }
 
 #[tokio::test]

@@ -6,13 +6,13 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import type { Attachment, AttachmentKind } from '@core/api';
 import { useShareFile } from '@core/api/useShareFile';
+import { useLinkActions } from '@core/services/useLinkActions';
 import { IconTile, PressableSurface, Text } from '@shared/components';
 import { RADII, SPACING } from '@shared/constants';
 import type { Tone } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
 import { ATTACHMENT_ICONS, useAttachmentLabels } from '../hooks/useAttachmentLabels';
-import { useOpenUrl } from '../hooks/useOpenUrl';
 import { buildFileName } from '../services/files';
 
 interface AttachmentTileProps {
@@ -31,7 +31,7 @@ export const AttachmentTile: React.FC<AttachmentTileProps> = ({ attachment, onLo
   const { t } = useTranslation('conversation');
   const colors = useColors();
   const navigation = useNavigation();
-  const openUrl = useOpenUrl();
+  const { openLink } = useLinkActions();
   const { shareFile, isSharing } = useShareFile();
   const { describeAttachment, formatFileSize } = useAttachmentLabels();
   const { type, url, title, subtitle, file, isDownloading } = attachment;
@@ -45,9 +45,9 @@ export const AttachmentTile: React.FC<AttachmentTileProps> = ({ attachment, onLo
         ? navigation.navigate('MediaViewer', { url, mimeType: file.mimeType, type })
         : shareFile(url, title ?? buildFileName(file.mimeType));
   } else if (url) {
-    handlePress = () => openUrl(url);
+    handlePress = () => openLink(url);
   } else if (type === 'contact' && subtitle) {
-    handlePress = () => openUrl(`tel:${subtitle.replace(/[^+\d]/g, '')}`);
+    handlePress = () => openLink(`tel:${subtitle.replace(/[^+\d]/g, '')}`);
   } else if (type !== 'link' && type !== 'contact') {
     detail = isDownloading ? t('attachments.downloading') : t('attachments.unavailable');
   }

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ContextKind, MessageContext } from '@core/api';
+import { useLinkActions } from '@core/services/useLinkActions';
 import { Icon, PressableSurface, Row, Text } from '@shared/components';
 import type { IconName } from '@shared/components';
-
-import { useOpenUrl } from '../hooks/useOpenUrl';
 
 interface ContextLabelProps {
   context: MessageContext;
@@ -22,7 +21,7 @@ const CONTEXT_ICONS: Record<ContextKind, IconName> = {
 
 export const ContextLabel: React.FC<ContextLabelProps> = ({ context: { kind, title, url } }) => {
   const { t } = useTranslation('conversation');
-  const openUrl = useOpenUrl();
+  const { openLink } = useLinkActions();
   const color = url ? 'primaryText' : 'textTertiary';
   const label = (
     <Row gap="xs">
@@ -34,7 +33,7 @@ export const ContextLabel: React.FC<ContextLabelProps> = ({ context: { kind, tit
     </Row>
   );
   return url ? (
-    <PressableSurface role="link" hitSlop={14} onPress={() => openUrl(url)}>
+    <PressableSurface role="link" hitSlop={14} onPress={() => openLink(url)}>
       {label}
     </PressableSurface>
   ) : (

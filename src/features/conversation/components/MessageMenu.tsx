@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useReactToMessageMutation } from '@core/api';
 import type { Message } from '@core/api';
-import { useServices } from '@core/services/ServicesContext';
+import { useLinkActions } from '@core/services/useLinkActions';
 import { ActionItem, BottomSheet, PressableSurface, Row, Text } from '@shared/components';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
 import { useColors, useToast } from '@shared/hooks';
@@ -28,8 +28,8 @@ export const MessageMenu: React.FC<MessageMenuProps> = ({
 }) => {
   const { t } = useTranslation('conversation');
   const colors = useColors();
-  const { copyText } = useServices();
-  const { showSuccess, showApiError } = useToast();
+  const { copyText } = useLinkActions();
+  const { showApiError } = useToast();
   const [reactToMessage] = useReactToMessageMutation();
 
   const handleReact = (emoji: string) => {
@@ -48,7 +48,6 @@ export const MessageMenu: React.FC<MessageMenuProps> = ({
   const handleCopy = async () => {
     sheetProps.onClose();
     await copyText(message.text);
-    showSuccess(t('menu.copied'));
   };
 
   return (

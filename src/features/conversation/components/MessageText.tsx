@@ -1,10 +1,9 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLinkActions } from '@core/services/useLinkActions';
 import { Text } from '@shared/components';
 import type { ColorToken } from '@shared/constants';
-
-import { useOpenUrl } from '../hooks/useOpenUrl';
 
 interface MessageTextProps {
   text: string;
@@ -15,7 +14,7 @@ interface MessageTextProps {
 const URL_PATTERN = /(https?:\/\/\S*[^\s.,!?;:)])/;
 
 export const MessageText: React.FC<MessageTextProps> = ({ text, color, isPlaceholder }) => {
-  const openUrl = useOpenUrl();
+  const { openLink } = useLinkActions();
   return (
     <Text color={color} style={[styles.text, isPlaceholder && styles.placeholder]}>
       {text.split(URL_PATTERN).map((part, index) =>
@@ -26,7 +25,7 @@ export const MessageText: React.FC<MessageTextProps> = ({ text, color, isPlaceho
             key={index}
             role="link"
             color={color}
-            onPress={() => openUrl(part)}
+            onPress={() => openLink(part)}
             style={[styles.text, styles.link]}>
             {part}
           </Text>

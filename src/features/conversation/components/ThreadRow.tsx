@@ -43,7 +43,7 @@ export const ThreadRow: React.FC<ThreadRowProps> = ({
         ) : (
           <OutboxMessage entry={item.outboxEntry} />
         )}
-      </View>{' '}
+      </View>
     </View>
   );
 };
