@@ -12,6 +12,8 @@ export async function captureScreen(page: Page, name: string) {
   await page.mouse.move(0, 0);
   for (const { suffix, colorScheme, viewport } of VARIANTS) {
     await page.setViewportSize(viewport);
+    // In the preview, a component that is rendering for the new size misses a color scheme change.
+    await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: `build/screenshots/${name}.${suffix}.png` });

@@ -2,6 +2,7 @@ import React from 'react';
 import { Trans, useTranslation } from 'react-i18next';
 
 import { useListChannelsQuery } from '@core/api';
+import type { Channel } from '@core/api';
 import { useIsOwner, useWorkspace } from '@core/session/sessionHooks';
 import { PlanBanner } from '@features/billing';
 import {
@@ -16,6 +17,15 @@ import { PLATFORMS } from '@shared/constants';
 import type { PlatformName } from '@shared/constants';
 
 import { PlatformCard } from '../components/PlatformCard';
+
+/** Lists the platforms, those with a channel that needs attention first. */
+function sortPlatforms(channels: Channel[]): PlatformName[] {
+  const countErrors = (name: PlatformName) =>
+    channels.filter(({ platform, status }) => platform === name && status === 'error').length;
+  return (Object.keys(PLATFORMS) as PlatformName[]).sort(
+    (left, right) => countErrors(right) - countErrors(left),
+  );
+}
 
 export const ChannelsScreen: React.FC = () => {
   const { t } = useTranslation('channels');
@@ -43,7 +53,7 @@ export const ChannelsScreen: React.FC = () => {
                   />
                 </Text>
               )}
-              {(Object.keys(PLATFORMS) as PlatformName[]).map(platform => (
+              {sortPlatforms(items).map(platform => (
                 <PlatformCard key={platform} platform={platform} channels={items} />
               ))}
             </ScreenScrollView>

@@ -32,7 +32,7 @@ export const AudioPlayer: React.FC<AudioPlayerProps> = ({ file, url, isOnPrimary
     : [colors.primary, colors.outline];
 
   return (
-    <View>
+    <View style={styles.player}>
       <Row>
         <IconButton
           icon={playback.isPlaying ? 'pause' : 'play'}
@@ -74,11 +74,12 @@ export const AudioPlayer: React.FC<AudioPlayerProps> = ({ file, url, isOnPrimary
 };
 
 const styles = StyleSheet.create({
+  player: { flexShrink: 1 },
   waveform: {
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
-    gap: 1.5,
+    gap: 1,
     overflow: 'hidden',
   },
   bar: { width: 2.5, borderRadius: RADII.full },

@@ -60,7 +60,19 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
   const tokens = BUBBLE_COLORS[isFailed ? 'failed' : variant];
   // On the primary fill an icon's color cannot distinguish "read", so a word does.
   const hasStatusLabel = status === 'read' && variant === 'outbound';
+  const isAudioOnly =
+    !text &&
+    attachments.length === 1 &&
+    attachments.every(({ type, file }) => type === 'audio' && file);
 
+  const attachmentViews = attachments.map((attachment, index) => (
+    <AttachmentView
+      key={index}
+      attachment={attachment}
+      isOnPrimary={tokens.fill === 'primary'}
+      onLongPress={onLongPress}
+    />
+  ));
   const metadata = (
     <Row
       gap="xs"
@@ -105,15 +117,10 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
         </Text>
       ) : null}
       {header}
-      {attachments.map((attachment, index) => (
-        <AttachmentView
-          key={index}
-          attachment={attachment}
-          isOnPrimary={tokens.fill === 'primary'}
-          onLongPress={onLongPress}
-        />
-      ))}
-      <View style={styles.content}>
+      {!isAudioOnly && attachmentViews}
+      <View style={[styles.content, isAudioOnly && styles.singleLine]}>
+        {isAudioOnly && attachmentViews}
+
         {text ? (
           <MessageText
             text={text}
@@ -145,5 +152,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     columnGap: SPACING.sm,
   },
+  singleLine: { flexWrap: 'nowrap', alignItems: 'center' },
   metadata: { marginLeft: 'auto', minHeight: 17 },
 });

@@ -14,12 +14,16 @@ import { AssigneeSheet, canReassign } from './AssigneeSheet';
 
 interface RoutingChipsProps {
   conversation: Conversation;
-  /** Omits the icons, on a narrow screen. */
-  isCompact: boolean;
+  hasIcons: boolean;
+  hasChevrons: boolean;
 }
 
 /** The conversation's assignee and department. */
-export const RoutingChips: React.FC<RoutingChipsProps> = ({ conversation, isCompact }) => {
+export const RoutingChips: React.FC<RoutingChipsProps> = ({
+  conversation,
+  hasIcons,
+  hasChevrons,
+}) => {
   const { t } = useTranslation('conversation');
   const navigation = useNavigation();
   const { user } = useAccount();
@@ -43,19 +47,19 @@ export const RoutingChips: React.FC<RoutingChipsProps> = ({ conversation, isComp
   return (
     <>
       <Chip
-        hasMenu
+        hasMenu={hasChevrons}
         label={assignee ? getFirstName(assignee.name) : t('assign')}
         accessibilityLabel={assignee ? t('assignedTo', { name: assignee.name }) : t('assign')}
-        leading={!isCompact && <MemberAvatar member={assignee} />}
+        leading={hasIcons && <MemberAvatar member={assignee} />}
         isDisabled={isDisabled}
         onPress={assigneeSheet.openSheet}
       />
       {department && (
         <Chip
-          hasMenu
+          hasMenu={hasChevrons}
           label={department.name}
           accessibilityLabel={t('department.label', { name: department.name })}
-          leading={!isCompact && <Icon name="account-group-outline" size={17} />}
+          leading={hasIcons && <Icon name="account-group-outline" size={17} />}
           isDisabled={isDisabled}
           onPress={departmentSheet.openSheet}
         />

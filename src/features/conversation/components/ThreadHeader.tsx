@@ -42,6 +42,7 @@ export const ThreadHeader: React.FC<ThreadHeaderProps> = ({ conversation }) => {
   const { customer, customerId, platform } = conversation;
   const imageSource = useMediaSource(customer.avatarUrl);
   const isCompact = width / fontScale < MIN_REGULAR_WIDTH;
+  const hasShortAiLabel = ['on', 'off'].includes(conversation.aiState.status);
   const windowLabel = isOpen
     ? t('window.remaining', { duration: formatApproximateDuration(remainingMs) })
     : t('window.closed');
@@ -96,7 +97,8 @@ export const ThreadHeader: React.FC<ThreadHeaderProps> = ({ conversation }) => {
       <Row style={styles.controls}>
         <RoutingChips
           conversation={conversation}
-          isCompact={isCompact || !['on', 'off'].includes(conversation.aiState.status)}
+          hasChevrons={!isCompact}
+          hasIcons={!isCompact && hasShortAiLabel}
         />
         <AiSwitch conversation={conversation} />
       </Row>
