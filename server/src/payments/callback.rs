@@ -15,6 +15,7 @@ use crate::crypto::verify_hmac;
 use crate::documents::pages::begin_public_request;
 use crate::error::{ApiError, ApiResult};
 use crate::http::validation::{parse_json_value, read_body};
+use crate::money::scale_for_currency;
 use crate::state::AppState;
 use crate::workspaces::queries::get_workspace;
 
@@ -92,10 +93,11 @@ pub async fn receive_payment_callback(
         let message = format!("{SIGNATURE_HEADER} does not match, or `paymentLinkId` is unknown");
         ApiError::new(StatusCode::UNAUTHORIZED, "invalid_signature", message)
     })?;
-    if callback.amount != link.amount || callback.currency != link.currency {
+    let expected_amount = scale_for_currency(link.amount, &link.currency);
+    if callback.amount != expected_amount || callback.currency != link.currency {
         return Err(ApiError::conflict(
             "payment_amount_mismatch",
-            format!("the link is for {} {}", link.amount, link.currency),
+            format!("the link is for {expected_amount} {}", link.currency),
         ));
     }
     let workspace =

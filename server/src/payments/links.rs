@@ -121,6 +121,14 @@ pub async fn mark_link_paid(
     )
     .execute(&mut **transaction)
     .await?;
+    // Paying for a quote accepts it.
+    sqlx::query!(
+        "UPDATE quotes SET status = 'accepted', responded_at = $2 WHERE id = $1 AND status = 'sent'",
+        link.quote_id,
+        transaction.now,
+    )
+    .execute(&mut **transaction)
+    .await?;
     if let Some(deal_id) = link.deal_id {
         win_deal_if_paid(transaction, workspace_id, deal_id).await?;
     }

@@ -77,6 +77,7 @@ impl CatalogRow {
             name: self.name.clone(),
             details: self.description.iter().cloned().collect(),
             price: Some(self.price.amount),
+            is_from_price: self.price.is_from_price,
             duration_min: self.duration_min,
         }
     }

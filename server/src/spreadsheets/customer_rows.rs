@@ -100,7 +100,13 @@ impl CustomerRow {
         let contacts =
             [self.phone.as_deref().map(format_phone), self.email.clone(), self.language.clone()];
         let details = contacts.into_iter().flatten().chain(self.tags.clone()).collect();
-        SampleRow { name: self.name.clone(), details, price: None, duration_min: None }
+        SampleRow {
+            name: self.name.clone(),
+            details,
+            price: None,
+            is_from_price: false,
+            duration_min: None,
+        }
     }
 
     fn absorb_duplicate(&mut self, duplicate: Self) {

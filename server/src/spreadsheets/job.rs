@@ -1,6 +1,10 @@
+use std::pin::pin;
+use std::time::Duration;
+
 use actix_web::web::Data;
 use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
+use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::catalog_rows::store_catalog_rows;
@@ -12,10 +16,13 @@ use crate::error::ApiResult;
 use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::state::AppState;
 use crate::transaction::Transaction;
-use crate::workspaces::model::WorkspaceId;
+use crate::workspaces::model::{Workspace, WorkspaceId};
 use crate::workspaces::queries::get_workspace;
 
 const BATCH_SIZE: usize = 1000;
+/// Parsing phone numbers takes most of an import's time.
+const PARSING_SHARE_PCT: usize = 70;
+const PROGRESS_INTERVAL: Duration = Duration::from_millis(400);
 const RETENTION: SignedDuration = SignedDuration::from_hours(24);
 
 /// Stores all valid rows in one transaction. After a failure, the user decides whether to retry.
@@ -53,11 +60,12 @@ impl RunImport {
         let workspace =
             get_workspace(&mut transaction, self.workspace_id, state.clock.now()).await?;
         let ImportPlan { preview, rows } =
-            plan_import(&mut transaction, &workspace, self.import_id, self.options.clone()).await?;
+            self.plan_with_progress(&mut transaction, &workspace).await?;
         match rows {
             ImportRows::Customers(rows) => {
                 for (batch_index, batch) in rows.chunks(BATCH_SIZE).enumerate() {
-                    self.report_progress(state, batch_index, rows.len()).await?;
+                    self.report_progress(state, compute_storing_pct(batch_index, rows.len()))
+                        .await?;
                     store_customer_rows(&mut transaction, workspace.id, self.user_id, batch)
                         .await?;
                 }
@@ -65,7 +73,8 @@ impl RunImport {
             }
             ImportRows::Catalog(rows) => {
                 for (batch_index, batch) in rows.chunks(BATCH_SIZE).enumerate() {
-                    self.report_progress(state, batch_index, rows.len()).await?;
+                    self.report_progress(state, compute_storing_pct(batch_index, rows.len()))
+                        .await?;
                     store_catalog_rows(&mut transaction, &workspace, batch).await?;
                 }
                 transaction.publish_resource_change(workspace.id, "catalog");
@@ -86,23 +95,39 @@ impl RunImport {
         Ok(transaction.commit().await?)
     }
 
-    /// Uses another connection, so that the app sees the progress before the commit.
-    async fn report_progress(
+    async fn plan_with_progress(
         &self,
-        state: &AppState,
-        batch_index: usize,
-        row_count: usize,
-    ) -> sqlx::Result<()> {
-        let progress_pct = (100 * batch_index * BATCH_SIZE / row_count) as i32;
+        transaction: &mut Transaction<'_>,
+        workspace: &Workspace,
+    ) -> ApiResult<ImportPlan> {
+        let state = transaction.state;
+        let (sender, parsed_pct) = watch::channel(0);
+        let mut planning =
+            pin!(plan_import(transaction, workspace, self.import_id, self.options.clone(), sender));
+        loop {
+            if let Ok(result) = tokio::time::timeout(PROGRESS_INTERVAL, &mut planning).await {
+                return result;
+            }
+            let progress_pct = *parsed_pct.borrow() * PARSING_SHARE_PCT / 100;
+            self.report_progress(state, progress_pct).await?;
+        }
+    }
+
+    /// Uses another connection, so that the app sees the progress before the commit.
+    async fn report_progress(&self, state: &AppState, progress_pct: usize) -> sqlx::Result<()> {
         sqlx::query!(
             "UPDATE imports SET progress_pct = $2 WHERE id = $1",
             self.import_id,
-            progress_pct
+            progress_pct as i32
         )
         .execute(&state.pool)
         .await?;
         Ok(())
     }
+}
+
+fn compute_storing_pct(batch_index: usize, row_count: usize) -> usize {
+    PARSING_SHARE_PCT + (100 - PARSING_SHARE_PCT) * batch_index * BATCH_SIZE / row_count
 }
 
 pub async fn delete_old_imports(state: Data<AppState>) -> anyhow::Result<()> {

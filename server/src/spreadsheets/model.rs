@@ -116,6 +116,7 @@ pub struct SampleRow {
     pub name: String,
     pub details: Vec<String>,
     pub price: Option<Decimal>,
+    pub is_from_price: bool,
     pub duration_min: Option<i32>,
 }
 

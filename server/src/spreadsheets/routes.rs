@@ -1,6 +1,7 @@
 use actix_multipart::Multipart;
 use actix_web::web::{Data, Json, Path};
 use actix_web::{HttpResponse, get, post};
+use tokio::sync::watch;
 use uuid::Uuid;
 
 use super::job::RunImport;
@@ -61,7 +62,9 @@ pub async fn preview_import(
 ) -> ApiResult<Json<ImportPreview>> {
     require_import_access(&member, Some(options.kind))?;
     let mut connection = state.pool.acquire().await?;
-    Ok(Json(plan_import(&mut connection, &member.workspace, *id, options).await?.preview))
+    let plan = plan_import(&mut connection, &member.workspace, *id, options, watch::Sender::new(0))
+        .await?;
+    Ok(Json(plan.preview))
 }
 
 /// Starts the import, which stores all valid rows or none. Repeating the request changes nothing.

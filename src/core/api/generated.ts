@@ -3286,6 +3286,7 @@ export type ColumnMapping = {
 export type SampleRow = {
   details: string[];
   durationMin?: number | null;
+  isFromPrice: boolean;
   name: string;
   price?: string | null;
 };

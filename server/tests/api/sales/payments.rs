@@ -69,6 +69,17 @@ async fn defaults_to_unpaid_balance_of_quote() {
 }
 
 #[tokio::test]
+async fn accepts_quote_when_its_link_is_paid() {
+    let fixture = start_sales_fixture().await;
+    let quote = fixture.create_sent_quote().await;
+    let link = fixture.create_record("/payment-links", json!({ "quoteId": quote["id"] })).await;
+
+    mark_link_paid(&fixture, &link).await;
+
+    assert_eq!(fixture.reload_record("/quotes", &quote).await["status"], "accepted");
+}
+
+#[tokio::test]
 async fn keeps_deal_open_after_deposit() {
     let fixture = start_sales_fixture().await;
     let deal = fixture.create_deal("100").await;

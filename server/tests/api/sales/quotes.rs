@@ -123,7 +123,7 @@ async fn notifies_deal_owner_when_customer_accepts() {
     respond_to_quote(&fixture, &fixture.create_sent_quote().await, true).await;
 
     let recipient_ids: Vec<String> =
-        sqlx::query_scalar("SELECT user_id::text FROM notifications WHERE kind = 'quote_accepted'")
+        sqlx::query_scalar("SELECT user_id::text FROM notifications WHERE category = 'sales'")
             .fetch_all(&fixture.studio.server.state.pool)
             .await
             .unwrap();

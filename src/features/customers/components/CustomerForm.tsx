@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateCustomerMutation, useUpdateCustomerMutation } from '@core/api';
 import type { Customer } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { Button, Card, FormBody, FormTextField, SelectField } from '@shared/components';
+import { Card, FormBody, FormTextField, SelectField } from '@shared/components';
 import { CUSTOMER_LANGUAGE_OPTIONS, EMAIL_INPUT_PROPS } from '@shared/constants';
 import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
 

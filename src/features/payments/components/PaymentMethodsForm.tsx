@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useReplacePaymentMethodsMutation } from '@core/api';
 import type { PaymentMethods } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { Banner, Button, Card, FormBody, FormTextField, SectionHeader } from '@shared/components';
+import { Banner, Card, FormBody, FormTextField, SectionHeader } from '@shared/components';
 import { useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
 
 import { CallbackCard } from './CallbackCard';

@@ -40,7 +40,7 @@ export const ImportReview: React.FC<ImportReviewProps> = ({
   onOptionsChange,
   onStart,
 }) => {
-  const { t } = useTranslation('spreadsheets');
+  const { t } = useTranslation(['spreadsheets', 'catalog']);
   const { formatDuration, formatMoney } = useFormatters();
   const [missingField] = preview.missingFields;
   const validCount = preview.createdCount + preview.matchedCount;
@@ -52,6 +52,8 @@ export const ImportReview: React.FC<ImportReviewProps> = ({
     { value: null, label: t('review.skipColumn') },
   ];
 
+  const formatPrice = (price: string, isFromPrice: boolean) =>
+    isFromPrice ? t('catalog:fromPrice', { price: formatMoney(price) }) : formatMoney(price);
   const mapColumn = (columnIndex: number, field: ImportField | null) => {
     const otherMappings = preview.mappings.filter(mapping => mapping.columnIndex !== columnIndex);
     onOptionsChange({
@@ -84,7 +86,7 @@ export const ImportReview: React.FC<ImportReviewProps> = ({
                   subtitle={[row.durationMin && formatDuration(row.durationMin), ...row.details]
                     .filter(Boolean)
                     .join(' · ')}
-                  value={row.price ? formatMoney(row.price) : undefined}
+                  value={row.price ? formatPrice(row.price, row.isFromPrice) : undefined}
                 />
               ))}
             </ListGroup>

@@ -1,17 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useCreateImportMutation,
-  usePreviewImportMutation,
-  useStartImportMutation,
-} from '@core/api';
+import { api, useCreateImportMutation, useStartImportMutation } from '@core/api';
 import type { ImportKind, ImportOptions, ImportPreview, ImportState } from '@core/api';
 import { uploadFile } from '@core/api/uploadFile';
 import { useServices } from '@core/services/ServicesContext';
 import { useAppDispatch } from '@core/storeHooks';
 import { useErrorMessages } from '@shared/hooks';
 import { parseApiError } from '@shared/utils';
+
+/** A preview checks up to 50,000 rows, which can take longer than the default timeout. */
+const PREVIEW_TIMEOUT_MS = 120_000;
+
+const { usePreviewImportMutation } = api.enhanceEndpoints({
+  endpoints: {
+    previewImport: {
+      query: ({ id, importOptions }) => ({
+        url: `/imports/${id}/preview`,
+        method: 'POST',
+        body: importOptions,
+        timeout: PREVIEW_TIMEOUT_MS,
+      }),
+    },
+  },
+});
 
 /** Leads through an import: upload, preview with changing options, start. */
 export function useImport(kind: ImportKind) {
