@@ -10,6 +10,7 @@ use secrecy::SecretString;
 use url::Url;
 
 use crate::accounts::google_token::GoogleConfig;
+use crate::assistant::chat_model::ChatModelConfig;
 use crate::billing::stores::StoreConfig;
 use crate::channels::config::MetaConfig;
 use crate::crypto::SecretKey;
@@ -29,6 +30,7 @@ pub struct Config {
     pub google: Option<GoogleConfig>,
     pub apns: Option<ApnsConfig>,
     pub stores: StoreConfig,
+    pub chat_model: Option<ChatModelConfig>,
 }
 
 impl Config {
@@ -48,6 +50,7 @@ impl Config {
             mail: MailConfig::from_environment(&environment)?,
             google: GoogleConfig::from_environment(&environment)?,
             apns: ApnsConfig::from_environment(&environment)?,
+            chat_model: ChatModelConfig::from_environment(&environment)?,
             stores: StoreConfig::from_environment(&environment)?,
         })
     }

@@ -1,6 +1,6 @@
-appointment-booked = Tu cita está reservada: { $service }, el { $time }. ¡Te esperamos!
-appointment-moved = Tu cita ({ $service }) se ha cambiado al { $time }. ¡Te esperamos!
-appointment-cancelled = Tu cita ({ $service }) del { $time } está cancelada.
+appointment-booked = La cita está reservada: { $service }, el { $time }. ¡Hasta entonces!
+appointment-moved = La cita ({ $service }) se ha cambiado al { $time }. ¡Hasta entonces!
+appointment-cancelled = La cita ({ $service }) del { $time } está cancelada.
 appointment-reminder = Te recordamos tu cita: { $service }, el { $time }. Puedes confirmar, cambiar o cancelar.
 appointment-confirmed = Gracias por confirmar. ¡Nos vemos el { $time }!
 appointment-outdated = Esa cita ha cambiado desde este recordatorio, así que no he hecho nada. Escríbenos si necesitas ayuda.

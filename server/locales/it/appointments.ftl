@@ -1,6 +1,6 @@
-appointment-booked = Il tuo appuntamento è prenotato: { $service }, { $time }. A presto!
-appointment-moved = Il tuo appuntamento ({ $service }) è stato spostato a { $time }. A presto!
-appointment-cancelled = Il tuo appuntamento ({ $service }) di { $time } è annullato.
+appointment-booked = L'appuntamento è prenotato: { $service }, { $time }. A presto!
+appointment-moved = L'appuntamento ({ $service }) è stato spostato a { $time }. A presto!
+appointment-cancelled = L'appuntamento ({ $service }) di { $time } è annullato.
 appointment-reminder = Ti ricordiamo il tuo appuntamento: { $service }, { $time }. Puoi confermarlo, spostarlo o annullarlo.
 appointment-confirmed = Grazie della conferma. Ci vediamo { $time }!
 appointment-outdated = Quell’appuntamento è cambiato dopo questo promemoria, quindi non ho modificato nulla. Scrivici se ti serve aiuto.

@@ -1,6 +1,6 @@
-appointment-booked = Je afspraak staat vast: { $service }, op { $time }. Tot dan!
-appointment-moved = Je afspraak ({ $service }) is verzet naar { $time }. Tot dan!
-appointment-cancelled = Je afspraak ({ $service }) op { $time } is geannuleerd.
+appointment-booked = De afspraak staat vast: { $service }, op { $time }. Tot dan!
+appointment-moved = De afspraak ({ $service }) is verzet naar { $time }. Tot dan!
+appointment-cancelled = De afspraak ({ $service }) op { $time } is geannuleerd.
 appointment-reminder = Een herinnering aan je afspraak: { $service }, op { $time }. Je kunt bevestigen, verzetten of annuleren.
 appointment-confirmed = Bedankt voor je bevestiging. Tot { $time }!
 appointment-outdated = Die afspraak is sinds deze herinnering gewijzigd, dus ik heb niets aangepast. Stuur ons een bericht als je hulp nodig hebt.

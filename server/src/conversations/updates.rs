@@ -34,7 +34,9 @@ pub async fn apply_conversation_update(
         transaction.publish_change(member.workspace_id, Change::ConversationsRemoved);
     }
     sqlx::query!(
-        "UPDATE conversations SET assignee_id = $2, ai_enabled = $3, department_id = $4, status = $5
+        "UPDATE conversations
+         SET assignee_id = $2, ai_enabled = $3, department_id = $4, status = $5,
+             ai_resume_at = CASE WHEN NOT $3 THEN ai_resume_at END
          WHERE id = $1",
         conversation.id,
         assignee_id,

@@ -1,0 +1,73 @@
+//! Reads "yes", "no" and "the second one". A wrong yes books a slot, so any doubt is not a yes.
+
+use crate::assistant::dialogue::{DialogueState, Question};
+use crate::assistant::interpretation::{Answer, Intent};
+use crate::assistant::language::term::{Lexeme, Marker, Term};
+use crate::assistant::language::tokens::TokenKind;
+
+/// A message that is only "2" picks from a numbered list. Slots are not numbered: there it is a time.
+pub fn read_option_number(lexemes: &[Lexeme], state: &DialogueState) -> Option<Answer> {
+    let question =
+        state.question.as_ref().filter(|question| !matches!(question, Question::Slots(_)))?;
+    let [lexeme] =
+        lexemes.iter().filter(|lexeme| lexeme.kind() != TokenKind::SentenceEnd).collect::<Vec<_>>()
+            [..]
+    else {
+        return None;
+    };
+    let index = usize::try_from(lexeme.number()? - 1).ok()?;
+    (index < question.option_count()).then_some(Answer::Choice(index))
+}
+
+pub fn read_answer(lexemes: &[Lexeme], state: &DialogueState) -> Option<Answer> {
+    if lexemes
+        .iter()
+        .any(|lexeme| lexeme.has_intent(Intent::Negate) || lexeme.has_intent(Intent::Hesitation))
+    {
+        return Some(Answer::No);
+    }
+    let option_count = state.question.as_ref().map_or(0, Question::option_count);
+    read_ordinal_choice(lexemes, option_count)
+        .or_else(|| has_affirmation(lexemes).then_some(Answer::Yes))
+}
+
+/// "It's my first time" is no choice, so the message must be short and have no unknown word.
+fn read_ordinal_choice(lexemes: &[Lexeme], option_count: usize) -> Option<Answer> {
+    const MAX_LEXEME_COUNT: usize = 10;
+    let asks_something_else =
+        |lexeme: &Lexeme| lexeme.is_unknown() || lexeme.tokens[0].is_question_mark();
+    if option_count < 2
+        || lexemes.len() > MAX_LEXEME_COUNT
+        || lexemes.iter().any(asks_something_else)
+    {
+        return None;
+    }
+    let position = lexemes.iter().find_map(|lexeme| {
+        if lexeme.has_marker(Marker::Last) {
+            Some(option_count)
+        } else {
+            lexeme.find_value(Term::Ordinal).map(|ordinal| ordinal as usize)
+        }
+    })?;
+    (position <= option_count).then(|| Answer::Choice(position - 1))
+}
+
+/// The yes must precede every unknown word, and "is it good?" is not one.
+fn has_affirmation(lexemes: &[Lexeme]) -> bool {
+    for clause in lexemes.split_inclusive(|lexeme| {
+        matches!(lexeme.kind(), TokenKind::SentenceEnd | TokenKind::Comma)
+    }) {
+        let is_question = clause.last().is_some_and(|lexeme| lexeme.tokens[0].is_question_mark());
+        for (index, lexeme) in clause.iter().enumerate() {
+            if lexeme.has_intent(Intent::Affirm)
+                && (!is_question || (index == 0 && clause.len() > 2))
+            {
+                return true;
+            }
+            if lexeme.is_unknown() {
+                return false;
+            }
+        }
+    }
+    false
+}
