@@ -3,6 +3,7 @@ import type { FileService, PickedFile, DeviceServices } from '@core/services/typ
 
 import { createFakeNotifications } from '../fakeNotifications';
 import { browser } from './browser';
+import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewLinks } from './previewLinks';
 
 /** The safe area of a 390 × 844 phone. */
@@ -52,6 +53,7 @@ export function createPreviewServices(proxyUrl: string): DeviceServices {
     files: createPreviewFiles(services.files),
     notifications: createFakeNotifications(),
     links: createPreviewLinks(proxyUrl),
+    DateTimePicker: PreviewDateTimePicker,
     openWebSocket: (url, token) => new WebSocket(appendAccessToken(url, token)),
     buildMediaSource: (url, token) => ({ uri: appendAccessToken(url, token) }),
   };

@@ -57,6 +57,7 @@ export function createTestServices(serverUrl: string): Services {
     },
     googleSignIn: { requestIdToken: jest.fn() },
     links: { openSignInPage: jest.fn(), subscribeToLinks: () => jest.fn() },
+    DateTimePicker: jest.fn(() => null),
     copyText: jest.fn(),
     openWebSocket: url => new NodeWebSocket(url) as unknown as WebSocket,
     buildMediaSource: uri => ({ uri }),

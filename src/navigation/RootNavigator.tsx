@@ -5,6 +5,8 @@ import { Portal } from 'react-native-paper';
 
 import { useAppSelector } from '@core/storeHooks';
 import { accountScreens } from '@features/account';
+import { agendaScreens } from '@features/agenda';
+import { assistantScreens } from '@features/assistant';
 import { onboardingScreens, signedOutScreens } from '@features/auth';
 import { billingScreens } from '@features/billing';
 import { catalogScreens } from '@features/catalog';
@@ -17,6 +19,7 @@ import { pipelineScreens } from '@features/pipeline';
 import { quickReplyScreens } from '@features/quickReplies';
 import { quoteScreens } from '@features/quotes';
 import { spreadsheetScreens } from '@features/spreadsheets';
+import { scheduleScreens } from '@features/schedule';
 import { teamScreens } from '@features/team';
 import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
@@ -29,6 +32,8 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 const workspaceScreens: ScreenRegistry = {
   Tabs: WorkspaceRoot,
   ...accountScreens,
+  ...agendaScreens,
+  ...assistantScreens,
   ...billingScreens,
   ...catalogScreens,
   ...channelScreens,
@@ -40,6 +45,7 @@ const workspaceScreens: ScreenRegistry = {
   ...pipelineScreens,
   ...quoteScreens,
   ...spreadsheetScreens,
+  ...scheduleScreens,
   ...teamScreens,
 };
 

@@ -3,6 +3,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import React from 'react';
 
 import { useCountConversationsQuery } from '@core/api';
+import { AgendaScreen, useAgendaPrefetch } from '@features/agenda';
 import { CustomersScreen } from '@features/customers';
 import { InboxScreen } from '@features/inbox';
 import { SettingsScreen } from '@features/settings';
@@ -16,10 +17,12 @@ const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
 export const TabNavigator: React.FC = () => {
   const { data: counts } = useCountConversationsQuery({});
+  useAgendaPrefetch();
   return (
     <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: counts?.unread }} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
+      <Tab.Screen name="Agenda" component={AgendaScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

@@ -3,6 +3,7 @@ export const addTagTypes = [
   "agenda",
   "aiSettings",
   "inboxCounts",
+  "assistantPreview",
   "files",
   "auth",
   "logo",
@@ -15,11 +16,13 @@ export const addTagTypes = [
   "inbox",
   "conversations",
   "sync",
+  "handoffs",
   "thread",
   "messages",
   "customers",
   "deals",
   "team",
+  "faq",
   "health",
   "imports",
   "account",
@@ -119,6 +122,17 @@ const injectedRtkApi = api
           providesTags: ["inboxCounts"],
         },
       ),
+      previewAssistant: build.mutation<
+        PreviewAssistantApiResponse,
+        PreviewAssistantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/assistant/preview`,
+          method: "POST",
+          body: queryArg.previewRequest,
+        }),
+        invalidatesTags: ["assistantPreview"],
+      }),
       downloadAttachment: build.query<
         DownloadAttachmentApiResponse,
         DownloadAttachmentApiArg
@@ -469,6 +483,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["files"],
       }),
+      getHandoffSummary: build.query<
+        GetHandoffSummaryApiResponse,
+        GetHandoffSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.id))}/handoff`,
+        }),
+        providesTags: ["handoffs"],
+      }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
         query: (queryArg) => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
@@ -498,6 +521,15 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["conversations"],
       }),
+      suggestReply: build.mutation<SuggestReplyApiResponse, SuggestReplyApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/conversations/${encodeURIComponent(String(queryArg.id))}/suggested-reply`,
+            method: "POST",
+          }),
+          invalidatesTags: ["assistantPreview"],
+        },
+      ),
       markConversationUnread: build.mutation<
         MarkConversationUnreadApiResponse,
         MarkConversationUnreadApiArg
@@ -770,6 +802,45 @@ const injectedRtkApi = api
       >({
         query: () => ({ url: `/exports/customers.csv` }),
         providesTags: ["files"],
+      }),
+      listFaqEntries: build.query<
+        ListFaqEntriesApiResponse,
+        ListFaqEntriesApiArg
+      >({
+        query: () => ({ url: `/faq-entries` }),
+        providesTags: ["faq"],
+      }),
+      createFaqEntry: build.mutation<
+        CreateFaqEntryApiResponse,
+        CreateFaqEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/faq-entries`,
+          method: "POST",
+          body: queryArg.faqEntryRequest,
+        }),
+        invalidatesTags: ["faq"],
+      }),
+      replaceFaqEntry: build.mutation<
+        ReplaceFaqEntryApiResponse,
+        ReplaceFaqEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/faq-entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.faqEntryRequest,
+        }),
+        invalidatesTags: ["faq"],
+      }),
+      deleteFaqEntry: build.mutation<
+        DeleteFaqEntryApiResponse,
+        DeleteFaqEntryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/faq-entries/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["faq"],
       }),
       listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>(
         {
@@ -1338,6 +1409,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["agenda"],
       }),
+      listUnansweredQuestions: build.query<
+        ListUnansweredQuestionsApiResponse,
+        ListUnansweredQuestionsApiArg
+      >({
+        query: () => ({ url: `/unanswered-questions` }),
+        providesTags: ["handoffs", "catalog", "faq"],
+      }),
+      dismissUnansweredQuestion: build.mutation<
+        DismissUnansweredQuestionApiResponse,
+        DismissUnansweredQuestionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/unanswered-questions/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["handoffs"],
+      }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
         providesTags: ["team"],
@@ -1566,6 +1654,10 @@ export type UpdateAppointmentApiArg = {
 };
 export type GetAiActivityApiResponse = /** status 200 undefined */ AiActivity;
 export type GetAiActivityApiArg = void;
+export type PreviewAssistantApiResponse = /** status 200 undefined */ Preview;
+export type PreviewAssistantApiArg = {
+  previewRequest: PreviewRequest;
+};
 export type DownloadAttachmentApiResponse = /** status 200 undefined */ Blob;
 export type DownloadAttachmentApiArg = {
   id: string;
@@ -1737,6 +1829,11 @@ export type UploadAttachmentApiArg = {
   id: string;
   uploadForm: UploadForm;
 };
+export type GetHandoffSummaryApiResponse =
+  /** status 200 undefined */ HandoffSummary;
+export type GetHandoffSummaryApiArg = {
+  id: string;
+};
 export type ListMessagesApiResponse = /** status 200 undefined */ PageMessage;
 export type ListMessagesApiArg = {
   /** Without a `cursor`, centres the page on this message. */
@@ -1755,6 +1852,11 @@ export type SendMessageApiArg = {
 export type MarkConversationReadApiResponse =
   /** status 200 undefined */ Conversation;
 export type MarkConversationReadApiArg = {
+  id: string;
+};
+export type SuggestReplyApiResponse =
+  /** status 200 undefined */ SuggestedReply;
+export type SuggestReplyApiArg = {
   id: string;
 };
 export type MarkConversationUnreadApiResponse =
@@ -1900,6 +2002,22 @@ export type ExportCatalogApiResponse = /** status 200 undefined */ string;
 export type ExportCatalogApiArg = void;
 export type ExportCustomersApiResponse = /** status 200 undefined */ string;
 export type ExportCustomersApiArg = void;
+export type ListFaqEntriesApiResponse =
+  /** status 200 undefined */ PageFaqEntry;
+export type ListFaqEntriesApiArg = void;
+export type CreateFaqEntryApiResponse = /** status 201 undefined */ FaqEntry;
+export type CreateFaqEntryApiArg = {
+  faqEntryRequest: FaqEntryRequest;
+};
+export type ReplaceFaqEntryApiResponse = /** status 200 undefined */ FaqEntry;
+export type ReplaceFaqEntryApiArg = {
+  id: string;
+  faqEntryRequest: FaqEntryRequest;
+};
+export type DeleteFaqEntryApiResponse = unknown;
+export type DeleteFaqEntryApiArg = {
+  id: string;
+};
 export type ListFreeSlotsApiResponse = /** status 200 undefined */ FreeSlots;
 export type ListFreeSlotsApiArg = {
   from: LocalDate;
@@ -2180,6 +2298,13 @@ export type DeleteTimeOffApiResponse = unknown;
 export type DeleteTimeOffApiArg = {
   id: string;
 };
+export type ListUnansweredQuestionsApiResponse =
+  /** status 200 undefined */ PageUnansweredQuestion;
+export type ListUnansweredQuestionsApiArg = void;
+export type DismissUnansweredQuestionApiResponse = unknown;
+export type DismissUnansweredQuestionApiArg = {
+  id: string;
+};
 export type ListMembersApiResponse = /** status 200 undefined */ PageUser;
 export type ListMembersApiArg = void;
 export type RemoveMemberApiResponse = unknown;
@@ -2316,11 +2441,35 @@ export type ErrorBody = {
   message: string;
 };
 export type LocalDate = string;
+export type HandoffRules = {
+  complaint: boolean;
+  health: boolean;
+  misunderstood: boolean;
+  personRequested: boolean;
+  refundOrDiscount: boolean;
+};
+export type AiTone = "friendly" | "formal" | "brief";
 export type AiSettings = {
+  bookingEnabled: boolean;
+  /** Quoted to customers. When it is empty, the assistant describes the working hours. */
+  businessHoursText: string;
   enabled: boolean;
+  handoffKeywords: string[];
+  handoffRules: HandoffRules;
+  paymentLinksEnabled: boolean;
+  /** The delay after a human reply at which the AI switches itself on again; null for never. */
+  resumeAfterMin?: number | null;
+  tone: AiTone;
 };
 export type UpdateAiSettingsRequest = {
+  bookingEnabled?: boolean | null;
+  businessHoursText?: string | null;
   enabled?: boolean | null;
+  handoffKeywords?: string[] | null;
+  handoffRules?: HandoffRules | null;
+  paymentLinksEnabled?: boolean | null;
+  resumeAfterMin?: number | null;
+  tone?: AiTone | null;
 };
 export type PageAppointment = {
   items: {
@@ -2382,6 +2531,83 @@ export type UpdateAppointmentRequest = {
 export type AiActivity = {
   bookingCount: number;
   replyCount: number;
+};
+export type HandoffReason =
+  | "unknown_item"
+  | "unanswered_question"
+  | "unreadable_message"
+  | "voice_note"
+  | "booking_request"
+  | "payment_request"
+  | "payment_claim"
+  | "person_requested"
+  | "complaint"
+  | "refund_or_discount"
+  | "health"
+  | "misunderstood"
+  | "keyword";
+export type PreviewAction =
+  | {
+      start: Timestamp;
+      type: "book_appointment";
+    }
+  | {
+      start: Timestamp;
+      type: "reschedule_appointment";
+    }
+  | {
+      type: "cancel_appointment";
+    }
+  | {
+      type: "send_payment_link";
+    }
+  | {
+      reason: HandoffReason;
+      type: "hand_off_conversation";
+    };
+export type ReplySource =
+  | {
+      id: string;
+      name: string;
+      type: "catalog_item";
+    }
+  | {
+      type: "catalog";
+    }
+  | {
+      id: string;
+      name: string;
+      type: "faq_entry";
+    }
+  | {
+      type: "business_hours";
+    }
+  | {
+      type: "address";
+    };
+export type PreviewTurn = {
+  actions: PreviewAction[];
+  /** Sending a title as the next message taps that button. */
+  buttonTitles: string[];
+  /** The items whose prices the text states. */
+  catalogItemIds: string[];
+  language: string;
+  offeredSlots: Timestamp[];
+  /** `YYYY-MM-DD` */
+  requestedDate?: string | null;
+  /** `HH:MM` */
+  requestedTime?: string | null;
+  sources: ReplySource[];
+  /** Empty when the assistant does not reply. */
+  text: string;
+};
+export type Preview = {
+  turns: PreviewTurn[];
+};
+export type PreviewRequest = {
+  /** 1 to 30 texts of at most 4,096 characters. */
+  messages: string[];
+  sentAt?: TimeInput | null;
 };
 export type ForgotPasswordRequest = {
   email: string;
@@ -2658,8 +2884,6 @@ export type ConversationCustomer = {
   name: string;
   phone?: string | null;
 };
-export type HandoffReason =
-  "unknown_item" | "unanswered_question" | "unreadable_message";
 export type StoredFile = {
   durationMs?: number | null;
   height?: number | null;
@@ -2818,6 +3042,14 @@ export type UpdateConversationRequest = {
   departmentId?: string | null;
   status?: ConversationStatus | null;
 };
+export type HandoffSummary = {
+  createdAt: Timestamp;
+  /** The customer's words; empty for a voice note or a file. */
+  question: string;
+  reason: HandoffReason;
+  /** The services under discussion; may be empty. */
+  serviceNames: string;
+};
 export type ReplyButton = {
   payload: string;
   /** At most 20 characters. */
@@ -2867,11 +3099,6 @@ export type QuotedMessage = {
   direction: Direction;
   id: string;
   text: string;
-};
-export type ReplySource = {
-  id: string;
-  name: string;
-  type: "catalog_item";
 };
 export type PageMessage = {
   items: {
@@ -2967,6 +3194,9 @@ export type SendMessageRequest = {
   template?: TemplateSelection | null;
   /** Required unless `fileId` or `template` is set. It is split at the platform's limit. */
   text?: string;
+};
+export type SuggestedReply = {
+  text: string;
 };
 export type CustomerNote = {
   authorId: string;
@@ -3227,6 +3457,25 @@ export type DepartmentRequest = {
   memberIds?: string[] | null;
   name?: string | null;
   permissions?: PermissionChanges;
+};
+export type PageFaqEntry = {
+  items: {
+    answer: LocalizedText;
+    id: string;
+    question: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type FaqEntry = {
+  answer: LocalizedText;
+  id: string;
+  question: string;
+};
+export type FaqEntryRequest = {
+  /** At most 700 characters per language. */
+  answer: LocalizedText;
+  question: string;
 };
 export type Slot = {
   ownerId: string;
@@ -3707,6 +3956,19 @@ export type CreateTimeOffRequest = {
   start: TimeInput;
   userId?: string | null;
 };
+export type PageUnansweredQuestion = {
+  items: {
+    conversationId: string;
+    createdAt: Timestamp;
+    customerName: string;
+    id: string;
+    question: string;
+    /** The words that name a service outside the catalog. */
+    subject?: string | null;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
 export type PageUser = {
   items: {
     active: boolean;
@@ -3862,6 +4124,7 @@ export const {
   useUpdateAppointmentMutation,
   useGetAiActivityQuery,
   useLazyGetAiActivityQuery,
+  usePreviewAssistantMutation,
   useDownloadAttachmentQuery,
   useLazyDownloadAttachmentQuery,
   useDownloadAttachmentPreviewQuery,
@@ -3912,10 +4175,13 @@ export const {
   useLazyGetConversationQuery,
   useUpdateConversationMutation,
   useUploadAttachmentMutation,
+  useGetHandoffSummaryQuery,
+  useLazyGetHandoffSummaryQuery,
   useListMessagesQuery,
   useLazyListMessagesQuery,
   useSendMessageMutation,
   useMarkConversationReadMutation,
+  useSuggestReplyMutation,
   useMarkConversationUnreadMutation,
   useDeleteCustomerNoteMutation,
   useUpdateCustomerNoteMutation,
@@ -3956,6 +4222,11 @@ export const {
   useLazyExportCatalogQuery,
   useExportCustomersQuery,
   useLazyExportCustomersQuery,
+  useListFaqEntriesQuery,
+  useLazyListFaqEntriesQuery,
+  useCreateFaqEntryMutation,
+  useReplaceFaqEntryMutation,
+  useDeleteFaqEntryMutation,
   useListFreeSlotsQuery,
   useLazyListFreeSlotsQuery,
   useGetHealthQuery,
@@ -4045,6 +4316,9 @@ export const {
   useLazyListTimeOffQuery,
   useCreateTimeOffMutation,
   useDeleteTimeOffMutation,
+  useListUnansweredQuestionsQuery,
+  useLazyListUnansweredQuestionsQuery,
+  useDismissUnansweredQuestionMutation,
   useListMembersQuery,
   useLazyListMembersQuery,
   useRemoveMemberMutation,

@@ -55,6 +55,8 @@ export function addRealtimeListeners(startListening: StartListening) {
     effect: ({ payload: event }, { dispatch }) => {
       if (event.type === 'resource:update') {
         dispatch(api.util.invalidateTags(addTagTypes.filter(tag => tag === event.tag)));
+      } else if (event.type === 'appointment:update') {
+        dispatch(api.util.invalidateTags(['agenda']));
       }
     },
   });

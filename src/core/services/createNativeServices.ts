@@ -5,6 +5,7 @@ import * as Haptics from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 
+import { NativeDateTimePicker } from './NativeDateTimePicker';
 import { nativeFiles } from './nativeFiles';
 import { nativeLinks } from './nativeLinks';
 import { createNativeNotifications } from './nativeNotifications';
@@ -50,6 +51,7 @@ export function createNativeServices(serverUrl: string): DeviceServices {
     files: nativeFiles,
     links: nativeLinks,
     notifications: createNativeNotifications(),
+    DateTimePicker: NativeDateTimePicker,
     copyText: text => setStringAsync(text),
     openWebSocket: (url, token) =>
       new WebSocket(url, null, { headers: { Authorization: `Bearer ${token}` } }),

@@ -1,5 +1,8 @@
+import type React from 'react';
+
 import type { Haptics } from '@shared/hooks';
 
+import type { DateTimePickerProps } from './dateTimePicker';
 import type { NotificationService, VendorServices } from './vendorTypes';
 
 export interface KeyValueStorage {
@@ -63,6 +66,7 @@ export interface DeviceServices {
   files: FileService;
   links: LinkService;
   notifications: NotificationService;
+  DateTimePicker: React.FC<DateTimePickerProps>;
   copyText(text: string): Promise<unknown>;
   openWebSocket(url: string, token: string): WebSocket;
   buildMediaSource(url: string, token: string): MediaSource;

@@ -3,12 +3,21 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type React from 'react';
 
 import type { AccountRoutes } from './accountRoutes';
+import type { AgendaRoutes } from './agendaRoutes';
+import type { AssistantRoutes } from './assistantRoutes';
 import type { InboxRoutes } from './inboxRoutes';
 import type { SalesRoutes } from './salesRoutes';
 
-export type TabRoutes = { Inbox: undefined; Customers: undefined; Settings: undefined };
+export type TabRoutes = {
+  Inbox: undefined;
+  Customers: undefined;
+  Agenda: undefined;
+  Settings: undefined;
+};
 
 export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } & AccountRoutes &
+  AgendaRoutes &
+  AssistantRoutes &
   InboxRoutes &
   SalesRoutes;
 

@@ -1,7 +1,8 @@
 /** With `conversationId`, a screen sends in that conversation and then returns to it. */
 export type SalesRoutes = {
   Catalog: undefined;
-  CatalogItemEditor: { itemId?: string };
+  /** Without `itemId`, `name` prefills a new item. */
+  CatalogItemEditor: { itemId?: string; name?: string };
   Customer: { customerId: string };
   CustomerEditor: { customerId?: string };
   Deals: { stageId?: string; ownerId?: string };

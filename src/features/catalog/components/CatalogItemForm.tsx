@@ -25,14 +25,15 @@ import { TranslationCards } from './TranslationCards';
 
 interface CatalogItemFormProps {
   item: CatalogItem | undefined;
+  initialName?: string;
 }
 
 const KINDS = ['service', 'package'] as const;
 
-export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item }) => {
+export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item, initialName }) => {
   const { t } = useTranslation(['catalog', 'common']);
   const { currency } = useWorkspace();
-  const { form, handleSave, handleDelete } = useCatalogItemForm(item);
+  const { form, handleSave, handleDelete } = useCatalogItemForm(item, initialName);
   const { control } = form;
 
   return (

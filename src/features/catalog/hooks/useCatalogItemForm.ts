@@ -14,7 +14,7 @@ import { useConfirmation, useDiscardGuard, useFormSubmit, useToast } from '@shar
 import { buildCatalogFormValues, buildCatalogRequest } from '../services/catalogFormValues';
 
 /** Edits `item`, or creates an item if it is undefined. */
-export function useCatalogItemForm(item: CatalogItem | undefined) {
+export function useCatalogItemForm(item: CatalogItem | undefined, initialName?: string) {
   const { t } = useTranslation(['catalog', 'common']);
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -24,7 +24,10 @@ export function useCatalogItemForm(item: CatalogItem | undefined) {
   const [updateItem] = useUpdateCatalogItemMutation();
   const [deleteItem] = useDeleteCatalogItemMutation();
 
-  const form = useForm({ defaultValues: buildCatalogFormValues(item, defaultLang) });
+  const savedValues = buildCatalogFormValues(item, defaultLang);
+  const form = useForm({
+    defaultValues: { ...savedValues, name: initialName ?? savedValues.name },
+  });
   useDiscardGuard(form.formState);
 
   const handleSave = useFormSubmit(form, async values => {

@@ -5,7 +5,8 @@ import { disableMaintenanceNotice, GiftedChat } from 'react-native-gifted-chat';
 import { ActivityIndicator } from 'react-native-paper';
 
 import type { Conversation } from '@core/api';
-import { Banner, Button, ContentPlaceholder, IconButton, QueryBoundary } from '@shared/components';
+import { HandoffSummary } from '@features/assistant';
+import { Button, ContentPlaceholder, IconButton, QueryBoundary } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { getFirstName } from '@shared/utils';
 
@@ -65,12 +66,7 @@ export const MessageList: React.FC<MessageListProps> = ({
     <View style={styles.fill}>
       {conversation.handoffReason && (
         <View style={styles.padded}>
-          <Banner
-            tone="error"
-            icon="hand-back-right"
-            title={t('handoff.title')}
-            message={t(`handoff.${conversation.handoffReason}`)}
-          />
+          <HandoffSummary conversation={conversation} />
         </View>
       )}
       <QueryBoundary query={threadQuery} skeleton={<ThreadSkeleton />}>

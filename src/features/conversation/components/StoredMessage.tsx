@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRetryMessageMutation } from '@core/api';
 import type { Message, Platform } from '@core/api';
 import { useAccount, useMember } from '@core/session/sessionHooks';
+import { SourceLink } from '@features/assistant';
 import { PressableSurface } from '@shared/components';
 import { useToast } from '@shared/hooks';
 
@@ -18,7 +19,6 @@ import { OfferedButtons } from './OfferedButtons';
 import { QuotedText } from './QuotedText';
 import { Reactions } from './Reactions';
 import { SendFailure } from './SendFailure';
-import { SourceLink } from './SourceLink';
 
 interface StoredMessageProps {
   message: Message;

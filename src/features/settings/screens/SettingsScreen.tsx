@@ -1,10 +1,12 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AssistantSettingsItem } from '@features/assistant';
 import { CatalogSettingsItem } from '@features/catalog';
 import { ChannelsSettingsItem } from '@features/channels';
 import { QuickRepliesSettingsItem } from '@features/quickReplies';
 import { useIsOwner } from '@core/session/sessionHooks';
+import { ScheduleSettingsSection } from '@features/schedule';
 import {
   LargeHeader,
   ListGroup,
@@ -34,9 +36,11 @@ export const SettingsScreen: React.FC = () => {
         <SectionHeader title={t('frontDesk')} />
         <ListGroup>
           {isOwner && <ChannelsSettingsItem />}
+          {isOwner && <AssistantSettingsItem />}
           <CatalogSettingsItem />
           <QuickRepliesSettingsItem />
         </ListGroup>
+        <ScheduleSettingsSection />
         <SalesSection />
         <WorkspaceSection />
         <AccountSection />

@@ -1,4 +1,6 @@
 import account from './account.json';
+import agenda from './agenda.json';
+import assistant from './assistant.json';
 import auth from './auth.json';
 import billing from './billing.json';
 import catalog from './catalog.json';
@@ -11,6 +13,7 @@ import notifications from './notifications.json';
 import payments from './payments.json';
 import pipeline from './pipeline.json';
 import quotes from './quotes.json';
+import schedule from './schedule.json';
 import settings from './settings.json';
 import spreadsheets from './spreadsheets.json';
 import team from './team.json';
@@ -18,6 +21,8 @@ import team from './team.json';
 export const en = {
   common,
   account,
+  agenda,
+  assistant,
   auth,
   billing,
   catalog,
@@ -29,6 +34,7 @@ export const en = {
   payments,
   pipeline,
   quotes,
+  schedule,
   settings,
   spreadsheets,
   team,

@@ -1,0 +1,85 @@
+import React, { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { useSetBookingRuleMutation } from '@core/api';
+import type { BookingRule } from '@core/api';
+import { useFormatters } from '@core/i18n/useFormatters';
+import { useMembers } from '@core/session/sessionHooks';
+import { BottomSheet, Button, Chip, MemberAvatar, Row, SectionHeader } from '@shared/components';
+import { SPACING } from '@shared/constants';
+import { useToast } from '@shared/hooks';
+import { getFirstName } from '@shared/utils';
+
+interface BookingRuleSheetProps {
+  serviceName: string;
+  rule: BookingRule;
+  onClose(): void;
+}
+
+const BUFFER_MINUTES = [0, 5, 10, 15, 20, 30, 60];
+
+export const BookingRuleSheet: React.FC<BookingRuleSheetProps> = ({
+  serviceName,
+  rule,
+  onClose,
+}) => {
+  const { t } = useTranslation(['schedule', 'common']);
+  const { showApiError } = useToast();
+  const { formatDuration } = useFormatters();
+  const members = useMembers().filter(member => member.active);
+  const [setBookingRule, { isLoading }] = useSetBookingRuleMutation();
+  const [performerIds, setPerformerIds] = useState(
+    rule.performerIds.filter(id => members.some(member => member.id === id)),
+  );
+  const [bufferMin, setBufferMin] = useState(rule.bufferMin);
+
+  const togglePerformer = (id: string) =>
+    setPerformerIds(
+      performerIds.includes(id)
+        ? performerIds.filter(otherId => otherId !== id)
+        : [...performerIds, id],
+    );
+  const handleSave = () =>
+    setBookingRule({ bookingRule: { ...rule, performerIds, bufferMin } })
+      .unwrap()
+      .then(onClose, showApiError);
+
+  return (
+    <BottomSheet isVisible title={serviceName} onClose={onClose}>
+      <SectionHeader title={t('bookingRules.performers')} />
+      <Row style={styles.chips}>
+        <Chip
+          label={t('bookingRules.everyone')}
+          isSelected={performerIds.length === 0}
+          onPress={() => setPerformerIds([])}
+        />
+        {members.map(member => (
+          <Chip
+            key={member.id}
+            label={getFirstName(member.name)}
+            leading={<MemberAvatar member={member} />}
+            isSelected={performerIds.includes(member.id)}
+            onPress={() => togglePerformer(member.id)}
+          />
+        ))}
+      </Row>
+      <SectionHeader title={t('bookingRules.buffer')} />
+      <Row style={styles.chips}>
+        {BUFFER_MINUTES.map(minutes => (
+          <Chip
+            key={minutes}
+            label={minutes === 0 ? t('bookingRules.noBuffer') : formatDuration(minutes)}
+            isSelected={minutes === bufferMin}
+            onPress={() => setBufferMin(minutes)}
+          />
+        ))}
+      </Row>
+      <Button label={t('common:save')} isLoading={isLoading} onPress={handleSave} />
+    </BottomSheet>
+  );
+};
+
+const styles = StyleSheet.create({
+  chips: { flexWrap: 'wrap', rowGap: SPACING.md, marginBottom: SPACING.sm },
+});
