@@ -57,7 +57,7 @@ pub async fn delete_customer_records(
     if let Some(path) = avatar_path {
         transaction.enqueue_job(DeleteStoredFiles { workspace_id, paths: vec![path] }).await?;
     }
-    for tag in ["appointments", "customers", "deals", "notifications", "payments", "quotes"] {
+    for tag in ["agenda", "customers", "deals", "payments", "quotes"] {
         transaction.publish_resource_change(workspace_id, tag);
     }
     Ok(())

@@ -1,5 +1,6 @@
 export * from './useCollapsingHeader';
 export * from './useConfirmation';
+export * from './useConfirmedDeletion';
 export * from './useConnection';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';

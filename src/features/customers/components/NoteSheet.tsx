@@ -9,7 +9,7 @@ import {
 } from '@core/api';
 import type { CustomerNote } from '@core/api';
 import { Button, FormSheet, FormTextField } from '@shared/components';
-import { useConfirmation, useFormSubmit, useToast } from '@shared/hooks';
+import { useConfirmedDeletion, useFormSubmit } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
 interface NoteSheetProps extends SheetProps {
@@ -20,8 +20,7 @@ interface NoteSheetProps extends SheetProps {
 
 export const NoteSheet: React.FC<NoteSheetProps> = ({ customerId, note, isVisible, onClose }) => {
   const { t } = useTranslation(['customers', 'common']);
-  const requestConfirmation = useConfirmation();
-  const { showApiError } = useToast();
+  const confirmDeletion = useConfirmedDeletion(t('notes.deleteTitle'), t('notes.deleteMessage'));
   const [createNote] = useCreateCustomerNoteMutation();
   const [updateNote] = useUpdateCustomerNoteMutation();
   const [deleteNote] = useDeleteCustomerNoteMutation();
@@ -35,17 +34,8 @@ export const NoteSheet: React.FC<NoteSheetProps> = ({ customerId, note, isVisibl
     ).unwrap();
     onClose();
   });
-  const handleDelete = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('notes.deleteTitle'),
-      message: t('notes.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (note && isConfirmed) {
-      await deleteNote({ id: note.id }).unwrap().then(onClose, showApiError);
-    }
-  };
+  const handleDelete = () =>
+    note && confirmDeletion(() => deleteNote({ id: note.id }).unwrap().then(onClose));
 
   return (
     <FormSheet

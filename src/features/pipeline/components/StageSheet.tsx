@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCreateStageMutation, useDeleteStageMutation, useUpdateStageMutation } from '@core/api';
 import type { Stage } from '@core/api';
 import { Button, FormSheet, FormTextField, Icon } from '@shared/components';
-import { useConfirmation, useFormSubmit, useToast } from '@shared/hooks';
+import { useConfirmedDeletion, useFormSubmit } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
 interface StageSheetProps extends SheetProps {
@@ -15,8 +15,7 @@ interface StageSheetProps extends SheetProps {
 
 export const StageSheet: React.FC<StageSheetProps> = ({ stage, isVisible, onClose }) => {
   const { t } = useTranslation(['pipeline', 'common']);
-  const requestConfirmation = useConfirmation();
-  const { showApiError } = useToast();
+  const confirmDeletion = useConfirmedDeletion(t('stage.deleteTitle'), t('stage.deleteMessage'));
   const [createStage] = useCreateStageMutation();
   const [updateStage] = useUpdateStageMutation();
   const [deleteStage] = useDeleteStageMutation();
@@ -34,17 +33,8 @@ export const StageSheet: React.FC<StageSheetProps> = ({ stage, isVisible, onClos
     onClose();
   });
 
-  const handleDelete = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('stage.deleteTitle'),
-      message: t('stage.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (stage && isConfirmed) {
-      await deleteStage({ id: stage.id }).unwrap().then(onClose, showApiError);
-    }
-  };
+  const handleDelete = () =>
+    stage && confirmDeletion(() => deleteStage({ id: stage.id }).unwrap().then(onClose));
 
   return (
     <FormSheet

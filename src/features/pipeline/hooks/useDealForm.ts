@@ -4,17 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { useCreateDealMutation, useDeleteDealMutation, useUpdateDealMutation } from '@core/api';
 import type { Deal } from '@core/api';
 import { useAccount } from '@core/session/sessionHooks';
-import { useConfirmation, useFormSubmit, useToast } from '@shared/hooks';
+import { useConfirmedDeletion, useFormSubmit } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
 
 /** A stored deal, or only the customer for a new one. */
 export type DealDraft = Partial<Deal> & Pick<Deal, 'customerId' | 'customerName'>;
 
 export function useDealForm(deal: DealDraft, onDone: () => void) {
-  const { t } = useTranslation(['pipeline', 'common']);
+  const { t } = useTranslation('pipeline');
   const { user, permissions } = useAccount();
-  const requestConfirmation = useConfirmation();
-  const { showApiError } = useToast();
+  const confirmDeletion = useConfirmedDeletion(t('deal.deleteTitle'), t('deal.deleteMessage'));
   const [createDeal] = useCreateDealMutation();
   const [updateDeal] = useUpdateDealMutation();
   const [deleteDeal] = useDeleteDealMutation();
@@ -41,17 +40,7 @@ export function useDealForm(deal: DealDraft, onDone: () => void) {
     onDone();
   });
 
-  const handleDelete = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('deal.deleteTitle'),
-      message: t('deal.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (id && isConfirmed) {
-      await deleteDeal({ id }).unwrap().then(onDone, showApiError);
-    }
-  };
+  const handleDelete = () => id && confirmDeletion(() => deleteDeal({ id }).unwrap().then(onDone));
 
   return {
     form,

@@ -12,7 +12,7 @@ import {
 import type { QuoteLine, QuoteRequest, QuoteStatus } from '@core/api';
 import { useSendDestination } from '@core/conversations/useSendDestination';
 import { useLinkActions } from '@core/services/useLinkActions';
-import { useConfirmation, useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
+import { useConfirmedDeletion, useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
 
 import { parsePercentage } from '../services/quoteTotals';
@@ -56,10 +56,10 @@ export function useQuoteForm({
   draftId: initialDraftId,
   defaultValues,
 }: QuoteFormOptions) {
-  const { t } = useTranslation(['quotes', 'common']);
+  const { t } = useTranslation('quotes');
   const navigation = useNavigation();
-  const requestConfirmation = useConfirmation();
-  const { showApiError, showSuccess } = useToast();
+  const confirmDeletion = useConfirmedDeletion(t('editor.deleteTitle'), t('editor.deleteMessage'));
+  const { showSuccess } = useToast();
   const { openLink } = useLinkActions();
   const destination = useSendDestination(customerId, conversationId);
   const [createQuote] = useCreateQuoteMutation();
@@ -111,18 +111,12 @@ export function useQuoteForm({
     );
   });
 
-  const handleDelete = async () => {
-    const isConfirmed = await requestConfirmation({
-      title: t('editor.deleteTitle'),
-      message: t('editor.deleteMessage'),
-      confirmLabel: t('common:delete'),
-      isDestructive: true,
-    });
-    if (draftId && isConfirmed) {
+  const handleDelete = () =>
+    draftId &&
+    confirmDeletion(() => {
       form.reset(form.getValues());
-      await deleteQuote({ id: draftId }).unwrap().then(navigation.goBack, showApiError);
-    }
-  };
+      return deleteQuote({ id: draftId }).unwrap().then(navigation.goBack);
+    });
 
   return {
     form,
