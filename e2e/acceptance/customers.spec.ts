@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+
 import { getButton, getField, getVisibleText, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, createDeal, openCustomer, openImport } from '../support/sales';
@@ -86,4 +88,24 @@ test('an import names the invalid row and stores the valid one', async ({ page, 
   expect(await owner.api.listItems('/customers')).toMatchObject([
     { name: 'Ana Petrov', phone: '+436641234567' },
   ]);
+});
+
+test('an uploaded photo is part of the customer’s export', async ({ page, owner }) => {
+  await owner.api.post('/customers', { name: 'Ben Adler' });
+  await signIn(page, owner.email);
+  await openCustomer(page, 'Ben Adler');
+  await getButton(page, 'Edit customer').click();
+  await chooseFile(page, 'Add photo', {
+    name: 'ben.png',
+    mimeType: 'image/png',
+    buffer: await page.screenshot(),
+  });
+  await getButton(page, 'Change photo').waitFor();
+  await getButton(page, 'Back').click();
+
+  const download = page.waitForEvent('download');
+  await getButton(page, 'More actions').click();
+  await getButton(page, 'Export their data').click();
+
+  expect(await readFile(await (await download).path(), 'latin1')).toContain('files/avatar.png');
 });

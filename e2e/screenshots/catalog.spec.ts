@@ -9,6 +9,10 @@ test('sample catalog', async ({ page }) => {
   await captureScreen(page, 'catalog');
   await getButton(page, /^Balayage/).click();
   await captureScreen(page, 'catalog-editor');
+  await getButton(page, 'Back').click();
+  await getButton(page, /^Bridal package/).click();
+  await getButton(page, 'Add a language').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'catalog-package');
 });
 
 test('empty catalog', async ({ page, owner }) => {

@@ -23,7 +23,7 @@ test('customers', async ({ page }) => {
   await openTab(page, 'Customers');
   await captureScreen(page, 'customers');
   await openCustomer(page, 'Amira Haddad');
-  for (const tab of ['Overview', 'History', 'Notes', 'Sales']) {
+  for (const tab of ['Overview', 'History', 'Notes', 'Sales', 'Visits']) {
     await openTab(page, tab);
     await captureScreen(page, `customer-${tab.toLowerCase()}`);
   }

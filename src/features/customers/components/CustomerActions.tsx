@@ -61,6 +61,9 @@ export const CustomerActions: React.FC<CustomerActionsProps> = ({ customerId }) 
   return (
     <Row>
       {renderAction('message-text', t('actions.message'), handleMessagePress, true)}
+      {renderAction('calendar-plus', t('actions.book'), () =>
+        navigation.navigate('AppointmentEditor', { customerId }),
+      )}
       {renderAction('file-document-outline', t('actions.quote'), () =>
         navigation.navigate('QuoteEditor', { customerId }),
       )}

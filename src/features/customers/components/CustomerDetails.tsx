@@ -5,6 +5,7 @@ import type { ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Customer } from '@core/api';
+import { CustomerAppointments } from '@features/appointments';
 import { Divider, FilterTabs } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
@@ -21,7 +22,7 @@ interface CustomerDetailsProps extends Pick<ScrollViewProps, 'onScroll'> {
   customer: Customer;
 }
 
-const TABS = ['overview', 'history', 'notes', 'sales'] as const;
+const TABS = ['overview', 'history', 'notes', 'sales', 'visits'] as const;
 
 export const CustomerDetails: React.FC<CustomerDetailsProps> = ({ customer, onScroll }) => {
   const { t } = useTranslation('customers');
@@ -52,6 +53,7 @@ export const CustomerDetails: React.FC<CustomerDetailsProps> = ({ customer, onSc
         {tab === 'history' && <CustomerHistory customerId={customer.id} />}
         {tab === 'notes' && <CustomerNotes customerId={customer.id} />}
         {tab === 'sales' && <CustomerSales customer={customer} />}
+        {tab === 'visits' && <CustomerAppointments customerId={customer.id} />}
       </View>
     </ScrollView>
   );

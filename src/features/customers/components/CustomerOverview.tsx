@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useListAppointmentsQuery } from '@core/api';
 import type { Deal } from '@core/api';
 import {
   useCustomerNotePagesInfiniteQuery,
@@ -11,6 +12,7 @@ import {
 } from '@core/api/pagedEndpoints';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMember } from '@core/session/sessionHooks';
+import { AppointmentRow, isActiveAppointment } from '@features/appointments';
 import { PaymentLinkRow } from '@features/payments';
 import { DealRow, DealSheet } from '@features/pipeline';
 import { QuoteRow } from '@features/quotes';
@@ -40,12 +42,17 @@ export const CustomerOverview: React.FC<CustomerOverviewProps> = ({ customerId, 
   const colors = useColors();
   const { formatDate } = useFormatters();
   const dealSheet = useSheetState<Deal>();
+  const appointments = useListAppointmentsQuery({ customerId }).data?.items ?? [];
   const quotes = useQuotePagesInfiniteQuery({ customerId }).data?.pages[0]?.items ?? [];
   const links = usePaymentLinkPagesInfiniteQuery({ customerId }).data?.pages[0]?.items ?? [];
   const deals = useDealPagesInfiniteQuery({ customerId }).data?.pages[0]?.items ?? [];
   const note = useCustomerNotePagesInfiniteQuery(customerId).data?.pages[0]?.items[0];
   const noteAuthor = useMember(note?.authorId);
   const openRows = [
+    ...appointments
+      .filter(isActiveAppointment)
+      .reverse()
+      .map(appointment => <AppointmentRow key={appointment.id} appointment={appointment} />),
     ...quotes
       .filter(quote => !quote.respondedAt && !quote.isExpired)
       .map(quote => <QuoteRow key={quote.id} quote={quote} />),

@@ -51,7 +51,11 @@ export const HistoryRow: React.FC<HistoryRowProps> = ({ event }) => {
     },
     deal_won: { icon: 'trophy-outline', tone: 'success' },
     deal_lost: { icon: 'close-circle-outline', tone: 'error' },
-    appointment_booked: { icon: 'calendar-blank-outline', tone: 'accent' },
+    appointment_booked: {
+      icon: 'calendar-blank-outline',
+      tone: 'accent',
+      onPress: () => navigation.navigate('Appointment', { appointmentId: recordId }),
+    },
   };
   const appearance = appearances[kind];
   return (
