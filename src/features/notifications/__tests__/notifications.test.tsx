@@ -42,6 +42,18 @@ it('opens the conversation of the notification that started the app', async () =
   expect(await screen.findByRole('switch', { name: /AI/ })).toBeOnTheScreen();
 });
 
+it.each([
+  ['appointment', 'GET /appointments/record-1'],
+  ['customer', 'GET /customers/record-1'],
+])('opens the %s of a tapped notification', async (type, expectedRoute) => {
+  const { backend, notifications, startApp } = await createFixture();
+  await startApp();
+
+  await act(() => notifications.pressNotification({ target: { type, id: 'record-1' } }));
+
+  await waitFor(() => expect(backend.requests.map(({ route }) => route)).toContain(expectedRoute));
+});
+
 it('displays no notification for the open thread', async () => {
   const { notifications, push, startApp } = await createFixture();
   await startApp();

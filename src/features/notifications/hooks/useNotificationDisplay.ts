@@ -43,6 +43,8 @@ export function useNotificationDisplay(): void {
     switch (target?.type) {
       case 'conversation':
         return navigation.navigate('Conversation', { conversationId: target.id });
+      case 'appointment':
+        return navigation.navigate('Appointment', { appointmentId: target.id });
       case 'customer':
         return navigation.navigate('Customer', { customerId: target.id });
     }
