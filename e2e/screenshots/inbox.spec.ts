@@ -41,3 +41,17 @@ test('loading and error', async ({ page, owner }) => {
   await page.reload();
   await captureScreen(page, 'inbox-error');
 });
+
+test('set-up checklist', async ({ page, owner }) => {
+  await signIn(page, owner.email);
+  await captureScreen(page, 'inbox-checklist');
+});
+
+test('an AI booking', async ({ page, owner, customer }) => {
+  await customer.sendText('How much is a haircut? Is anything free on Thursday?');
+  await signIn(page, owner.email);
+  await openConversation(page, customer.name);
+  const choices = page.getByRole('list', { name: 'Choices offered to the customer' });
+  await customer.sendText(await choices.getByRole('listitem').first().innerText());
+  await captureScreen(page, 'conversation-booking');
+});

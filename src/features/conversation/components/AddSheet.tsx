@@ -73,6 +73,9 @@ export const AddSheet: React.FC<AddSheetProps> = ({
             renderAction(t('add.paymentLink'), 'credit-card-outline', 'success', () =>
               navigation.navigate('PaymentLinkEditor', target),
             )}
+          {renderAction(t('add.appointment'), 'calendar-plus', 'accent', () =>
+            navigation.navigate('AppointmentEditor', target),
+          )}
           {isWindowOpen &&
             renderAction(t('add.quickReply'), 'lightning-bolt-outline', 'hot', onQuickReply)}
           {isWindowOpen &&

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Conversation, Message } from '@core/api';
 import { useMembers } from '@core/session/sessionHooks';
+import { SuggestReply } from '@features/assistant';
 import { WindowClosedBanner } from '@features/channels';
 import { Button, IconButton, Row } from '@shared/components';
 import { useSheetState } from '@shared/hooks';
@@ -82,6 +83,9 @@ export const Composer: React.FC<ComposerProps> = ({
     );
   }
   const hasContent = text.trim() !== '' || upload !== undefined;
+  const awaitsPerson =
+    conversation.isUrgent ||
+    (conversation.lastMessageAuthor === 'customer' && conversation.aiState.status !== 'on');
   const closedWindowAction =
     openTemplates && !conversation.isOptedOut
       ? { label: t('sendTemplate'), onPress: openTemplates }
@@ -99,6 +103,12 @@ export const Composer: React.FC<ComposerProps> = ({
           customer={conversation.customer}
           search={shortcut ?? ''}
           onSelect={handleQuickReply}
+        />
+      )}
+      {isOpen && awaitsPerson && !hasContent && !isNote && !isPickerOpen && (
+        <SuggestReply
+          conversationId={conversation.id}
+          onSuggest={suggestion => updateDraft({ text: suggestion })}
         />
       )}
       {isNote && (

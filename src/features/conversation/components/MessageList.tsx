@@ -62,13 +62,14 @@ export const MessageList: React.FC<MessageListProps> = ({
     }
   };
 
+  const handoffSummary = conversation.handoffReason ? (
+    <View style={styles.handoff}>
+      <HandoffSummary conversation={conversation} />
+    </View>
+  ) : undefined;
+
   return (
     <View style={styles.fill}>
-      {conversation.handoffReason && (
-        <View style={styles.padded}>
-          <HandoffSummary conversation={conversation} />
-        </View>
-      )}
       <QueryBoundary query={threadQuery} skeleton={<ThreadSkeleton />}>
         {items =>
           items.length === 0 ? (
@@ -107,7 +108,9 @@ export const MessageList: React.FC<MessageListProps> = ({
                     label={t('showNewer')}
                     onPress={() => onAnchorChange(newestLoadedId)}
                   />
-                ) : undefined,
+                ) : (
+                  handoffSummary
+                ),
                 ListFooterComponent: isLoadingOlder ? (
                   <ActivityIndicator style={styles.padded} />
                 ) : undefined,
@@ -133,6 +136,7 @@ export const MessageList: React.FC<MessageListProps> = ({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { paddingVertical: SPACING.xs },
+  handoff: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.xs },
   padded: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   jumpButton: { position: 'absolute', right: SPACING.md, bottom: SPACING.md },
 });

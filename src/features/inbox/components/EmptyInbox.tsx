@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { useListChannelsQuery } from '@core/api';
 import { useIsOwner } from '@core/session/sessionHooks';
+import { SetupChecklist } from '@features/assistant';
 import { ContentPlaceholder } from '@shared/components';
+import { SPACING } from '@shared/constants';
 
 import { ChannelsIllustration } from './ChannelsIllustration';
 
@@ -13,30 +16,28 @@ export const EmptyInbox: React.FC = () => {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
   const { data: channels } = useListChannelsQuery();
+  const hasChannel = channels?.items.some(channel => channel.status !== 'disconnected');
+  const connectMessage = isOwner ? t('empty.message') : t('empty.askOwner');
 
-  if (channels?.items.some(channel => channel.status !== 'disconnected')) {
-    return (
+  return (
+    <View style={styles.content}>
       <ContentPlaceholder
         illustration={<ChannelsIllustration />}
-        title={t('empty.connectedTitle')}
-        message={t('empty.connectedMessage')}
+        title={hasChannel ? t('empty.connectedTitle') : t('empty.title')}
+        message={hasChannel ? t('empty.connectedMessage') : connectMessage}
+        action={
+          isOwner && !hasChannel
+            ? {
+                label: t('empty.connect'),
+                icon: 'plus',
+                onPress: () => navigation.navigate('Channels'),
+              }
+            : undefined
+        }
       />
-    );
-  }
-  return (
-    <ContentPlaceholder
-      illustration={<ChannelsIllustration />}
-      title={t('empty.title')}
-      message={isOwner ? t('empty.message') : t('empty.askOwner')}
-      action={
-        isOwner
-          ? {
-              label: t('empty.connect'),
-              icon: 'plus',
-              onPress: () => navigation.navigate('Channels'),
-            }
-          : undefined
-      }
-    />
+      {isOwner && <SetupChecklist />}
+    </View>
   );
 };
+
+const styles = StyleSheet.create({ content: { gap: SPACING.md } });
