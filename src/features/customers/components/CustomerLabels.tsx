@@ -83,9 +83,8 @@ export const CustomerLabels: React.FC<CustomerLabelsProps> = ({
         <Chip key={tag} label={tag} onPress={tagSheet.openSheet} />
       ))}
       <Chip
-        label={t('filters.tag')}
+        label={t('tags.addChip')}
         accessibilityLabel={t('tags.edit')}
-        leading={<Icon name="plus" size={16} color="primaryText" />}
         onPress={tagSheet.openSheet}
       />
       <OptionSheet<LeadScore | null>
