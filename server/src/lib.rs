@@ -33,6 +33,7 @@ pub mod phone;
 pub mod quick_replies;
 pub mod quotes;
 pub mod realtime;
+pub mod reports;
 pub mod search;
 pub mod server;
 pub mod spreadsheets;

@@ -44,6 +44,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::quotes::configure_routes(config);
     crate::quick_replies::configure_routes(config);
     crate::realtime::configure_routes(config);
+    crate::reports::configure_routes(config);
     crate::spreadsheets::configure_routes(config);
     crate::team::configure_routes(config);
     crate::templates::configure_routes(config);

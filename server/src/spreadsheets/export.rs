@@ -78,7 +78,7 @@ pub async fn export_catalog(state: Data<AppState>, member: Member) -> ApiResult<
     Ok(build_csv_response("catalog.csv", header, rows)?)
 }
 
-fn build_csv_response<const COLUMN_COUNT: usize>(
+pub fn build_csv_response<const COLUMN_COUNT: usize>(
     file_name: &str,
     header: [&str; COLUMN_COUNT],
     rows: impl Iterator<Item = [String; COLUMN_COUNT]>,

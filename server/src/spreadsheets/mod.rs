@@ -4,7 +4,7 @@ mod catalog_rows;
 mod cells;
 mod columns;
 mod customer_rows;
-mod export;
+pub mod export;
 mod job;
 mod model;
 mod plan;

@@ -1,81 +1,74 @@
-import { baseApi as api } from "./baseApi";
+import { baseApi as api } from './baseApi';
 export const addTagTypes = [
-  "agenda",
-  "aiSettings",
-  "inboxCounts",
-  "assistantPreview",
-  "files",
-  "auth",
-  "logo",
-  "catalog",
-  "channelAuthorizations",
-  "authorizedAccounts",
-  "channels",
-  "templates",
-  "channelAuthorizationPages",
-  "inbox",
-  "conversations",
-  "sync",
-  "handoffs",
-  "thread",
-  "messages",
-  "customers",
-  "deals",
-  "team",
-  "faq",
-  "health",
-  "imports",
-  "account",
-  "pages",
-  "devices",
-  "notifications",
-  "payments",
-  "attachmentLimits",
-  "quickReplies",
-  "quotes",
-  "billing",
-  "webhooks",
-  "workspaceExport",
-  "realtime",
+  'agenda',
+  'aiSettings',
+  'inboxCounts',
+  'assistantPreview',
+  'files',
+  'auth',
+  'logo',
+  'catalog',
+  'channelAuthorizations',
+  'authorizedAccounts',
+  'channels',
+  'templates',
+  'channelAuthorizationPages',
+  'inbox',
+  'conversations',
+  'sync',
+  'handoffs',
+  'thread',
+  'messages',
+  'customers',
+  'deals',
+  'team',
+  'faq',
+  'health',
+  'imports',
+  'account',
+  'pages',
+  'devices',
+  'notifications',
+  'payments',
+  'attachmentLimits',
+  'quickReplies',
+  'quotes',
+  'reports',
+  'billing',
+  'webhooks',
+  'workspaceExport',
+  'realtime',
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
   })
   .injectEndpoints({
-    endpoints: (build) => ({
+    endpoints: build => ({
       getAgenda: build.query<GetAgendaApiResponse, GetAgendaApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/agenda`,
           params: {
-            from: queryArg["from"],
+            from: queryArg['from'],
             dayCount: queryArg.dayCount,
           },
         }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      getAiSettings: build.query<GetAiSettingsApiResponse, GetAiSettingsApiArg>(
-        {
-          query: () => ({ url: `/ai-settings` }),
-          providesTags: ["aiSettings"],
-        },
-      ),
-      updateAiSettings: build.mutation<
-        UpdateAiSettingsApiResponse,
-        UpdateAiSettingsApiArg
-      >({
-        query: (queryArg) => ({
+      getAiSettings: build.query<GetAiSettingsApiResponse, GetAiSettingsApiArg>({
+        query: () => ({ url: `/ai-settings` }),
+        providesTags: ['aiSettings'],
+      }),
+      updateAiSettings: build.mutation<UpdateAiSettingsApiResponse, UpdateAiSettingsApiArg>({
+        query: queryArg => ({
           url: `/ai-settings`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateAiSettingsRequest,
         }),
-        invalidatesTags: ["aiSettings"],
+        invalidatesTags: ['aiSettings'],
       }),
-      listAppointments: build.query<
-        ListAppointmentsApiResponse,
-        ListAppointmentsApiArg
-      >({
-        query: (queryArg) => ({
+      listAppointments: build.query<ListAppointmentsApiResponse, ListAppointmentsApiArg>({
+        query: queryArg => ({
           url: `/appointments`,
           params: {
             customerId: queryArg.customerId,
@@ -83,296 +76,233 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      createAppointment: build.mutation<
-        CreateAppointmentApiResponse,
-        CreateAppointmentApiArg
-      >({
-        query: (queryArg) => ({
+      createAppointment: build.mutation<CreateAppointmentApiResponse, CreateAppointmentApiArg>({
+        query: queryArg => ({
           url: `/appointments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createAppointmentRequest,
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
-      getAppointment: build.query<
-        GetAppointmentApiResponse,
-        GetAppointmentApiArg
-      >({
-        query: (queryArg) => ({
+      getAppointment: build.query<GetAppointmentApiResponse, GetAppointmentApiArg>({
+        query: queryArg => ({
           url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      updateAppointment: build.mutation<
-        UpdateAppointmentApiResponse,
-        UpdateAppointmentApiArg
-      >({
-        query: (queryArg) => ({
+      updateAppointment: build.mutation<UpdateAppointmentApiResponse, UpdateAppointmentApiArg>({
+        query: queryArg => ({
           url: `/appointments/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateAppointmentRequest,
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
-      getAiActivity: build.query<GetAiActivityApiResponse, GetAiActivityApiArg>(
-        {
-          query: () => ({ url: `/assistant/activity` }),
-          providesTags: ["inboxCounts"],
-        },
-      ),
-      previewAssistant: build.mutation<
-        PreviewAssistantApiResponse,
-        PreviewAssistantApiArg
-      >({
-        query: (queryArg) => ({
+      getAiActivity: build.query<GetAiActivityApiResponse, GetAiActivityApiArg>({
+        query: () => ({ url: `/assistant/activity` }),
+        providesTags: ['inboxCounts'],
+      }),
+      previewAssistant: build.mutation<PreviewAssistantApiResponse, PreviewAssistantApiArg>({
+        query: queryArg => ({
           url: `/assistant/preview`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.previewRequest,
         }),
-        invalidatesTags: ["assistantPreview"],
+        invalidatesTags: ['assistantPreview'],
       }),
-      downloadAttachment: build.query<
-        DownloadAttachmentApiResponse,
-        DownloadAttachmentApiArg
-      >({
-        query: (queryArg) => ({
+      downloadAttachment: build.query<DownloadAttachmentApiResponse, DownloadAttachmentApiArg>({
+        query: queryArg => ({
           url: `/attachments/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
       downloadAttachmentPreview: build.query<
         DownloadAttachmentPreviewApiResponse,
         DownloadAttachmentPreviewApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/attachments/${encodeURIComponent(String(queryArg.id))}/preview`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/forgot-password`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.forgotPasswordRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
-      signInWithGoogle: build.mutation<
-        SignInWithGoogleApiResponse,
-        SignInWithGoogleApiArg
-      >({
-        query: (queryArg) => ({
+      signInWithGoogle: build.mutation<SignInWithGoogleApiResponse, SignInWithGoogleApiArg>({
+        query: queryArg => ({
           url: `/auth/google`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.googleSignInRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/auth/login`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.signInRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
-        query: () => ({ url: `/auth/logout`, method: "POST" }),
-        invalidatesTags: ["auth"],
+        query: () => ({ url: `/auth/logout`, method: 'POST' }),
+        invalidatesTags: ['auth'],
       }),
-      registerUser: build.mutation<RegisterUserApiResponse, RegisterUserApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/auth/register`,
-            method: "POST",
-            body: queryArg.registerRequest,
-          }),
-          invalidatesTags: ["auth"],
-        },
-      ),
-      resetPassword: build.mutation<
-        ResetPasswordApiResponse,
-        ResetPasswordApiArg
-      >({
-        query: (queryArg) => ({
+      registerUser: build.mutation<RegisterUserApiResponse, RegisterUserApiArg>({
+        query: queryArg => ({
+          url: `/auth/register`,
+          method: 'POST',
+          body: queryArg.registerRequest,
+        }),
+        invalidatesTags: ['auth'],
+      }),
+      resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+        query: queryArg => ({
           url: `/auth/reset-password`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.resetPasswordRequest,
         }),
-        invalidatesTags: ["auth"],
+        invalidatesTags: ['auth'],
       }),
       getAvatar: build.query<GetAvatarApiResponse, GetAvatarApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/avatars/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
-      listBookingRules: build.query<
-        ListBookingRulesApiResponse,
-        ListBookingRulesApiArg
-      >({
+      listBookingRules: build.query<ListBookingRulesApiResponse, ListBookingRulesApiArg>({
         query: () => ({ url: `/booking-rules` }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      setBookingRule: build.mutation<
-        SetBookingRuleApiResponse,
-        SetBookingRuleApiArg
-      >({
-        query: (queryArg) => ({
+      setBookingRule: build.mutation<SetBookingRuleApiResponse, SetBookingRuleApiArg>({
+        query: queryArg => ({
           url: `/booking-rules`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.bookingRule,
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
-      getBusinessLogo: build.query<
-        GetBusinessLogoApiResponse,
-        GetBusinessLogoApiArg
-      >({
+      getBusinessLogo: build.query<GetBusinessLogoApiResponse, GetBusinessLogoApiArg>({
         query: () => ({ url: `/business-logo` }),
-        providesTags: ["logo"],
+        providesTags: ['logo'],
       }),
-      uploadBusinessLogo: build.mutation<
-        UploadBusinessLogoApiResponse,
-        UploadBusinessLogoApiArg
-      >({
-        query: (queryArg) => ({
+      uploadBusinessLogo: build.mutation<UploadBusinessLogoApiResponse, UploadBusinessLogoApiArg>({
+        query: queryArg => ({
           url: `/business-logo`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.uploadForm,
         }),
-        invalidatesTags: ["logo"],
+        invalidatesTags: ['logo'],
       }),
-      deleteBusinessLogo: build.mutation<
-        DeleteBusinessLogoApiResponse,
-        DeleteBusinessLogoApiArg
-      >({
-        query: () => ({ url: `/business-logo`, method: "DELETE" }),
-        invalidatesTags: ["logo"],
+      deleteBusinessLogo: build.mutation<DeleteBusinessLogoApiResponse, DeleteBusinessLogoApiArg>({
+        query: () => ({ url: `/business-logo`, method: 'DELETE' }),
+        invalidatesTags: ['logo'],
       }),
-      listCatalogItems: build.query<
-        ListCatalogItemsApiResponse,
-        ListCatalogItemsApiArg
-      >({
+      listCatalogItems: build.query<ListCatalogItemsApiResponse, ListCatalogItemsApiArg>({
         query: () => ({ url: `/catalog-items` }),
-        providesTags: ["catalog"],
+        providesTags: ['catalog'],
       }),
-      createCatalogItem: build.mutation<
-        CreateCatalogItemApiResponse,
-        CreateCatalogItemApiArg
-      >({
-        query: (queryArg) => ({
+      createCatalogItem: build.mutation<CreateCatalogItemApiResponse, CreateCatalogItemApiArg>({
+        query: queryArg => ({
           url: `/catalog-items`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createCatalogItemRequest,
         }),
-        invalidatesTags: ["catalog"],
+        invalidatesTags: ['catalog'],
       }),
-      deleteCatalogItem: build.mutation<
-        DeleteCatalogItemApiResponse,
-        DeleteCatalogItemApiArg
-      >({
-        query: (queryArg) => ({
+      deleteCatalogItem: build.mutation<DeleteCatalogItemApiResponse, DeleteCatalogItemApiArg>({
+        query: queryArg => ({
           url: `/catalog-items/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["catalog"],
+        invalidatesTags: ['catalog'],
       }),
-      updateCatalogItem: build.mutation<
-        UpdateCatalogItemApiResponse,
-        UpdateCatalogItemApiArg
-      >({
-        query: (queryArg) => ({
+      updateCatalogItem: build.mutation<UpdateCatalogItemApiResponse, UpdateCatalogItemApiArg>({
+        query: queryArg => ({
           url: `/catalog-items/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateCatalogItemRequest,
         }),
-        invalidatesTags: ["catalog"],
+        invalidatesTags: ['catalog'],
       }),
       startChannelAuthorization: build.mutation<
         StartChannelAuthorizationApiResponse,
         StartChannelAuthorizationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/channel-authorizations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.startAuthorizationRequest,
         }),
-        invalidatesTags: ["channelAuthorizations"],
+        invalidatesTags: ['channelAuthorizations'],
       }),
       listAuthorizedAccounts: build.query<
         ListAuthorizedAccountsApiResponse,
         ListAuthorizedAccountsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/channel-authorizations/${encodeURIComponent(String(queryArg.id))}/accounts`,
         }),
-        providesTags: ["authorizedAccounts"],
+        providesTags: ['authorizedAccounts'],
       }),
       completeChannelAuthorization: build.mutation<
         CompleteChannelAuthorizationApiResponse,
         CompleteChannelAuthorizationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/channel-authorizations/${encodeURIComponent(String(queryArg.id))}/completion`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.completeAuthorizationRequest,
         }),
-        invalidatesTags: ["channels"],
+        invalidatesTags: ['channels'],
       }),
       listChannels: build.query<ListChannelsApiResponse, ListChannelsApiArg>({
         query: () => ({ url: `/channels` }),
-        providesTags: ["channels"],
+        providesTags: ['channels'],
       }),
-      createChannel: build.mutation<
-        CreateChannelApiResponse,
-        CreateChannelApiArg
-      >({
-        query: (queryArg) => ({
+      createChannel: build.mutation<CreateChannelApiResponse, CreateChannelApiArg>({
+        query: queryArg => ({
           url: `/channels`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createChannelRequest,
         }),
-        invalidatesTags: ["channels"],
+        invalidatesTags: ['channels'],
       }),
-      disconnectChannel: build.mutation<
-        DisconnectChannelApiResponse,
-        DisconnectChannelApiArg
-      >({
-        query: (queryArg) => ({
+      disconnectChannel: build.mutation<DisconnectChannelApiResponse, DisconnectChannelApiArg>({
+        query: queryArg => ({
           url: `/channels/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["channels"],
+        invalidatesTags: ['channels'],
       }),
-      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates`,
-          }),
-          providesTags: ["templates"],
-        },
-      ),
-      syncTemplates: build.mutation<
-        SyncTemplatesApiResponse,
-        SyncTemplatesApiArg
-      >({
-        query: (queryArg) => ({
-          url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates/sync`,
-          method: "POST",
+      listTemplates: build.query<ListTemplatesApiResponse, ListTemplatesApiArg>({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates`,
         }),
-        invalidatesTags: ["templates"],
+        providesTags: ['templates'],
+      }),
+      syncTemplates: build.mutation<SyncTemplatesApiResponse, SyncTemplatesApiArg>({
+        query: queryArg => ({
+          url: `/channels/${encodeURIComponent(String(queryArg.id))}/templates/sync`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['templates'],
       }),
       receiveChannelSignIn: build.query<
         ReceiveChannelSignInApiResponse,
         ReceiveChannelSignInApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/connect/callback`,
           params: {
             state: queryArg.state,
@@ -380,25 +310,19 @@ const injectedRtkApi = api
             waba_id: queryArg.wabaId,
           },
         }),
-        providesTags: ["channelAuthorizationPages"],
+        providesTags: ['channelAuthorizationPages'],
       }),
-      showChannelSignIn: build.query<
-        ShowChannelSignInApiResponse,
-        ShowChannelSignInApiArg
-      >({
-        query: (queryArg) => ({
+      showChannelSignIn: build.query<ShowChannelSignInApiResponse, ShowChannelSignInApiArg>({
+        query: queryArg => ({
           url: `/connect/start`,
           params: {
             state: queryArg.state,
           },
         }),
-        providesTags: ["channelAuthorizationPages"],
+        providesTags: ['channelAuthorizationPages'],
       }),
-      listConversations: build.query<
-        ListConversationsApiResponse,
-        ListConversationsApiArg
-      >({
-        query: (queryArg) => ({
+      listConversations: build.query<ListConversationsApiResponse, ListConversationsApiArg>({
+        query: queryArg => ({
           url: `/conversations`,
           params: {
             filter: queryArg.filter,
@@ -409,24 +333,18 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      openConversation: build.mutation<
-        OpenConversationApiResponse,
-        OpenConversationApiArg
-      >({
-        query: (queryArg) => ({
+      openConversation: build.mutation<OpenConversationApiResponse, OpenConversationApiArg>({
+        query: queryArg => ({
           url: `/conversations`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.openConversationRequest,
         }),
-        invalidatesTags: ["conversations"],
+        invalidatesTags: ['conversations'],
       }),
-      countConversations: build.query<
-        CountConversationsApiResponse,
-        CountConversationsApiArg
-      >({
-        query: (queryArg) => ({
+      countConversations: build.query<CountConversationsApiResponse, CountConversationsApiArg>({
+        query: queryArg => ({
           url: `/conversations/counts`,
           params: {
             filter: queryArg.filter,
@@ -435,65 +353,50 @@ const injectedRtkApi = api
             search: queryArg.search,
           },
         }),
-        providesTags: ["inboxCounts"],
+        providesTags: ['inboxCounts'],
       }),
-      syncConversations: build.query<
-        SyncConversationsApiResponse,
-        SyncConversationsApiArg
-      >({
-        query: (queryArg) => ({
+      syncConversations: build.query<SyncConversationsApiResponse, SyncConversationsApiArg>({
+        query: queryArg => ({
           url: `/conversations/sync`,
           params: {
             cursor: queryArg.cursor,
           },
         }),
-        providesTags: ["sync"],
+        providesTags: ['sync'],
       }),
-      getConversation: build.query<
-        GetConversationApiResponse,
-        GetConversationApiArg
-      >({
-        query: (queryArg) => ({
+      getConversation: build.query<GetConversationApiResponse, GetConversationApiArg>({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["inbox"],
+        providesTags: ['inbox'],
       }),
-      updateConversation: build.mutation<
-        UpdateConversationApiResponse,
-        UpdateConversationApiArg
-      >({
-        query: (queryArg) => ({
+      updateConversation: build.mutation<UpdateConversationApiResponse, UpdateConversationApiArg>({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateConversationRequest,
         }),
-        invalidatesTags: ["conversations"],
+        invalidatesTags: ['conversations'],
       }),
-      uploadAttachment: build.mutation<
-        UploadAttachmentApiResponse,
-        UploadAttachmentApiArg
-      >({
-        query: (queryArg) => ({
+      uploadAttachment: build.mutation<UploadAttachmentApiResponse, UploadAttachmentApiArg>({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/attachments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.uploadForm,
           params: {
             durationMs: queryArg.durationMs,
           },
         }),
-        invalidatesTags: ["files"],
+        invalidatesTags: ['files'],
       }),
-      getHandoffSummary: build.query<
-        GetHandoffSummaryApiResponse,
-        GetHandoffSummaryApiArg
-      >({
-        query: (queryArg) => ({
+      getHandoffSummary: build.query<GetHandoffSummaryApiResponse, GetHandoffSummaryApiArg>({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/handoff`,
         }),
-        providesTags: ["handoffs"],
+        providesTags: ['handoffs'],
       }),
       listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
           params: {
             aroundId: queryArg.aroundId,
@@ -501,215 +404,178 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["thread"],
+        providesTags: ['thread'],
       }),
       sendMessage: build.mutation<SendMessageApiResponse, SendMessageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/messages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.sendMessageRequest,
         }),
-        invalidatesTags: ["messages"],
+        invalidatesTags: ['messages'],
       }),
       markConversationRead: build.mutation<
         MarkConversationReadApiResponse,
         MarkConversationReadApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/read`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["conversations"],
+        invalidatesTags: ['conversations'],
       }),
-      suggestReply: build.mutation<SuggestReplyApiResponse, SuggestReplyApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/conversations/${encodeURIComponent(String(queryArg.id))}/suggested-reply`,
-            method: "POST",
-          }),
-          invalidatesTags: ["assistantPreview"],
-        },
-      ),
+      suggestReply: build.mutation<SuggestReplyApiResponse, SuggestReplyApiArg>({
+        query: queryArg => ({
+          url: `/conversations/${encodeURIComponent(String(queryArg.id))}/suggested-reply`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['assistantPreview'],
+      }),
       markConversationUnread: build.mutation<
         MarkConversationUnreadApiResponse,
         MarkConversationUnreadApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/conversations/${encodeURIComponent(String(queryArg.id))}/unread`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["conversations"],
+        invalidatesTags: ['conversations'],
       }),
-      deleteCustomerNote: build.mutation<
-        DeleteCustomerNoteApiResponse,
-        DeleteCustomerNoteApiArg
-      >({
-        query: (queryArg) => ({
+      deleteCustomerNote: build.mutation<DeleteCustomerNoteApiResponse, DeleteCustomerNoteApiArg>({
+        query: queryArg => ({
           url: `/customer-notes/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
-      updateCustomerNote: build.mutation<
-        UpdateCustomerNoteApiResponse,
-        UpdateCustomerNoteApiArg
-      >({
-        query: (queryArg) => ({
+      updateCustomerNote: build.mutation<UpdateCustomerNoteApiResponse, UpdateCustomerNoteApiArg>({
+        query: queryArg => ({
           url: `/customer-notes/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.customerNoteRequest,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
-      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/customers`,
-            params: {
-              search: queryArg.search,
-              leadScore: queryArg.leadScore,
-              tag: queryArg.tag,
-              cursor: queryArg.cursor,
-              limit: queryArg.limit,
-            },
-          }),
-          providesTags: ["customers"],
-        },
-      ),
-      createCustomer: build.mutation<
-        CreateCustomerApiResponse,
-        CreateCustomerApiArg
-      >({
-        query: (queryArg) => ({
+      listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+        query: queryArg => ({
           url: `/customers`,
-          method: "POST",
+          params: {
+            search: queryArg.search,
+            leadScore: queryArg.leadScore,
+            tag: queryArg.tag,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['customers'],
+      }),
+      createCustomer: build.mutation<CreateCustomerApiResponse, CreateCustomerApiArg>({
+        query: queryArg => ({
+          url: `/customers`,
+          method: 'POST',
           body: queryArg.createCustomerRequest,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
-      countCustomers: build.query<
-        CountCustomersApiResponse,
-        CountCustomersApiArg
-      >({
+      countCustomers: build.query<CountCustomersApiResponse, CountCustomersApiArg>({
         query: () => ({ url: `/customers/counts` }),
-        providesTags: ["customers"],
+        providesTags: ['customers'],
       }),
       getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["customers"],
+        providesTags: ['customers'],
       }),
-      eraseCustomer: build.mutation<
-        EraseCustomerApiResponse,
-        EraseCustomerApiArg
-      >({
-        query: (queryArg) => ({
+      eraseCustomer: build.mutation<EraseCustomerApiResponse, EraseCustomerApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
-      updateCustomer: build.mutation<
-        UpdateCustomerApiResponse,
-        UpdateCustomerApiArg
-      >({
-        query: (queryArg) => ({
+      updateCustomer: build.mutation<UpdateCustomerApiResponse, UpdateCustomerApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateCustomerRequest,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
       uploadCustomerAvatar: build.mutation<
         UploadCustomerAvatarApiResponse,
         UploadCustomerAvatarApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/avatar`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.uploadForm,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
       deleteCustomerAvatar: build.mutation<
         DeleteCustomerAvatarApiResponse,
         DeleteCustomerAvatarApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/avatar`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
       listCustomerConversations: build.query<
         ListCustomerConversationsApiResponse,
         ListCustomerConversationsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/conversations`,
         }),
-        providesTags: ["customers"],
+        providesTags: ['customers'],
       }),
-      exportCustomer: build.query<
-        ExportCustomerApiResponse,
-        ExportCustomerApiArg
-      >({
-        query: (queryArg) => ({
+      exportCustomer: build.query<ExportCustomerApiResponse, ExportCustomerApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/export`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
-      listCustomerHistory: build.query<
-        ListCustomerHistoryApiResponse,
-        ListCustomerHistoryApiArg
-      >({
-        query: (queryArg) => ({
+      listCustomerHistory: build.query<ListCustomerHistoryApiResponse, ListCustomerHistoryApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/history`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["customers"],
+        providesTags: ['customers'],
       }),
-      mergeCustomer: build.mutation<
-        MergeCustomerApiResponse,
-        MergeCustomerApiArg
-      >({
-        query: (queryArg) => ({
+      mergeCustomer: build.mutation<MergeCustomerApiResponse, MergeCustomerApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/merge`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.mergeCustomerRequest,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
-      listCustomerNotes: build.query<
-        ListCustomerNotesApiResponse,
-        ListCustomerNotesApiArg
-      >({
-        query: (queryArg) => ({
+      listCustomerNotes: build.query<ListCustomerNotesApiResponse, ListCustomerNotesApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
           params: {
             cursor: queryArg.cursor,
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["customers"],
+        providesTags: ['customers'],
       }),
-      createCustomerNote: build.mutation<
-        CreateCustomerNoteApiResponse,
-        CreateCustomerNoteApiArg
-      >({
-        query: (queryArg) => ({
+      createCustomerNote: build.mutation<CreateCustomerNoteApiResponse, CreateCustomerNoteApiArg>({
+        query: queryArg => ({
           url: `/customers/${encodeURIComponent(String(queryArg.id))}/notes`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.customerNoteRequest,
         }),
-        invalidatesTags: ["customers"],
+        invalidatesTags: ['customers'],
       }),
       listDeals: build.query<ListDealsApiResponse, ListDealsApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/deals`,
           params: {
             customerId: queryArg.customerId,
@@ -720,378 +586,313 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["deals"],
+        providesTags: ['deals'],
       }),
       createDeal: build.mutation<CreateDealApiResponse, CreateDealApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/deals`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createDealRequest,
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
       getDeal: build.query<GetDealApiResponse, GetDealApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["deals"],
+        providesTags: ['deals'],
       }),
       deleteDeal: build.mutation<DeleteDealApiResponse, DeleteDealApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
       updateDeal: build.mutation<UpdateDealApiResponse, UpdateDealApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/deals/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateDealRequest,
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
-      listDepartments: build.query<
-        ListDepartmentsApiResponse,
-        ListDepartmentsApiArg
-      >({
+      listDepartments: build.query<ListDepartmentsApiResponse, ListDepartmentsApiArg>({
         query: () => ({ url: `/departments` }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
-      createDepartment: build.mutation<
-        CreateDepartmentApiResponse,
-        CreateDepartmentApiArg
-      >({
-        query: (queryArg) => ({
+      createDepartment: build.mutation<CreateDepartmentApiResponse, CreateDepartmentApiArg>({
+        query: queryArg => ({
           url: `/departments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.departmentRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      deleteDepartment: build.mutation<
-        DeleteDepartmentApiResponse,
-        DeleteDepartmentApiArg
-      >({
-        query: (queryArg) => ({
+      deleteDepartment: build.mutation<DeleteDepartmentApiResponse, DeleteDepartmentApiArg>({
+        query: queryArg => ({
           url: `/departments/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      updateDepartment: build.mutation<
-        UpdateDepartmentApiResponse,
-        UpdateDepartmentApiArg
-      >({
-        query: (queryArg) => ({
+      updateDepartment: build.mutation<UpdateDepartmentApiResponse, UpdateDepartmentApiArg>({
+        query: queryArg => ({
           url: `/departments/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.departmentRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      exportCatalog: build.query<ExportCatalogApiResponse, ExportCatalogApiArg>(
-        {
-          query: () => ({ url: `/exports/catalog.csv` }),
-          providesTags: ["files"],
-        },
-      ),
-      exportCustomers: build.query<
-        ExportCustomersApiResponse,
-        ExportCustomersApiArg
-      >({
+      exportCatalog: build.query<ExportCatalogApiResponse, ExportCatalogApiArg>({
+        query: () => ({ url: `/exports/catalog.csv` }),
+        providesTags: ['files'],
+      }),
+      exportCustomers: build.query<ExportCustomersApiResponse, ExportCustomersApiArg>({
         query: () => ({ url: `/exports/customers.csv` }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
-      listFaqEntries: build.query<
-        ListFaqEntriesApiResponse,
-        ListFaqEntriesApiArg
-      >({
+      exportReport: build.query<ExportReportApiResponse, ExportReportApiArg>({
+        query: queryArg => ({
+          url: `/exports/report.csv`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: ['files'],
+      }),
+      listFaqEntries: build.query<ListFaqEntriesApiResponse, ListFaqEntriesApiArg>({
         query: () => ({ url: `/faq-entries` }),
-        providesTags: ["faq"],
+        providesTags: ['faq'],
       }),
-      createFaqEntry: build.mutation<
-        CreateFaqEntryApiResponse,
-        CreateFaqEntryApiArg
-      >({
-        query: (queryArg) => ({
+      createFaqEntry: build.mutation<CreateFaqEntryApiResponse, CreateFaqEntryApiArg>({
+        query: queryArg => ({
           url: `/faq-entries`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.faqEntryRequest,
         }),
-        invalidatesTags: ["faq"],
+        invalidatesTags: ['faq'],
       }),
-      replaceFaqEntry: build.mutation<
-        ReplaceFaqEntryApiResponse,
-        ReplaceFaqEntryApiArg
-      >({
-        query: (queryArg) => ({
+      replaceFaqEntry: build.mutation<ReplaceFaqEntryApiResponse, ReplaceFaqEntryApiArg>({
+        query: queryArg => ({
           url: `/faq-entries/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.faqEntryRequest,
         }),
-        invalidatesTags: ["faq"],
+        invalidatesTags: ['faq'],
       }),
-      deleteFaqEntry: build.mutation<
-        DeleteFaqEntryApiResponse,
-        DeleteFaqEntryApiArg
-      >({
-        query: (queryArg) => ({
+      deleteFaqEntry: build.mutation<DeleteFaqEntryApiResponse, DeleteFaqEntryApiArg>({
+        query: queryArg => ({
           url: `/faq-entries/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["faq"],
+        invalidatesTags: ['faq'],
       }),
-      listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/free-slots`,
-            params: {
-              from: queryArg["from"],
-              dayCount: queryArg.dayCount,
-              durationMin: queryArg.durationMin,
-              catalogItemId: queryArg.catalogItemId,
-              ownerId: queryArg.ownerId,
-              movedAppointmentId: queryArg.movedAppointmentId,
-            },
-          }),
-          providesTags: ["agenda"],
-        },
-      ),
+      listFreeSlots: build.query<ListFreeSlotsApiResponse, ListFreeSlotsApiArg>({
+        query: queryArg => ({
+          url: `/free-slots`,
+          params: {
+            from: queryArg['from'],
+            dayCount: queryArg.dayCount,
+            durationMin: queryArg.durationMin,
+            catalogItemId: queryArg.catalogItemId,
+            ownerId: queryArg.ownerId,
+            movedAppointmentId: queryArg.movedAppointmentId,
+          },
+        }),
+        providesTags: ['agenda'],
+      }),
       getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
         query: () => ({ url: `/health` }),
-        providesTags: ["health"],
+        providesTags: ['health'],
       }),
-      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/imports`,
-            method: "POST",
-            body: queryArg.createImportRequest,
-          }),
-          invalidatesTags: ["imports"],
-        },
-      ),
-      uploadImportFile: build.mutation<
-        UploadImportFileApiResponse,
-        UploadImportFileApiArg
-      >({
-        query: (queryArg) => ({
+      createImport: build.mutation<CreateImportApiResponse, CreateImportApiArg>({
+        query: queryArg => ({
+          url: `/imports`,
+          method: 'POST',
+          body: queryArg.createImportRequest,
+        }),
+        invalidatesTags: ['imports'],
+      }),
+      uploadImportFile: build.mutation<UploadImportFileApiResponse, UploadImportFileApiArg>({
+        query: queryArg => ({
           url: `/imports/files`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.uploadForm,
         }),
-        invalidatesTags: ["imports"],
+        invalidatesTags: ['imports'],
       }),
       getImport: build.query<GetImportApiResponse, GetImportApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["imports"],
+        providesTags: ['imports'],
       }),
-      previewImport: build.mutation<
-        PreviewImportApiResponse,
-        PreviewImportApiArg
-      >({
-        query: (queryArg) => ({
+      previewImport: build.mutation<PreviewImportApiResponse, PreviewImportApiArg>({
+        query: queryArg => ({
           url: `/imports/${encodeURIComponent(String(queryArg.id))}/preview`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.importOptions,
         }),
-        invalidatesTags: ["imports"],
+        invalidatesTags: ['imports'],
       }),
       startImport: build.mutation<StartImportApiResponse, StartImportApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/imports/${encodeURIComponent(String(queryArg.id))}/start`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.importOptions,
         }),
-        invalidatesTags: ["imports"],
+        invalidatesTags: ['imports'],
       }),
       listInvites: build.query<ListInvitesApiResponse, ListInvitesApiArg>({
         query: () => ({ url: `/invites` }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
-      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites`,
-            method: "POST",
-            body: queryArg.createInviteRequest,
-          }),
-          invalidatesTags: ["team"],
-        },
-      ),
-      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites/accept`,
-            method: "POST",
-            body: queryArg.acceptInviteRequest,
-          }),
-          invalidatesTags: ["account"],
-        },
-      ),
-      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites/${encodeURIComponent(String(queryArg.id))}`,
-            method: "DELETE",
-          }),
-          invalidatesTags: ["team"],
-        },
-      ),
-      resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/invites/${encodeURIComponent(String(queryArg.id))}/resend`,
-            method: "POST",
-          }),
-          invalidatesTags: ["team"],
-        },
-      ),
+      createInvite: build.mutation<CreateInviteApiResponse, CreateInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites`,
+          method: 'POST',
+          body: queryArg.createInviteRequest,
+        }),
+        invalidatesTags: ['team'],
+      }),
+      acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/accept`,
+          method: 'POST',
+          body: queryArg.acceptInviteRequest,
+        }),
+        invalidatesTags: ['account'],
+      }),
+      revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['team'],
+      }),
+      resendInvite: build.mutation<ResendInviteApiResponse, ResendInviteApiArg>({
+        query: queryArg => ({
+          url: `/invites/${encodeURIComponent(String(queryArg.id))}/resend`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['team'],
+      }),
       getLogoImage: build.query<GetLogoImageApiResponse, GetLogoImageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/logos/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["pages"],
+        providesTags: ['pages'],
       }),
-      getLostReasons: build.query<
-        GetLostReasonsApiResponse,
-        GetLostReasonsApiArg
-      >({
+      getLostReasons: build.query<GetLostReasonsApiResponse, GetLostReasonsApiArg>({
         query: () => ({ url: `/lost-reasons` }),
-        providesTags: ["deals"],
+        providesTags: ['deals'],
       }),
-      replaceLostReasons: build.mutation<
-        ReplaceLostReasonsApiResponse,
-        ReplaceLostReasonsApiArg
-      >({
-        query: (queryArg) => ({
+      replaceLostReasons: build.mutation<ReplaceLostReasonsApiResponse, ReplaceLostReasonsApiArg>({
+        query: queryArg => ({
           url: `/lost-reasons`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.lostReasonList,
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/me` }),
-        providesTags: ["account"],
+        providesTags: ['account'],
       }),
-      deleteAccount: build.mutation<
-        DeleteAccountApiResponse,
-        DeleteAccountApiArg
-      >({
-        query: () => ({ url: `/me`, method: "DELETE" }),
-        invalidatesTags: ["auth"],
+      deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+        query: () => ({ url: `/me`, method: 'DELETE' }),
+        invalidatesTags: ['auth'],
       }),
-      updateProfile: build.mutation<
-        UpdateProfileApiResponse,
-        UpdateProfileApiArg
-      >({
-        query: (queryArg) => ({
+      updateProfile: build.mutation<UpdateProfileApiResponse, UpdateProfileApiArg>({
+        query: queryArg => ({
           url: `/me`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateProfileRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      registerDevice: build.mutation<
-        RegisterDeviceApiResponse,
-        RegisterDeviceApiArg
-      >({
-        query: (queryArg) => ({
+      registerDevice: build.mutation<RegisterDeviceApiResponse, RegisterDeviceApiArg>({
+        query: queryArg => ({
           url: `/me/device`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.registerDeviceRequest,
         }),
-        invalidatesTags: ["devices"],
+        invalidatesTags: ['devices'],
       }),
       sendTestNotification: build.mutation<
         SendTestNotificationApiResponse,
         SendTestNotificationApiArg
       >({
-        query: () => ({ url: `/me/device/test`, method: "POST" }),
-        invalidatesTags: ["devices"],
+        query: () => ({ url: `/me/device/test`, method: 'POST' }),
+        invalidatesTags: ['devices'],
       }),
       getNotificationSettings: build.query<
         GetNotificationSettingsApiResponse,
         GetNotificationSettingsApiArg
       >({
         query: () => ({ url: `/me/notifications` }),
-        providesTags: ["notifications"],
+        providesTags: ['notifications'],
       }),
       updateNotificationSettings: build.mutation<
         UpdateNotificationSettingsApiResponse,
         UpdateNotificationSettingsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/notifications`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateNotificationSettingsRequest,
         }),
-        invalidatesTags: ["notifications"],
+        invalidatesTags: ['notifications'],
       }),
-      changePassword: build.mutation<
-        ChangePasswordApiResponse,
-        ChangePasswordApiArg
-      >({
-        query: (queryArg) => ({
+      changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+        query: queryArg => ({
           url: `/me/password`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.changePasswordRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
       sendVerificationCode: build.mutation<
         SendVerificationCodeApiResponse,
         SendVerificationCodeApiArg
       >({
-        query: () => ({ url: `/me/verification-code`, method: "POST" }),
-        invalidatesTags: ["auth"],
+        query: () => ({ url: `/me/verification-code`, method: 'POST' }),
+        invalidatesTags: ['auth'],
       }),
       verifyEmail: build.mutation<VerifyEmailApiResponse, VerifyEmailApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/me/verify-email`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.verifyEmailRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      reactToMessage: build.mutation<
-        ReactToMessageApiResponse,
-        ReactToMessageApiArg
-      >({
-        query: (queryArg) => ({
+      reactToMessage: build.mutation<ReactToMessageApiResponse, ReactToMessageApiArg>({
+        query: queryArg => ({
           url: `/messages/${encodeURIComponent(String(queryArg.id))}/reaction`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.reactionRequest,
         }),
-        invalidatesTags: ["messages"],
+        invalidatesTags: ['messages'],
       }),
-      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/messages/${encodeURIComponent(String(queryArg.id))}/retry`,
-            method: "POST",
-          }),
-          invalidatesTags: ["messages"],
-        },
-      ),
-      getPaymentPage: build.query<
-        GetPaymentPageApiResponse,
-        GetPaymentPageApiArg
-      >({
-        query: (queryArg) => ({
+      retryMessage: build.mutation<RetryMessageApiResponse, RetryMessageApiArg>({
+        query: queryArg => ({
+          url: `/messages/${encodeURIComponent(String(queryArg.id))}/retry`,
+          method: 'POST',
+        }),
+        invalidatesTags: ['messages'],
+      }),
+      getPaymentPage: build.query<GetPaymentPageApiResponse, GetPaymentPageApiArg>({
+        query: queryArg => ({
           url: `/pay/${encodeURIComponent(String(queryArg.token))}`,
         }),
-        providesTags: ["pages"],
+        providesTags: ['pages'],
       }),
-      listPaymentLinks: build.query<
-        ListPaymentLinksApiResponse,
-        ListPaymentLinksApiArg
-      >({
-        query: (queryArg) => ({
+      listPaymentLinks: build.query<ListPaymentLinksApiResponse, ListPaymentLinksApiArg>({
+        query: queryArg => ({
           url: `/payment-links`,
           params: {
             customerId: queryArg.customerId,
@@ -1100,76 +901,58 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["payments"],
+        providesTags: ['payments'],
       }),
-      createPaymentLink: build.mutation<
-        CreatePaymentLinkApiResponse,
-        CreatePaymentLinkApiArg
-      >({
-        query: (queryArg) => ({
+      createPaymentLink: build.mutation<CreatePaymentLinkApiResponse, CreatePaymentLinkApiArg>({
+        query: queryArg => ({
           url: `/payment-links`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createPaymentLinkRequest,
         }),
-        invalidatesTags: ["payments"],
+        invalidatesTags: ['payments'],
       }),
-      getPaymentLink: build.query<
-        GetPaymentLinkApiResponse,
-        GetPaymentLinkApiArg
-      >({
-        query: (queryArg) => ({
+      getPaymentLink: build.query<GetPaymentLinkApiResponse, GetPaymentLinkApiArg>({
+        query: queryArg => ({
           url: `/payment-links/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["payments"],
+        providesTags: ['payments'],
       }),
-      updatePaymentLink: build.mutation<
-        UpdatePaymentLinkApiResponse,
-        UpdatePaymentLinkApiArg
-      >({
-        query: (queryArg) => ({
+      updatePaymentLink: build.mutation<UpdatePaymentLinkApiResponse, UpdatePaymentLinkApiArg>({
+        query: queryArg => ({
           url: `/payment-links/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updatePaymentLinkRequest,
         }),
-        invalidatesTags: ["payments"],
+        invalidatesTags: ['payments'],
       }),
-      getPaymentCodes: build.query<
-        GetPaymentCodesApiResponse,
-        GetPaymentCodesApiArg
-      >({
-        query: (queryArg) => ({
+      getPaymentCodes: build.query<GetPaymentCodesApiResponse, GetPaymentCodesApiArg>({
+        query: queryArg => ({
           url: `/payment-links/${encodeURIComponent(String(queryArg.id))}/codes`,
         }),
-        providesTags: ["payments"],
+        providesTags: ['payments'],
       }),
-      sendPaymentLink: build.mutation<
-        SendPaymentLinkApiResponse,
-        SendPaymentLinkApiArg
-      >({
-        query: (queryArg) => ({
+      sendPaymentLink: build.mutation<SendPaymentLinkApiResponse, SendPaymentLinkApiArg>({
+        query: queryArg => ({
           url: `/payment-links/${encodeURIComponent(String(queryArg.id))}/send`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.sendPaymentLinkRequest,
         }),
-        invalidatesTags: ["payments"],
+        invalidatesTags: ['payments'],
       }),
-      getPaymentMethods: build.query<
-        GetPaymentMethodsApiResponse,
-        GetPaymentMethodsApiArg
-      >({
+      getPaymentMethods: build.query<GetPaymentMethodsApiResponse, GetPaymentMethodsApiArg>({
         query: () => ({ url: `/payment-methods` }),
-        providesTags: ["payments"],
+        providesTags: ['payments'],
       }),
       replacePaymentMethods: build.mutation<
         ReplacePaymentMethodsApiResponse,
         ReplacePaymentMethodsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/payment-methods`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.paymentMethods,
         }),
-        invalidatesTags: ["payments"],
+        invalidatesTags: ['payments'],
       }),
       createCallbackSecret: build.mutation<
         CreateCallbackSecretApiResponse,
@@ -1177,95 +960,77 @@ const injectedRtkApi = api
       >({
         query: () => ({
           url: `/payment-methods/callback-secret`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["payments"],
+        invalidatesTags: ['payments'],
       }),
       getPipeline: build.query<GetPipelineApiResponse, GetPipelineApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/pipeline`,
           params: {
             ownerId: queryArg.ownerId,
           },
         }),
-        providesTags: ["deals"],
+        providesTags: ['deals'],
       }),
       listAttachmentLimits: build.query<
         ListAttachmentLimitsApiResponse,
         ListAttachmentLimitsApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/platforms/${encodeURIComponent(String(queryArg.platform))}/attachment-limits`,
         }),
-        providesTags: ["attachmentLimits"],
+        providesTags: ['attachmentLimits'],
       }),
-      listQuickReplies: build.query<
-        ListQuickRepliesApiResponse,
-        ListQuickRepliesApiArg
-      >({
+      listQuickReplies: build.query<ListQuickRepliesApiResponse, ListQuickRepliesApiArg>({
         query: () => ({ url: `/quick-replies` }),
-        providesTags: ["quickReplies"],
+        providesTags: ['quickReplies'],
       }),
-      createQuickReply: build.mutation<
-        CreateQuickReplyApiResponse,
-        CreateQuickReplyApiArg
-      >({
-        query: (queryArg) => ({
+      createQuickReply: build.mutation<CreateQuickReplyApiResponse, CreateQuickReplyApiArg>({
+        query: queryArg => ({
           url: `/quick-replies`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createQuickReplyRequest,
         }),
-        invalidatesTags: ["quickReplies"],
+        invalidatesTags: ['quickReplies'],
       }),
-      deleteQuickReply: build.mutation<
-        DeleteQuickReplyApiResponse,
-        DeleteQuickReplyApiArg
-      >({
-        query: (queryArg) => ({
+      deleteQuickReply: build.mutation<DeleteQuickReplyApiResponse, DeleteQuickReplyApiArg>({
+        query: queryArg => ({
           url: `/quick-replies/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["quickReplies"],
+        invalidatesTags: ['quickReplies'],
       }),
-      updateQuickReply: build.mutation<
-        UpdateQuickReplyApiResponse,
-        UpdateQuickReplyApiArg
-      >({
-        query: (queryArg) => ({
+      updateQuickReply: build.mutation<UpdateQuickReplyApiResponse, UpdateQuickReplyApiArg>({
+        query: queryArg => ({
           url: `/quick-replies/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateQuickReplyRequest,
         }),
-        invalidatesTags: ["quickReplies"],
+        invalidatesTags: ['quickReplies'],
       }),
       getQuotePage: build.query<GetQuotePageApiResponse, GetQuotePageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quote/${encodeURIComponent(String(queryArg.token))}`,
         }),
-        providesTags: ["pages"],
+        providesTags: ['pages'],
       }),
-      respondToQuote: build.mutation<
-        RespondToQuoteApiResponse,
-        RespondToQuoteApiArg
-      >({
-        query: (queryArg) => ({
+      respondToQuote: build.mutation<RespondToQuoteApiResponse, RespondToQuoteApiArg>({
+        query: queryArg => ({
           url: `/quote/${encodeURIComponent(String(queryArg.token))}`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.quoteResponseForm,
         }),
-        invalidatesTags: ["pages"],
+        invalidatesTags: ['pages'],
       }),
-      getPublicQuotePdf: build.query<
-        GetPublicQuotePdfApiResponse,
-        GetPublicQuotePdfApiArg
-      >({
-        query: (queryArg) => ({
+      getPublicQuotePdf: build.query<GetPublicQuotePdfApiResponse, GetPublicQuotePdfApiArg>({
+        query: queryArg => ({
           url: `/quote/${encodeURIComponent(String(queryArg.token))}/pdf`,
         }),
-        providesTags: ["pages"],
+        providesTags: ['pages'],
       }),
       listQuotes: build.query<ListQuotesApiResponse, ListQuotesApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes`,
           params: {
             customerId: queryArg.customerId,
@@ -1274,344 +1039,316 @@ const injectedRtkApi = api
             limit: queryArg.limit,
           },
         }),
-        providesTags: ["quotes"],
+        providesTags: ['quotes'],
       }),
       createQuote: build.mutation<CreateQuoteApiResponse, CreateQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.quoteRequest,
         }),
-        invalidatesTags: ["quotes"],
+        invalidatesTags: ['quotes'],
       }),
       getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
         }),
-        providesTags: ["quotes"],
+        providesTags: ['quotes'],
       }),
       deleteQuote: build.mutation<DeleteQuoteApiResponse, DeleteQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["quotes"],
+        invalidatesTags: ['quotes'],
       }),
       updateQuote: build.mutation<UpdateQuoteApiResponse, UpdateQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.quoteRequest,
         }),
-        invalidatesTags: ["quotes"],
+        invalidatesTags: ['quotes'],
       }),
       getQuotePdf: build.query<GetQuotePdfApiResponse, GetQuotePdfApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes/${encodeURIComponent(String(queryArg.id))}/pdf`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
       sendQuote: build.mutation<SendQuoteApiResponse, SendQuoteApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/quotes/${encodeURIComponent(String(queryArg.id))}/send`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.sendQuoteRequest,
         }),
-        invalidatesTags: ["quotes"],
+        invalidatesTags: ['quotes'],
       }),
-      downloadSignedFile: build.query<
-        DownloadSignedFileApiResponse,
-        DownloadSignedFileApiArg
-      >({
-        query: (queryArg) => ({
+      getReport: build.query<GetReportApiResponse, GetReportApiArg>({
+        query: queryArg => ({
+          url: `/reports`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            departmentId: queryArg.departmentId,
+          },
+        }),
+        providesTags: ['reports'],
+      }),
+      listReportRecords: build.query<ListReportRecordsApiResponse, ListReportRecordsApiArg>({
+        query: queryArg => ({
+          url: `/reports/records`,
+          params: {
+            from: queryArg['from'],
+            to: queryArg.to,
+            departmentId: queryArg.departmentId,
+            figure: queryArg.figure,
+            isAi: queryArg.isAi,
+            memberId: queryArg.memberId,
+            lostReason: queryArg.lostReason,
+            stageId: queryArg.stageId,
+            platform: queryArg.platform,
+            handoffReason: queryArg.handoffReason,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ['reports'],
+      }),
+      downloadSignedFile: build.query<DownloadSignedFileApiResponse, DownloadSignedFileApiArg>({
+        query: queryArg => ({
           url: `/signed-files/${encodeURIComponent(String(queryArg.id))}/${encodeURIComponent(String(queryArg.expiry))}/${encodeURIComponent(String(queryArg.signature))}/${encodeURIComponent(String(queryArg.name))}`,
         }),
-        providesTags: ["files"],
+        providesTags: ['files'],
       }),
       listStages: build.query<ListStagesApiResponse, ListStagesApiArg>({
         query: () => ({ url: `/stages` }),
-        providesTags: ["deals"],
+        providesTags: ['deals'],
       }),
       createStage: build.mutation<CreateStageApiResponse, CreateStageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/stages`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createStageRequest,
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
       deleteStage: build.mutation<DeleteStageApiResponse, DeleteStageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/stages/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
       updateStage: build.mutation<UpdateStageApiResponse, UpdateStageApiArg>({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/stages/${encodeURIComponent(String(queryArg.id))}`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateStageRequest,
         }),
-        invalidatesTags: ["deals"],
+        invalidatesTags: ['deals'],
       }),
-      getSubscription: build.query<
-        GetSubscriptionApiResponse,
-        GetSubscriptionApiArg
-      >({
+      getSubscription: build.query<GetSubscriptionApiResponse, GetSubscriptionApiArg>({
         query: () => ({ url: `/subscription` }),
-        providesTags: ["billing"],
+        providesTags: ['billing'],
       }),
       updateDowngradeSelection: build.mutation<
         UpdateDowngradeSelectionApiResponse,
         UpdateDowngradeSelectionApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/subscription`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.downgradeSelection,
         }),
-        invalidatesTags: ["billing"],
+        invalidatesTags: ['billing'],
       }),
-      submitPurchase: build.mutation<
-        SubmitPurchaseApiResponse,
-        SubmitPurchaseApiArg
-      >({
-        query: (queryArg) => ({
+      submitPurchase: build.mutation<SubmitPurchaseApiResponse, SubmitPurchaseApiArg>({
+        query: queryArg => ({
           url: `/subscription/purchases`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.purchaseReceipt,
         }),
-        invalidatesTags: ["billing"],
+        invalidatesTags: ['billing'],
       }),
       listTimeOff: build.query<ListTimeOffApiResponse, ListTimeOffApiArg>({
         query: () => ({ url: `/time-off` }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      createTimeOff: build.mutation<
-        CreateTimeOffApiResponse,
-        CreateTimeOffApiArg
-      >({
-        query: (queryArg) => ({
+      createTimeOff: build.mutation<CreateTimeOffApiResponse, CreateTimeOffApiArg>({
+        query: queryArg => ({
           url: `/time-off`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createTimeOffRequest,
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
-      deleteTimeOff: build.mutation<
-        DeleteTimeOffApiResponse,
-        DeleteTimeOffApiArg
-      >({
-        query: (queryArg) => ({
+      deleteTimeOff: build.mutation<DeleteTimeOffApiResponse, DeleteTimeOffApiArg>({
+        query: queryArg => ({
           url: `/time-off/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
       listUnansweredQuestions: build.query<
         ListUnansweredQuestionsApiResponse,
         ListUnansweredQuestionsApiArg
       >({
         query: () => ({ url: `/unanswered-questions` }),
-        providesTags: ["handoffs", "catalog", "faq"],
+        providesTags: ['handoffs', 'catalog', 'faq'],
       }),
       dismissUnansweredQuestion: build.mutation<
         DismissUnansweredQuestionApiResponse,
         DismissUnansweredQuestionApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/unanswered-questions/${encodeURIComponent(String(queryArg.id))}`,
-          method: "DELETE",
+          method: 'DELETE',
         }),
-        invalidatesTags: ["handoffs"],
+        invalidatesTags: ['handoffs'],
       }),
       listMembers: build.query<ListMembersApiResponse, ListMembersApiArg>({
         query: () => ({ url: `/users` }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
-      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/users/${encodeURIComponent(String(queryArg.id))}`,
-            method: "DELETE",
-          }),
-          invalidatesTags: ["team"],
-        },
-      ),
-      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/users/${encodeURIComponent(String(queryArg.id))}`,
-            method: "PATCH",
-            body: queryArg.updateMemberRequest,
-          }),
-          invalidatesTags: ["team"],
-        },
-      ),
-      deactivateMember: build.mutation<
-        DeactivateMemberApiResponse,
-        DeactivateMemberApiArg
-      >({
-        query: (queryArg) => ({
+      removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+        query: queryArg => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['team'],
+      }),
+      updateMember: build.mutation<UpdateMemberApiResponse, UpdateMemberApiArg>({
+        query: queryArg => ({
+          url: `/users/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PATCH',
+          body: queryArg.updateMemberRequest,
+        }),
+        invalidatesTags: ['team'],
+      }),
+      deactivateMember: build.mutation<DeactivateMemberApiResponse, DeactivateMemberApiArg>({
+        query: queryArg => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}/deactivate`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.deactivateMemberRequest,
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      reactivateMember: build.mutation<
-        ReactivateMemberApiResponse,
-        ReactivateMemberApiArg
-      >({
-        query: (queryArg) => ({
+      reactivateMember: build.mutation<ReactivateMemberApiResponse, ReactivateMemberApiArg>({
+        query: queryArg => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}/reactivate`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["team"],
+        invalidatesTags: ['team'],
       }),
-      transferOwnership: build.mutation<
-        TransferOwnershipApiResponse,
-        TransferOwnershipApiArg
-      >({
-        query: (queryArg) => ({
+      transferOwnership: build.mutation<TransferOwnershipApiResponse, TransferOwnershipApiArg>({
+        query: queryArg => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}/transfer-ownership`,
-          method: "POST",
+          method: 'POST',
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      getMemberWorkload: build.query<
-        GetMemberWorkloadApiResponse,
-        GetMemberWorkloadApiArg
-      >({
-        query: (queryArg) => ({
+      getMemberWorkload: build.query<GetMemberWorkloadApiResponse, GetMemberWorkloadApiArg>({
+        query: queryArg => ({
           url: `/users/${encodeURIComponent(String(queryArg.id))}/workload`,
         }),
-        providesTags: ["team"],
+        providesTags: ['team'],
       }),
       receiveAppStoreNotification: build.mutation<
         ReceiveAppStoreNotificationApiResponse,
         ReceiveAppStoreNotificationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/webhooks/app-store`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.appStoreNotification,
         }),
-        invalidatesTags: ["webhooks"],
+        invalidatesTags: ['webhooks'],
       }),
-      verifyWebhook: build.query<VerifyWebhookApiResponse, VerifyWebhookApiArg>(
-        {
-          query: (queryArg) => ({
-            url: `/webhooks/meta`,
-            params: {
-              "hub.verify_token": queryArg["hub.verify_token"],
-              "hub.challenge": queryArg["hub.challenge"],
-            },
-          }),
-          providesTags: ["webhooks"],
-        },
-      ),
-      receiveWebhook: build.mutation<
-        ReceiveWebhookApiResponse,
-        ReceiveWebhookApiArg
-      >({
-        query: (queryArg) => ({
+      verifyWebhook: build.query<VerifyWebhookApiResponse, VerifyWebhookApiArg>({
+        query: queryArg => ({
           url: `/webhooks/meta`,
-          method: "POST",
+          params: {
+            'hub.verify_token': queryArg['hub.verify_token'],
+            'hub.challenge': queryArg['hub.challenge'],
+          },
+        }),
+        providesTags: ['webhooks'],
+      }),
+      receiveWebhook: build.mutation<ReceiveWebhookApiResponse, ReceiveWebhookApiArg>({
+        query: queryArg => ({
+          url: `/webhooks/meta`,
+          method: 'POST',
           body: queryArg.body,
         }),
-        invalidatesTags: ["webhooks"],
+        invalidatesTags: ['webhooks'],
       }),
       receivePaymentCallback: build.mutation<
         ReceivePaymentCallbackApiResponse,
         ReceivePaymentCallbackApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/webhooks/payments`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.paymentCallback,
         }),
-        invalidatesTags: ["webhooks"],
+        invalidatesTags: ['webhooks'],
       }),
       receivePlayStoreNotification: build.mutation<
         ReceivePlayStoreNotificationApiResponse,
         ReceivePlayStoreNotificationApiArg
       >({
-        query: (queryArg) => ({
+        query: queryArg => ({
           url: `/webhooks/play-store`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.playStoreNotification,
         }),
-        invalidatesTags: ["webhooks"],
+        invalidatesTags: ['webhooks'],
       }),
-      getWorkingHours: build.query<
-        GetWorkingHoursApiResponse,
-        GetWorkingHoursApiArg
-      >({
+      getWorkingHours: build.query<GetWorkingHoursApiResponse, GetWorkingHoursApiArg>({
         query: () => ({ url: `/working-hours` }),
-        providesTags: ["agenda"],
+        providesTags: ['agenda'],
       }),
-      setWorkingHours: build.mutation<
-        SetWorkingHoursApiResponse,
-        SetWorkingHoursApiArg
-      >({
-        query: (queryArg) => ({
+      setWorkingHours: build.mutation<SetWorkingHoursApiResponse, SetWorkingHoursApiArg>({
+        query: queryArg => ({
           url: `/working-hours`,
-          method: "PUT",
+          method: 'PUT',
           body: queryArg.setWorkingHoursRequest,
         }),
-        invalidatesTags: ["agenda"],
+        invalidatesTags: ['agenda'],
       }),
-      getBusinessProfile: build.query<
-        GetBusinessProfileApiResponse,
-        GetBusinessProfileApiArg
-      >({
+      getBusinessProfile: build.query<GetBusinessProfileApiResponse, GetBusinessProfileApiArg>({
         query: () => ({ url: `/workspace` }),
-        providesTags: ["account"],
+        providesTags: ['account'],
       }),
-      deleteWorkspace: build.mutation<
-        DeleteWorkspaceApiResponse,
-        DeleteWorkspaceApiArg
-      >({
-        query: () => ({ url: `/workspace`, method: "DELETE" }),
-        invalidatesTags: ["auth"],
+      deleteWorkspace: build.mutation<DeleteWorkspaceApiResponse, DeleteWorkspaceApiArg>({
+        query: () => ({ url: `/workspace`, method: 'DELETE' }),
+        invalidatesTags: ['auth'],
       }),
-      updateWorkspace: build.mutation<
-        UpdateWorkspaceApiResponse,
-        UpdateWorkspaceApiArg
-      >({
-        query: (queryArg) => ({
+      updateWorkspace: build.mutation<UpdateWorkspaceApiResponse, UpdateWorkspaceApiArg>({
+        query: queryArg => ({
           url: `/workspace`,
-          method: "PATCH",
+          method: 'PATCH',
           body: queryArg.updateWorkspaceRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      exportWorkspace: build.query<
-        ExportWorkspaceApiResponse,
-        ExportWorkspaceApiArg
-      >({
+      exportWorkspace: build.query<ExportWorkspaceApiResponse, ExportWorkspaceApiArg>({
         query: () => ({ url: `/workspace/export` }),
-        providesTags: ["workspaceExport"],
+        providesTags: ['workspaceExport'],
       }),
-      createWorkspace: build.mutation<
-        CreateWorkspaceApiResponse,
-        CreateWorkspaceApiArg
-      >({
-        query: (queryArg) => ({
+      createWorkspace: build.mutation<CreateWorkspaceApiResponse, CreateWorkspaceApiArg>({
+        query: queryArg => ({
           url: `/workspaces`,
-          method: "POST",
+          method: 'POST',
           body: queryArg.createWorkspaceRequest,
         }),
-        invalidatesTags: ["account"],
+        invalidatesTags: ['account'],
       }),
-      openWebSocket: build.query<OpenWebSocketApiResponse, OpenWebSocketApiArg>(
-        {
-          query: () => ({ url: `/ws` }),
-          providesTags: ["realtime"],
-        },
-      ),
+      openWebSocket: build.query<OpenWebSocketApiResponse, OpenWebSocketApiArg>({
+        query: () => ({ url: `/ws` }),
+        providesTags: ['realtime'],
+      }),
     }),
     overrideExisting: false,
   });
@@ -1623,13 +1360,11 @@ export type GetAgendaApiArg = {
 };
 export type GetAiSettingsApiResponse = /** status 200 undefined */ AiSettings;
 export type GetAiSettingsApiArg = void;
-export type UpdateAiSettingsApiResponse =
-  /** status 200 undefined */ AiSettings;
+export type UpdateAiSettingsApiResponse = /** status 200 undefined */ AiSettings;
 export type UpdateAiSettingsApiArg = {
   updateAiSettingsRequest: UpdateAiSettingsRequest;
 };
-export type ListAppointmentsApiResponse =
-  /** status 200 undefined */ PageAppointment;
+export type ListAppointmentsApiResponse = /** status 200 undefined */ PageAppointment;
 export type ListAppointmentsApiArg = {
   customerId?: string;
   /** The `nextCursor` of the previous page. */
@@ -1637,8 +1372,7 @@ export type ListAppointmentsApiArg = {
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
 };
-export type CreateAppointmentApiResponse =
-  /** status 201 undefined */ Appointment;
+export type CreateAppointmentApiResponse = /** status 201 undefined */ Appointment;
 export type CreateAppointmentApiArg = {
   createAppointmentRequest: CreateAppointmentRequest;
 };
@@ -1646,8 +1380,7 @@ export type GetAppointmentApiResponse = /** status 200 undefined */ Appointment;
 export type GetAppointmentApiArg = {
   id: string;
 };
-export type UpdateAppointmentApiResponse =
-  /** status 200 undefined */ Appointment;
+export type UpdateAppointmentApiResponse = /** status 200 undefined */ Appointment;
 export type UpdateAppointmentApiArg = {
   id: string;
   updateAppointmentRequest: UpdateAppointmentRequest;
@@ -1662,8 +1395,7 @@ export type DownloadAttachmentApiResponse = /** status 200 undefined */ Blob;
 export type DownloadAttachmentApiArg = {
   id: string;
 };
-export type DownloadAttachmentPreviewApiResponse =
-  /** status 200 undefined */ Blob;
+export type DownloadAttachmentPreviewApiResponse = /** status 200 undefined */ Blob;
 export type DownloadAttachmentPreviewApiArg = {
   id: string;
 };
@@ -1671,8 +1403,7 @@ export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = {
   forgotPasswordRequest: ForgotPasswordRequest;
 };
-export type SignInWithGoogleApiResponse =
-  /** status 200 undefined */ AuthResponse;
+export type SignInWithGoogleApiResponse = /** status 200 undefined */ AuthResponse;
 export type SignInWithGoogleApiArg = {
   googleSignInRequest: GoogleSignInRequest;
 };
@@ -1694,28 +1425,23 @@ export type GetAvatarApiResponse = /** status 200 undefined */ Blob;
 export type GetAvatarApiArg = {
   id: string;
 };
-export type ListBookingRulesApiResponse =
-  /** status 200 undefined */ PageBookingRule;
+export type ListBookingRulesApiResponse = /** status 200 undefined */ PageBookingRule;
 export type ListBookingRulesApiArg = void;
 export type SetBookingRuleApiResponse = /** status 200 undefined */ BookingRule;
 export type SetBookingRuleApiArg = {
   bookingRule: BookingRule;
 };
-export type GetBusinessLogoApiResponse =
-  /** status 200 undefined */ BusinessLogo;
+export type GetBusinessLogoApiResponse = /** status 200 undefined */ BusinessLogo;
 export type GetBusinessLogoApiArg = void;
-export type UploadBusinessLogoApiResponse =
-  /** status 200 undefined */ BusinessLogo;
+export type UploadBusinessLogoApiResponse = /** status 200 undefined */ BusinessLogo;
 export type UploadBusinessLogoApiArg = {
   uploadForm: UploadForm;
 };
 export type DeleteBusinessLogoApiResponse = unknown;
 export type DeleteBusinessLogoApiArg = void;
-export type ListCatalogItemsApiResponse =
-  /** status 200 undefined */ PageCatalogItem;
+export type ListCatalogItemsApiResponse = /** status 200 undefined */ PageCatalogItem;
 export type ListCatalogItemsApiArg = void;
-export type CreateCatalogItemApiResponse =
-  /** status 201 undefined */ CatalogItem;
+export type CreateCatalogItemApiResponse = /** status 201 undefined */ CatalogItem;
 export type CreateCatalogItemApiArg = {
   createCatalogItemRequest: CreateCatalogItemRequest;
 };
@@ -1723,24 +1449,20 @@ export type DeleteCatalogItemApiResponse = unknown;
 export type DeleteCatalogItemApiArg = {
   id: string;
 };
-export type UpdateCatalogItemApiResponse =
-  /** status 200 undefined */ CatalogItem;
+export type UpdateCatalogItemApiResponse = /** status 200 undefined */ CatalogItem;
 export type UpdateCatalogItemApiArg = {
   id: string;
   updateCatalogItemRequest: UpdateCatalogItemRequest;
 };
-export type StartChannelAuthorizationApiResponse =
-  /** status 201 undefined */ StartedAuthorization;
+export type StartChannelAuthorizationApiResponse = /** status 201 undefined */ StartedAuthorization;
 export type StartChannelAuthorizationApiArg = {
   startAuthorizationRequest: StartAuthorizationRequest;
 };
-export type ListAuthorizedAccountsApiResponse =
-  /** status 200 undefined */ PageAuthorizedAccount;
+export type ListAuthorizedAccountsApiResponse = /** status 200 undefined */ PageAuthorizedAccount;
 export type ListAuthorizedAccountsApiArg = {
   id: string;
 };
-export type CompleteChannelAuthorizationApiResponse =
-  /** status 201 undefined */ Channel;
+export type CompleteChannelAuthorizationApiResponse = /** status 201 undefined */ Channel;
 export type CompleteChannelAuthorizationApiArg = {
   id: string;
   completeAuthorizationRequest: CompleteAuthorizationRequest;
@@ -1755,8 +1477,7 @@ export type DisconnectChannelApiResponse = unknown;
 export type DisconnectChannelApiArg = {
   id: string;
 };
-export type ListTemplatesApiResponse =
-  /** status 200 undefined */ PageMessageTemplate;
+export type ListTemplatesApiResponse = /** status 200 undefined */ PageMessageTemplate;
 export type ListTemplatesApiArg = {
   id: string;
 };
@@ -1764,8 +1485,7 @@ export type SyncTemplatesApiResponse = unknown;
 export type SyncTemplatesApiArg = {
   id: string;
 };
-export type ReceiveChannelSignInApiResponse =
-  /** status 200 undefined */ string;
+export type ReceiveChannelSignInApiResponse = /** status 200 undefined */ string;
 export type ReceiveChannelSignInApiArg = {
   state: string;
   /** Absent if the owner cancelled. */
@@ -1777,10 +1497,9 @@ export type ShowChannelSignInApiResponse = /** status 200 undefined */ string;
 export type ShowChannelSignInApiArg = {
   state: string;
 };
-export type ListConversationsApiResponse =
-  /** status 200 undefined */ PageConversation;
+export type ListConversationsApiResponse = /** status 200 undefined */ PageConversation;
 export type ListConversationsApiArg = {
-  filter?: "all" | "unread" | "unassigned" | "mine";
+  filter?: 'all' | 'unread' | 'unassigned' | 'mine';
   platform?: Platform;
   status?: ConversationStatus;
   /** A customer's name, phone number or handle, or words of a message. */
@@ -1790,47 +1509,40 @@ export type ListConversationsApiArg = {
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
 };
-export type OpenConversationApiResponse =
-  /** status 200 undefined */ Conversation;
+export type OpenConversationApiResponse = /** status 200 undefined */ Conversation;
 export type OpenConversationApiArg = {
   openConversationRequest: OpenConversationRequest;
 };
-export type CountConversationsApiResponse =
-  /** status 200 undefined */ InboxCounts;
+export type CountConversationsApiResponse = /** status 200 undefined */ InboxCounts;
 export type CountConversationsApiArg = {
-  filter?: "all" | "unread" | "unassigned" | "mine";
+  filter?: 'all' | 'unread' | 'unassigned' | 'mine';
   platform?: Platform;
   status?: ConversationStatus;
   /** A customer's name, phone number or handle, or words of a message. */
   search?: string;
 };
-export type SyncConversationsApiResponse =
-  /** status 200 undefined */ ConversationSync;
+export type SyncConversationsApiResponse = /** status 200 undefined */ ConversationSync;
 export type SyncConversationsApiArg = {
   /** The `cursor` of the previous sync; absent for the first one. */
   cursor?: string;
 };
-export type GetConversationApiResponse =
-  /** status 200 undefined */ Conversation;
+export type GetConversationApiResponse = /** status 200 undefined */ Conversation;
 export type GetConversationApiArg = {
   id: string;
 };
-export type UpdateConversationApiResponse =
-  /** status 200 undefined */ Conversation;
+export type UpdateConversationApiResponse = /** status 200 undefined */ Conversation;
 export type UpdateConversationApiArg = {
   id: string;
   updateConversationRequest: UpdateConversationRequest;
 };
-export type UploadAttachmentApiResponse =
-  /** status 201 undefined */ Attachment;
+export type UploadAttachmentApiResponse = /** status 201 undefined */ Attachment;
 export type UploadAttachmentApiArg = {
   /** The length of a recording. */
   durationMs?: number;
   id: string;
   uploadForm: UploadForm;
 };
-export type GetHandoffSummaryApiResponse =
-  /** status 200 undefined */ HandoffSummary;
+export type GetHandoffSummaryApiResponse = /** status 200 undefined */ HandoffSummary;
 export type GetHandoffSummaryApiArg = {
   id: string;
 };
@@ -1849,18 +1561,15 @@ export type SendMessageApiArg = {
   id: string;
   sendMessageRequest: SendMessageRequest;
 };
-export type MarkConversationReadApiResponse =
-  /** status 200 undefined */ Conversation;
+export type MarkConversationReadApiResponse = /** status 200 undefined */ Conversation;
 export type MarkConversationReadApiArg = {
   id: string;
 };
-export type SuggestReplyApiResponse =
-  /** status 200 undefined */ SuggestedReply;
+export type SuggestReplyApiResponse = /** status 200 undefined */ SuggestedReply;
 export type SuggestReplyApiArg = {
   id: string;
 };
-export type MarkConversationUnreadApiResponse =
-  /** status 200 undefined */ Conversation;
+export type MarkConversationUnreadApiResponse = /** status 200 undefined */ Conversation;
 export type MarkConversationUnreadApiArg = {
   id: string;
 };
@@ -1868,8 +1577,7 @@ export type DeleteCustomerNoteApiResponse = unknown;
 export type DeleteCustomerNoteApiArg = {
   id: string;
 };
-export type UpdateCustomerNoteApiResponse =
-  /** status 200 undefined */ CustomerNote;
+export type UpdateCustomerNoteApiResponse = /** status 200 undefined */ CustomerNote;
 export type UpdateCustomerNoteApiArg = {
   id: string;
   customerNoteRequest: CustomerNoteRequest;
@@ -1889,8 +1597,7 @@ export type CreateCustomerApiResponse = /** status 201 undefined */ Customer;
 export type CreateCustomerApiArg = {
   createCustomerRequest: CreateCustomerRequest;
 };
-export type CountCustomersApiResponse =
-  /** status 200 undefined */ CustomerCounts;
+export type CountCustomersApiResponse = /** status 200 undefined */ CustomerCounts;
 export type CountCustomersApiArg = void;
 export type GetCustomerApiResponse = /** status 200 undefined */ Customer;
 export type GetCustomerApiArg = {
@@ -1923,8 +1630,7 @@ export type ExportCustomerApiResponse = /** status 200 undefined */ Blob;
 export type ExportCustomerApiArg = {
   id: string;
 };
-export type ListCustomerHistoryApiResponse =
-  /** status 200 undefined */ PageHistoryEvent;
+export type ListCustomerHistoryApiResponse = /** status 200 undefined */ PageHistoryEvent;
 export type ListCustomerHistoryApiArg = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
@@ -1937,8 +1643,7 @@ export type MergeCustomerApiArg = {
   id: string;
   mergeCustomerRequest: MergeCustomerRequest;
 };
-export type ListCustomerNotesApiResponse =
-  /** status 200 undefined */ PageCustomerNote;
+export type ListCustomerNotesApiResponse = /** status 200 undefined */ PageCustomerNote;
 export type ListCustomerNotesApiArg = {
   /** The `nextCursor` of the previous page. */
   cursor?: string;
@@ -1946,8 +1651,7 @@ export type ListCustomerNotesApiArg = {
   limit?: number;
   id: string;
 };
-export type CreateCustomerNoteApiResponse =
-  /** status 201 undefined */ CustomerNote;
+export type CreateCustomerNoteApiResponse = /** status 201 undefined */ CustomerNote;
 export type CreateCustomerNoteApiArg = {
   id: string;
   customerNoteRequest: CustomerNoteRequest;
@@ -1980,11 +1684,9 @@ export type UpdateDealApiArg = {
   id: string;
   updateDealRequest: UpdateDealRequest;
 };
-export type ListDepartmentsApiResponse =
-  /** status 200 undefined */ PageDepartment;
+export type ListDepartmentsApiResponse = /** status 200 undefined */ PageDepartment;
 export type ListDepartmentsApiArg = void;
-export type CreateDepartmentApiResponse =
-  /** status 201 undefined */ Department;
+export type CreateDepartmentApiResponse = /** status 201 undefined */ Department;
 export type CreateDepartmentApiArg = {
   departmentRequest: DepartmentRequest;
 };
@@ -1992,8 +1694,7 @@ export type DeleteDepartmentApiResponse = unknown;
 export type DeleteDepartmentApiArg = {
   id: string;
 };
-export type UpdateDepartmentApiResponse =
-  /** status 200 undefined */ Department;
+export type UpdateDepartmentApiResponse = /** status 200 undefined */ Department;
 export type UpdateDepartmentApiArg = {
   id: string;
   departmentRequest: DepartmentRequest;
@@ -2002,8 +1703,16 @@ export type ExportCatalogApiResponse = /** status 200 undefined */ string;
 export type ExportCatalogApiArg = void;
 export type ExportCustomersApiResponse = /** status 200 undefined */ string;
 export type ExportCustomersApiArg = void;
-export type ListFaqEntriesApiResponse =
-  /** status 200 undefined */ PageFaqEntry;
+export type ExportReportApiResponse = /** status 200 undefined */ string;
+export type ExportReportApiArg = {
+  /** The first date, in the workspace's time zone. */
+  from: LocalDate;
+  /** The last date, inclusive. The range is at most 2 years. */
+  to: LocalDate;
+  /** By default, every department whose reports the member may see. */
+  departmentId?: string;
+};
+export type ListFaqEntriesApiResponse = /** status 200 undefined */ PageFaqEntry;
 export type ListFaqEntriesApiArg = void;
 export type CreateFaqEntryApiResponse = /** status 201 undefined */ FaqEntry;
 export type CreateFaqEntryApiArg = {
@@ -2034,8 +1743,7 @@ export type CreateImportApiResponse = /** status 201 undefined */ ImportState;
 export type CreateImportApiArg = {
   createImportRequest: CreateImportRequest;
 };
-export type UploadImportFileApiResponse =
-  /** status 201 undefined */ ImportState;
+export type UploadImportFileApiResponse = /** status 201 undefined */ ImportState;
 export type UploadImportFileApiArg = {
   uploadForm: UploadForm;
 };
@@ -2043,8 +1751,7 @@ export type GetImportApiResponse = /** status 200 undefined */ ImportState;
 export type GetImportApiArg = {
   id: string;
 };
-export type PreviewImportApiResponse =
-  /** status 200 undefined */ ImportPreview;
+export type PreviewImportApiResponse = /** status 200 undefined */ ImportPreview;
 export type PreviewImportApiArg = {
   id: string;
   importOptions: ImportOptions;
@@ -2076,11 +1783,9 @@ export type GetLogoImageApiResponse = /** status 200 undefined */ Blob;
 export type GetLogoImageApiArg = {
   id: string;
 };
-export type GetLostReasonsApiResponse =
-  /** status 200 undefined */ LostReasonList;
+export type GetLostReasonsApiResponse = /** status 200 undefined */ LostReasonList;
 export type GetLostReasonsApiArg = void;
-export type ReplaceLostReasonsApiResponse =
-  /** status 200 undefined */ LostReasonList;
+export type ReplaceLostReasonsApiResponse = /** status 200 undefined */ LostReasonList;
 export type ReplaceLostReasonsApiArg = {
   lostReasonList: LostReasonList;
 };
@@ -2096,11 +1801,9 @@ export type RegisterDeviceApiResponse = unknown;
 export type RegisterDeviceApiArg = {
   registerDeviceRequest: RegisterDeviceRequest;
 };
-export type SendTestNotificationApiResponse =
-  /** status 200 undefined */ Notification;
+export type SendTestNotificationApiResponse = /** status 200 undefined */ Notification;
 export type SendTestNotificationApiArg = void;
-export type GetNotificationSettingsApiResponse =
-  /** status 200 undefined */ NotificationSettings;
+export type GetNotificationSettingsApiResponse = /** status 200 undefined */ NotificationSettings;
 export type GetNotificationSettingsApiArg = void;
 export type UpdateNotificationSettingsApiResponse =
   /** status 200 undefined */ NotificationSettings;
@@ -2130,8 +1833,7 @@ export type GetPaymentPageApiResponse = /** status 200 undefined */ string;
 export type GetPaymentPageApiArg = {
   token: string;
 };
-export type ListPaymentLinksApiResponse =
-  /** status 200 undefined */ PagePaymentLink;
+export type ListPaymentLinksApiResponse = /** status 200 undefined */ PagePaymentLink;
 export type ListPaymentLinksApiArg = {
   customerId?: string;
   quoteId?: string;
@@ -2140,8 +1842,7 @@ export type ListPaymentLinksApiArg = {
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
 };
-export type CreatePaymentLinkApiResponse =
-  /** status 201 undefined */ PaymentLink;
+export type CreatePaymentLinkApiResponse = /** status 201 undefined */ PaymentLink;
 export type CreatePaymentLinkApiArg = {
   createPaymentLinkRequest: CreatePaymentLinkRequest;
 };
@@ -2149,48 +1850,39 @@ export type GetPaymentLinkApiResponse = /** status 200 undefined */ PaymentLink;
 export type GetPaymentLinkApiArg = {
   id: string;
 };
-export type UpdatePaymentLinkApiResponse =
-  /** status 200 undefined */ PaymentLink;
+export type UpdatePaymentLinkApiResponse = /** status 200 undefined */ PaymentLink;
 export type UpdatePaymentLinkApiArg = {
   id: string;
   updatePaymentLinkRequest: UpdatePaymentLinkRequest;
 };
-export type GetPaymentCodesApiResponse =
-  /** status 200 undefined */ PaymentCodes;
+export type GetPaymentCodesApiResponse = /** status 200 undefined */ PaymentCodes;
 export type GetPaymentCodesApiArg = {
   id: string;
 };
-export type SendPaymentLinkApiResponse =
-  /** status 200 undefined */ PaymentLink;
+export type SendPaymentLinkApiResponse = /** status 200 undefined */ PaymentLink;
 export type SendPaymentLinkApiArg = {
   id: string;
   sendPaymentLinkRequest: SendPaymentLinkRequest;
 };
-export type GetPaymentMethodsApiResponse =
-  /** status 200 undefined */ PaymentMethods;
+export type GetPaymentMethodsApiResponse = /** status 200 undefined */ PaymentMethods;
 export type GetPaymentMethodsApiArg = void;
-export type ReplacePaymentMethodsApiResponse =
-  /** status 200 undefined */ PaymentMethods;
+export type ReplacePaymentMethodsApiResponse = /** status 200 undefined */ PaymentMethods;
 export type ReplacePaymentMethodsApiArg = {
   paymentMethods: PaymentMethods;
 };
-export type CreateCallbackSecretApiResponse =
-  /** status 200 undefined */ CallbackCredentials;
+export type CreateCallbackSecretApiResponse = /** status 200 undefined */ CallbackCredentials;
 export type CreateCallbackSecretApiArg = void;
 export type GetPipelineApiResponse = /** status 200 undefined */ Pipeline;
 export type GetPipelineApiArg = {
   ownerId?: string;
 };
-export type ListAttachmentLimitsApiResponse =
-  /** status 200 undefined */ PageAttachmentLimit;
+export type ListAttachmentLimitsApiResponse = /** status 200 undefined */ PageAttachmentLimit;
 export type ListAttachmentLimitsApiArg = {
   platform: Platform;
 };
-export type ListQuickRepliesApiResponse =
-  /** status 200 undefined */ PageQuickReply;
+export type ListQuickRepliesApiResponse = /** status 200 undefined */ PageQuickReply;
 export type ListQuickRepliesApiArg = void;
-export type CreateQuickReplyApiResponse =
-  /** status 201 undefined */ QuickReply;
+export type CreateQuickReplyApiResponse = /** status 201 undefined */ QuickReply;
 export type CreateQuickReplyApiArg = {
   createQuickReplyRequest: CreateQuickReplyRequest;
 };
@@ -2198,8 +1890,7 @@ export type DeleteQuickReplyApiResponse = unknown;
 export type DeleteQuickReplyApiArg = {
   id: string;
 };
-export type UpdateQuickReplyApiResponse =
-  /** status 200 undefined */ QuickReply;
+export type UpdateQuickReplyApiResponse = /** status 200 undefined */ QuickReply;
 export type UpdateQuickReplyApiArg = {
   id: string;
   updateQuickReplyRequest: UpdateQuickReplyRequest;
@@ -2252,6 +1943,52 @@ export type SendQuoteApiArg = {
   id: string;
   sendQuoteRequest: SendQuoteRequest;
 };
+export type GetReportApiResponse = /** status 200 undefined */ Report;
+export type GetReportApiArg = {
+  /** The first date, in the workspace's time zone. */
+  from: LocalDate;
+  /** The last date, inclusive. The range is at most 2 years. */
+  to: LocalDate;
+  /** By default, every department whose reports the member may see. */
+  departmentId?: string;
+};
+export type ListReportRecordsApiResponse = /** status 200 undefined */ PageReportRecord;
+export type ListReportRecordsApiArg = {
+  /** The first date, in the workspace's time zone. */
+  from: LocalDate;
+  /** The last date, inclusive. The range is at most 2 years. */
+  to: LocalDate;
+  /** By default, every department whose reports the member may see. */
+  departmentId?: string;
+  figure:
+    | 'wonDeals'
+    | 'lostDeals'
+    | 'closedDeals'
+    | 'openDeals'
+    | 'conversations'
+    | 'handled'
+    | 'aiOnly'
+    | 'firstResponses'
+    | 'handoffs'
+    | 'aiBookings'
+    | 'noShows';
+  /** For `wonDeals` and `handled`: true selects the AI's records, and false those of people. */
+  isAi?: boolean;
+  /** For deals, their owner. For `handled`, the member who replied. */
+  memberId?: string;
+  /** For `lostDeals`. */
+  lostReason?: string;
+  /** For `openDeals`. */
+  stageId?: string;
+  /** For `conversations`. */
+  platform?: Platform;
+  /** For `handoffs`. */
+  handoffReason?: string;
+  /** The `nextCursor` of the previous page. */
+  cursor?: string;
+  /** The page size: 1 to 100, 50 by default. */
+  limit?: number;
+};
 export type DownloadSignedFileApiResponse = /** status 200 undefined */ Blob;
 export type DownloadSignedFileApiArg = {
   id: string;
@@ -2274,23 +2011,19 @@ export type UpdateStageApiArg = {
   id: string;
   updateStageRequest: UpdateStageRequest;
 };
-export type GetSubscriptionApiResponse =
-  /** status 200 undefined */ Subscription;
+export type GetSubscriptionApiResponse = /** status 200 undefined */ Subscription;
 export type GetSubscriptionApiArg = void;
 export type UpdateDowngradeSelectionApiResponse = unknown;
 export type UpdateDowngradeSelectionApiArg = {
   downgradeSelection: DowngradeSelection;
 };
-export type SubmitPurchaseApiResponse =
-  /** status 200 undefined */ Subscription;
+export type SubmitPurchaseApiResponse = /** status 200 undefined */ Subscription;
 export type SubmitPurchaseApiArg = {
   purchaseReceipt: PurchaseReceipt;
 };
-export type ListTimeOffApiResponse =
-  /** status 200 undefined */ PageTimeOffWithConflicts;
+export type ListTimeOffApiResponse = /** status 200 undefined */ PageTimeOffWithConflicts;
 export type ListTimeOffApiArg = void;
-export type CreateTimeOffApiResponse =
-  /** status 201 undefined */ TimeOffWithConflicts;
+export type CreateTimeOffApiResponse = /** status 201 undefined */ TimeOffWithConflicts;
 export type CreateTimeOffApiArg = {
   createTimeOffRequest: CreateTimeOffRequest;
 };
@@ -2298,8 +2031,7 @@ export type DeleteTimeOffApiResponse = unknown;
 export type DeleteTimeOffApiArg = {
   id: string;
 };
-export type ListUnansweredQuestionsApiResponse =
-  /** status 200 undefined */ PageUnansweredQuestion;
+export type ListUnansweredQuestionsApiResponse = /** status 200 undefined */ PageUnansweredQuestion;
 export type ListUnansweredQuestionsApiArg = void;
 export type DismissUnansweredQuestionApiResponse = unknown;
 export type DismissUnansweredQuestionApiArg = {
@@ -2329,8 +2061,7 @@ export type TransferOwnershipApiResponse = unknown;
 export type TransferOwnershipApiArg = {
   id: string;
 };
-export type GetMemberWorkloadApiResponse =
-  /** status 200 undefined */ MemberWorkload;
+export type GetMemberWorkloadApiResponse = /** status 200 undefined */ MemberWorkload;
 export type GetMemberWorkloadApiArg = {
   id: string;
 };
@@ -2340,8 +2071,8 @@ export type ReceiveAppStoreNotificationApiArg = {
 };
 export type VerifyWebhookApiResponse = /** status 200 undefined */ string;
 export type VerifyWebhookApiArg = {
-  "hub.verify_token": string;
-  "hub.challenge": string;
+  'hub.verify_token': string;
+  'hub.challenge': string;
 };
 export type ReceiveWebhookApiResponse = unknown;
 export type ReceiveWebhookApiArg = {
@@ -2355,16 +2086,13 @@ export type ReceivePlayStoreNotificationApiResponse = unknown;
 export type ReceivePlayStoreNotificationApiArg = {
   playStoreNotification: PlayStoreNotification;
 };
-export type GetWorkingHoursApiResponse =
-  /** status 200 undefined */ WorkingHours;
+export type GetWorkingHoursApiResponse = /** status 200 undefined */ WorkingHours;
 export type GetWorkingHoursApiArg = void;
-export type SetWorkingHoursApiResponse =
-  /** status 200 undefined */ WorkingHours;
+export type SetWorkingHoursApiResponse = /** status 200 undefined */ WorkingHours;
 export type SetWorkingHoursApiArg = {
   setWorkingHoursRequest: SetWorkingHoursRequest;
 };
-export type GetBusinessProfileApiResponse =
-  /** status 200 undefined */ BusinessProfile;
+export type GetBusinessProfileApiResponse = /** status 200 undefined */ BusinessProfile;
 export type GetBusinessProfileApiArg = void;
 export type DeleteWorkspaceApiResponse = unknown;
 export type DeleteWorkspaceApiArg = void;
@@ -2382,7 +2110,7 @@ export type OpenWebSocketApiResponse =
   /** status 200 Never sent; documents the frames */ WebSocketFrames;
 export type OpenWebSocketApiArg = void;
 export type Timestamp = string;
-export type ReminderStatus = "scheduled" | "sent" | "skipped" | "manual";
+export type ReminderStatus = 'scheduled' | 'sent' | 'skipped' | 'manual';
 export type Reminder = {
   dueAt: Timestamp;
   leadHours: number;
@@ -2392,8 +2120,7 @@ export type Reminder = {
 export type LocalizedText = {
   [key: string]: string;
 };
-export type AppointmentStatus =
-  "booked" | "rescheduled" | "cancelled" | "done" | "noshow";
+export type AppointmentStatus = 'booked' | 'rescheduled' | 'cancelled' | 'done' | 'noshow';
 export type Appointment = {
   /** `ai` or a user id. */
   bookedBy: string;
@@ -2448,7 +2175,7 @@ export type HandoffRules = {
   personRequested: boolean;
   refundOrDiscount: boolean;
 };
-export type AiTone = "friendly" | "formal" | "brief";
+export type AiTone = 'friendly' | 'formal' | 'brief';
 export type AiSettings = {
   bookingEnabled: boolean;
   /** Quoted to customers. When it is empty, the assistant describes the working hours. */
@@ -2533,57 +2260,57 @@ export type AiActivity = {
   replyCount: number;
 };
 export type HandoffReason =
-  | "unknown_item"
-  | "unanswered_question"
-  | "unreadable_message"
-  | "voice_note"
-  | "booking_request"
-  | "payment_request"
-  | "payment_claim"
-  | "person_requested"
-  | "complaint"
-  | "refund_or_discount"
-  | "health"
-  | "misunderstood"
-  | "keyword";
+  | 'unknown_item'
+  | 'unanswered_question'
+  | 'unreadable_message'
+  | 'voice_note'
+  | 'booking_request'
+  | 'payment_request'
+  | 'payment_claim'
+  | 'person_requested'
+  | 'complaint'
+  | 'refund_or_discount'
+  | 'health'
+  | 'misunderstood'
+  | 'keyword';
 export type PreviewAction =
   | {
       start: Timestamp;
-      type: "book_appointment";
+      type: 'book_appointment';
     }
   | {
       start: Timestamp;
-      type: "reschedule_appointment";
+      type: 'reschedule_appointment';
     }
   | {
-      type: "cancel_appointment";
+      type: 'cancel_appointment';
     }
   | {
-      type: "send_payment_link";
+      type: 'send_payment_link';
     }
   | {
       reason: HandoffReason;
-      type: "hand_off_conversation";
+      type: 'hand_off_conversation';
     };
 export type ReplySource =
   | {
       id: string;
       name: string;
-      type: "catalog_item";
+      type: 'catalog_item';
     }
   | {
-      type: "catalog";
+      type: 'catalog';
     }
   | {
       id: string;
       name: string;
-      type: "faq_entry";
+      type: 'faq_entry';
     }
   | {
-      type: "business_hours";
+      type: 'business_hours';
     }
   | {
-      type: "address";
+      type: 'address';
     };
 export type PreviewTurn = {
   actions: PreviewAction[];
@@ -2618,7 +2345,7 @@ export type Permissions = {
   viewAllConversations: boolean;
   viewReports: boolean;
 };
-export type Role = "owner" | "manager" | "agent";
+export type Role = 'owner' | 'manager' | 'agent';
 export type WorkspaceId = string;
 export type User = {
   active: boolean;
@@ -2634,7 +2361,7 @@ export type User = {
   visibleDepartmentIds: string[];
   workspaceId?: WorkspaceId | null;
 };
-export type PlanStatus = "active" | "grace" | "expired";
+export type PlanStatus = 'active' | 'grace' | 'expired';
 export type Workspace = {
   address: string;
   country?: string | null;
@@ -2706,7 +2433,7 @@ export type PackageContent = {
   itemId: string;
   qty: number;
 };
-export type CatalogItemKind = "service" | "package";
+export type CatalogItemKind = 'service' | 'package';
 export type PageCatalogItem = {
   items: {
     active: boolean;
@@ -2778,7 +2505,7 @@ export type StartedAuthorization = {
   /** The page to open in a browser. It ends at `deskbell://channel-authorizations/{id}`. */
   url: string;
 };
-export type Platform = "whatsapp" | "instagram" | "messenger";
+export type Platform = 'whatsapp' | 'instagram' | 'messenger';
 export type StartAuthorizationRequest = {
   /** The number also stays in the WhatsApp Business app. */
   keepsBusinessApp?: boolean;
@@ -2793,7 +2520,7 @@ export type PageAuthorizedAccount = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
-export type ChannelStatus = "connected" | "error" | "disconnected";
+export type ChannelStatus = 'connected' | 'error' | 'disconnected';
 export type Channel = {
   businessAccountId?: string | null;
   connectedAt: Timestamp;
@@ -2843,7 +2570,7 @@ export type TemplateLayout = {
   /** The template needs a media header or a button parameter, which Deskbell cannot supply. */
   isUnsupported: boolean;
 };
-export type TemplateStatus = "approved" | "pending" | "rejected" | "disabled";
+export type TemplateStatus = 'approved' | 'pending' | 'rejected' | 'disabled';
 export type PageMessageTemplate = {
   items: {
     category: string;
@@ -2859,22 +2586,22 @@ export type PageMessageTemplate = {
 };
 export type AiState =
   | {
-      status: "on";
+      status: 'on';
     }
   | {
-      status: "off";
+      status: 'off';
     }
   | {
       resumesAt: Timestamp;
-      status: "paused";
+      status: 'paused';
     }
   | {
-      status: "workspace_off";
+      status: 'workspace_off';
     }
   | {
-      status: "plan_expired";
+      status: 'plan_expired';
     };
-export type LeadScore = "hot" | "warm" | "cold";
+export type LeadScore = 'hot' | 'warm' | 'cold';
 export type ConversationCustomer = {
   /** An API path; the request needs the bearer token. */
   avatarUrl?: string | null;
@@ -2897,14 +2624,7 @@ export type StoredFile = {
   width?: number | null;
 };
 export type AttachmentKind =
-  | "image"
-  | "video"
-  | "audio"
-  | "document"
-  | "sticker"
-  | "location"
-  | "contact"
-  | "link";
+  'image' | 'video' | 'audio' | 'document' | 'sticker' | 'location' | 'contact' | 'link';
 export type Attachment = {
   file?: StoredFile | null;
   isDownloading?: boolean;
@@ -2916,14 +2636,13 @@ export type Attachment = {
   /** With `file`, an API path that needs the bearer token; otherwise an external URL or empty. */
   url: string;
 };
-export type ContextKind =
-  "story_reply" | "story_mention" | "ad" | "link" | "forwarded";
+export type ContextKind = 'story_reply' | 'story_mention' | 'ad' | 'link' | 'forwarded';
 export type MessageContext = {
   kind: ContextKind;
   title?: string | null;
   url?: string | null;
 };
-export type MessageStatus = "queued" | "sent" | "failed" | "delivered" | "read";
+export type MessageStatus = 'queued' | 'sent' | 'failed' | 'delivered' | 'read';
 export type ReplyWindow = {
   closesAt?: Timestamp | null;
   closesForMembersAt?: Timestamp | null;
@@ -2942,7 +2661,7 @@ export type SearchMatch = {
   excerpt: ExcerptSegment[];
   messageId: string;
 };
-export type ConversationStatus = "open" | "closed";
+export type ConversationStatus = 'open' | 'closed';
 export type PageConversation = {
   items: {
     aiEnabled: boolean;
@@ -3058,42 +2777,36 @@ export type ReplyButton = {
 export type MessageCard =
   | {
       id: string;
-      type: "appointment";
+      type: 'appointment';
     }
   | {
       id: string;
-      type: "payment_link";
+      type: 'payment_link';
     }
   | {
       id: string;
-      type: "quote";
+      type: 'quote';
     };
-export type Direction = "in" | "out";
+export type Direction = 'in' | 'out';
 export type FailureCode =
-  | "account_restricted"
-  | "ai_reply_cancelled"
-  | "attachment_rejected"
-  | "channel_disconnected"
-  | "channel_permission_missing"
-  | "delivery_unconfirmed"
-  | "forbidden"
-  | "message_rejected"
-  | "opted_out"
-  | "plan_expired"
-  | "platform_unavailable"
-  | "rate_limited"
-  | "recipient_unreachable"
-  | "template_rejected"
-  | "thread_controlled_by_other_app"
-  | "window_closed";
+  | 'account_restricted'
+  | 'ai_reply_cancelled'
+  | 'attachment_rejected'
+  | 'channel_disconnected'
+  | 'channel_permission_missing'
+  | 'delivery_unconfirmed'
+  | 'forbidden'
+  | 'message_rejected'
+  | 'opted_out'
+  | 'plan_expired'
+  | 'platform_unavailable'
+  | 'rate_limited'
+  | 'recipient_unreachable'
+  | 'template_rejected'
+  | 'thread_controlled_by_other_app'
+  | 'window_closed';
 export type MessageOrigin =
-  | "platform"
-  | "app"
-  | "assistant"
-  | "reminder"
-  | "platform_app"
-  | "history"
-  | "note";
+  'platform' | 'app' | 'assistant' | 'reminder' | 'platform_app' | 'history' | 'note';
 export type QuotedMessage = {
   attachment?: Attachment | null;
   direction: Direction;
@@ -3318,16 +3031,16 @@ export type PageCustomerConversation = {
   nextCursor?: string | null;
 };
 export type HistoryEventKind =
-  | "customer_message"
-  | "ai_message"
-  | "member_message"
-  | "quote_sent"
-  | "quote_accepted"
-  | "quote_rejected"
-  | "payment_received"
-  | "deal_won"
-  | "deal_lost"
-  | "appointment_booked";
+  | 'customer_message'
+  | 'ai_message'
+  | 'member_message'
+  | 'quote_sent'
+  | 'quote_accepted'
+  | 'quote_rejected'
+  | 'payment_received'
+  | 'deal_won'
+  | 'deal_lost'
+  | 'appointment_booked';
 export type PageHistoryEvent = {
   items: {
     amount?: string | null;
@@ -3359,7 +3072,7 @@ export type PageCustomerNote = {
   /** The `cursor` of the next page; null on the last one. */
   nextCursor?: string | null;
 };
-export type DealStatus = "open" | "won" | "lost";
+export type DealStatus = 'open' | 'won' | 'lost';
 export type PageDeal = {
   items: {
     closedAt?: Timestamp | null;
@@ -3489,7 +3202,7 @@ export type DaySlots = {
 export type FreeSlots = {
   days: DaySlots[];
 };
-export type ImportStatus = "uploaded" | "running" | "completed" | "failed";
+export type ImportStatus = 'uploaded' | 'running' | 'completed' | 'failed';
 export type ImportState = {
   createdCount: number;
   errorCount: number;
@@ -3507,20 +3220,20 @@ export type ImportColumn = {
   header: string;
 };
 export type ImportField =
-  | "name"
-  | "last_name"
-  | "phone"
-  | "email"
-  | "language"
-  | "tags"
-  | "note"
-  | "price"
-  | "duration"
-  | "description"
-  | "kind"
-  | "deposit"
-  | "other_names"
-  | "active";
+  | 'name'
+  | 'last_name'
+  | 'phone'
+  | 'email'
+  | 'language'
+  | 'tags'
+  | 'note'
+  | 'price'
+  | 'duration'
+  | 'description'
+  | 'kind'
+  | 'deposit'
+  | 'other_names'
+  | 'active';
 export type RowError = {
   field?: ImportField | null;
   lineNumber: number;
@@ -3556,8 +3269,8 @@ export type ImportPreview = {
   /** The first 3 valid rows, as they were understood. */
   samples: SampleRow[];
 };
-export type DecimalSeparator = "point" | "comma";
-export type ImportKind = "customers" | "catalog";
+export type DecimalSeparator = 'point' | 'comma';
+export type ImportKind = 'customers' | 'catalog';
 export type ImportOptions = {
   decimalSeparator?: DecimalSeparator | null;
   /** By default, true if a header is recognized. */
@@ -3609,19 +3322,19 @@ export type RegisterDeviceRequest = {
   token: string;
 };
 export type NotificationCategory =
-  "messages" | "handoffs" | "mentions" | "appointments" | "reminders" | "sales";
+  'messages' | 'handoffs' | 'mentions' | 'appointments' | 'reminders' | 'sales';
 export type NotificationTarget =
   | {
       id: string;
-      type: "conversation";
+      type: 'conversation';
     }
   | {
       id: string;
-      type: "appointment";
+      type: 'appointment';
     }
   | {
       id: string;
-      type: "customer";
+      type: 'customer';
     };
 export type Notification = {
   body: string;
@@ -3654,7 +3367,7 @@ export type ReactionRequest = {
   /** Null removes the reaction. */
   emoji?: string | null;
 };
-export type PaymentLinkStatus = "created" | "paid" | "expired";
+export type PaymentLinkStatus = 'created' | 'paid' | 'expired';
 export type PagePaymentLink = {
   items: {
     amount: string;
@@ -3739,7 +3452,7 @@ export type CallbackCredentials = {
   secret: string;
   url: string;
 };
-export type DealMilestone = "opened" | "qualified" | "quoted" | "booked";
+export type DealMilestone = 'opened' | 'qualified' | 'quoted' | 'booked';
 export type Stage = {
   id: string;
   milestone?: DealMilestone | null;
@@ -3807,7 +3520,7 @@ export type QuoteLine = {
   qty: number;
   unitPrice: string;
 };
-export type QuoteStatus = "draft" | "sent" | "accepted" | "rejected";
+export type QuoteStatus = 'draft' | 'sent' | 'accepted' | 'rejected';
 export type PageQuote = {
   items: {
     createdAt: Timestamp;
@@ -3885,6 +3598,98 @@ export type SendQuoteRequest = {
   /** Adds a payment link for the unpaid balance to the message. */
   includePaymentLink?: boolean;
 };
+export type ReportTotals = {
+  aiBookingCount: number;
+  /** Conversations in which the AI replied and no person did. */
+  aiOnlyCount: number;
+  aiRevenue: string;
+  attendedCount: number;
+  conversationCount: number;
+  conversionRate?: number | null;
+  from: LocalDate;
+  lostCount: number;
+  medianFirstResponseSeconds?: number | null;
+  noShowCount: number;
+  noShowRate?: number | null;
+  revenue: string;
+  to: LocalDate;
+  wonCount: number;
+};
+export type Performance = {
+  handledCount: number;
+  medianResponseSeconds?: number | null;
+  revenue: string;
+  wonCount: number;
+};
+export type ChannelCount = {
+  aiOnlyCount: number;
+  conversationCount: number;
+  platform: Platform;
+};
+export type TeamPerformance = Performance & {
+  id: string;
+  name: string;
+};
+export type HandoffCount = {
+  handoffCount: number;
+  reason: HandoffReason;
+};
+export type LostReasonCount = {
+  dealCount: number;
+  reason: string;
+};
+export type StageTotal = {
+  dealCount: number;
+  name: string;
+  stageId: string;
+  value: string;
+  /** `value` multiplied by the stage's probability. */
+  weightedValue: string;
+};
+export type RevenueBucket = {
+  aiRevenue: string;
+  from: LocalDate;
+  revenue: string;
+  to: LocalDate;
+};
+export type Report = ReportTotals & {
+  assistant: Performance;
+  /** Inbound message counts: 7 rows from Monday, each with 24 local hours. */
+  busiestHours: number[][];
+  channels: ChannelCount[];
+  /** The work of people only; `assistant` has the rest. */
+  departments: TeamPerformance[];
+  handoffs: HandoffCount[];
+  lostReasons: LostReasonCount[];
+  members: TeamPerformance[];
+  /** The deals that are open now, whatever the range. */
+  pipeline: StageTotal[];
+  /** The totals of the same number of days before `from`. */
+  previous: ReportTotals;
+  /** By day up to 31 days, by 7 days up to 26 weeks, and by calendar month beyond that. */
+  revenueSeries: RevenueBucket[];
+};
+export type ReportRecordDetails = {
+  appointmentId?: string | null;
+  conversationId?: string | null;
+  dealId?: string | null;
+  dealStatus?: DealStatus | null;
+  dealTitle?: string | null;
+  dealValue?: string | null;
+  platform?: Platform | null;
+  responseSeconds?: number | null;
+};
+export type PageReportRecord = {
+  items: (ReportRecordDetails & {
+    customerId: string;
+    customerName: string;
+    id: string;
+    /** The time by which the figure counts the record. */
+    time: Timestamp;
+  })[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
 export type PageStage = {
   items: {
     id: string;
@@ -3910,7 +3715,7 @@ export type UpdateStageRequest = {
   order?: number | null;
   probabilityPct?: number | null;
 };
-export type BillingStore = "app_store" | "play_store";
+export type BillingStore = 'app_store' | 'play_store';
 export type Subscription = {
   expiresAt?: Timestamp | null;
   /** Set while a downgrade waits for the renewal. */
@@ -4062,49 +3867,49 @@ export type SendMessageCommand = SendMessageRequest & {
   conversationId: string;
 };
 export type ClientCommand = SendMessageCommand & {
-  type: "message:send";
+  type: 'message:send';
 };
 export type ServerEvent =
   | {
       message: Message;
-      type: "message:new";
+      type: 'message:new';
     }
   | {
       message: Message;
-      type: "message:status";
+      type: 'message:status';
     }
   | {
       clientId: string;
       message: Message;
-      type: "message:ack";
+      type: 'message:ack';
     }
   | {
       clientId: string;
       error: ErrorBody;
       isRetryable: boolean;
-      type: "message:error";
+      type: 'message:error';
     }
   | {
       conversation: Conversation;
-      type: "conversation:update";
+      type: 'conversation:update';
     }
   | {
       appointmentId: string;
-      type: "appointment:update";
+      type: 'appointment:update';
     }
   | {
       notification: Notification;
-      type: "notification:new";
+      type: 'notification:new';
     }
   | {
       tag: string;
-      type: "resource:update";
+      type: 'resource:update';
     }
   | {
-      type: "sync:required";
+      type: 'sync:required';
     }
   | {
-      type: "heartbeat";
+      type: 'heartbeat';
     };
 export type WebSocketFrames = {
   command: ClientCommand;
@@ -4222,6 +4027,8 @@ export const {
   useLazyExportCatalogQuery,
   useExportCustomersQuery,
   useLazyExportCustomersQuery,
+  useExportReportQuery,
+  useLazyExportReportQuery,
   useListFaqEntriesQuery,
   useLazyListFaqEntriesQuery,
   useCreateFaqEntryMutation,
@@ -4301,6 +4108,10 @@ export const {
   useGetQuotePdfQuery,
   useLazyGetQuotePdfQuery,
   useSendQuoteMutation,
+  useGetReportQuery,
+  useLazyGetReportQuery,
+  useListReportRecordsQuery,
+  useLazyListReportRecordsQuery,
   useDownloadSignedFileQuery,
   useLazyDownloadSignedFileQuery,
   useListStagesQuery,

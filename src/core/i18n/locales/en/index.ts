@@ -13,6 +13,7 @@ import notifications from './notifications.json';
 import payments from './payments.json';
 import pipeline from './pipeline.json';
 import quotes from './quotes.json';
+import reports from './reports.json';
 import schedule from './schedule.json';
 import settings from './settings.json';
 import spreadsheets from './spreadsheets.json';
@@ -34,6 +35,7 @@ export const en = {
   payments,
   pipeline,
   quotes,
+  reports,
   schedule,
   settings,
   spreadsheets,
