@@ -34,7 +34,7 @@ test('the inbox of a workspace without channels links to Channels', async ({ pag
   await signIn(page, owner.email);
   await expect(getVisibleText(page, 'No conversations yet — connect a channel')).toBeVisible();
 
-  await getButton(page, 'Connect a channel').click();
+  await getButton(page, 'Connect a channel').first().click();
 
   await expect(page.getByRole('heading', { name: 'Channels' })).toBeVisible();
 });
