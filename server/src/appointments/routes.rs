@@ -10,6 +10,7 @@ use super::queries::require_appointment;
 use crate::accounts::access::Member;
 use crate::availability::calendar::DEFAULT_DURATION_MIN;
 use crate::catalog::queries::find_catalog_item;
+use crate::conversations::visibility::get_visible_conversation;
 use crate::error::ApiResult;
 use crate::http::pagination::{Page, PageQuery};
 use crate::http::validation::{ValidJson, ValidQuery};
@@ -67,6 +68,10 @@ pub async fn create_appointment(
 ) -> ApiResult<HttpResponse> {
     member.require_active_plan()?;
     let mut transaction = Transaction::begin(&state).await?;
+    if let Some(conversation_id) = body.conversation_id {
+        get_visible_conversation(&mut transaction, &member, conversation_id, state.clock.now())
+            .await?;
+    }
     let item = match body.catalog_item_id {
         Some(item_id) => find_catalog_item(&mut transaction, member.workspace_id, item_id).await?,
         None => None,

@@ -101,7 +101,7 @@ pub struct SetWorkingHoursRequest {
     pub intervals: Option<Vec<WorkingInterval>>,
 }
 
-fn validate_intervals(intervals: &[WorkingInterval]) -> Result<(), ValidationError> {
+pub fn validate_intervals(intervals: &[WorkingInterval]) -> Result<(), ValidationError> {
     for (index, interval) in intervals.iter().enumerate() {
         if !(1..=7).contains(&interval.weekday) {
             return Err(create_validation_error("range", "expected a weekday from 1 to 7"));

@@ -4,6 +4,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 use validator::{Validate, ValidationError};
 
+use crate::availability::working_hours::{WorkingInterval, validate_intervals};
 use crate::billing::plan::PlanStatus;
 use crate::clock::Timestamp;
 use crate::http::validation::{create_validation_error, trim_optional_string, trim_string};
@@ -63,6 +64,8 @@ pub struct CreateWorkspaceRequest {
     pub default_lang: String,
     #[validate(custom(function = validate_country))]
     pub country: Option<String>,
+    #[validate(length(max = 42), custom(function = validate_intervals))]
+    pub working_hours: Option<Vec<WorkingInterval>>,
 }
 
 #[derive(Serialize, ToSchema)]

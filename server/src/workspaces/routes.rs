@@ -5,6 +5,7 @@ use super::model::{CreateWorkspaceRequest, Workspace};
 use super::queries;
 use crate::accounts::access::AuthenticatedUser;
 use crate::assistant::settings::insert_default_ai_settings;
+use crate::availability::working_hours::{SetWorkingHoursRequest, save_working_hours};
 use crate::deals::defaults::insert_default_pipeline;
 use crate::error::{ApiError, ApiResult};
 use crate::http::validation::ValidJson;
@@ -31,6 +32,8 @@ pub async fn create_workspace(
     insert_default_department(&mut transaction, workspace_id, user_id).await?;
     insert_default_pipeline(&mut transaction, workspace_id).await?;
     insert_default_ai_settings(&mut transaction, workspace_id).await?;
+    let hours = SetWorkingHoursRequest { user_id: None, intervals: body.working_hours };
+    save_working_hours(&mut transaction, workspace_id, hours).await?;
     let workspace = queries::get_workspace(&mut transaction, workspace_id, now).await?;
     transaction.commit().await?;
     Ok(HttpResponse::Created().json(workspace))

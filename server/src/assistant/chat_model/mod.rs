@@ -32,7 +32,10 @@ pub struct ChatModelConfig {
 
 impl ChatModelConfig {
     pub fn from_environment(environment: &Environment) -> anyhow::Result<Option<Self>> {
-        let Some(base_url) = environment.get_optional("LLM_BASE_URL")? else { return Ok(None) };
+        let Some(base_url) = environment.get_optional("LLM_BASE_URL")? else {
+            tracing::info!("LLM_BASE_URL is not set; only the built-in interpreter is used");
+            return Ok(None);
+        };
         Ok(Some(Self {
             base_url,
             model: environment.get_required("LLM_MODEL")?,

@@ -157,13 +157,13 @@ fn parse_hour(scanner: &Scanner, reading: &mut ClockReading, lexicon: &Lexicon) 
             }
         }
         None => {
-            let allows_ordinal = lexicon.grammar.has_ordinal_hours
-                && (reading.has_notation
-                    || scanner
-                        .find_marker(position - 1, &[Marker::TimePrefix, Marker::WeakTimePrefix])
-                        .is_some()
-                    || scanner.find_value(position + 1, Term::AfterHour).is_some()
-                    || scanner.find_marker(position + 1, &DAY_PARTS).is_some());
+            let has_time_cue = scanner
+                .find_marker(position - 1, &[Marker::TimePrefix, Marker::WeakTimePrefix])
+                .is_some()
+                || scanner.find_value(position + 1, Term::AfterHour).is_some()
+                || scanner.find_marker(position + 1, &DAY_PARTS).is_some();
+            let allows_ordinal =
+                reading.has_notation || (lexicon.grammar.has_ordinal_hours && has_time_cue);
             let ordinal = scanner.find_value(position, Term::Ordinal).filter(|_| allows_ordinal);
             (scanner.find_value(position, Term::Number).or(ordinal)?.into(), None)
         }

@@ -136,6 +136,7 @@ impl Sentence {
             || match intent {
                 Availability | Services => is_about_business && is_fully_known,
                 Booking | Duration | Description | Hours | Payment => is_about_business,
+                Address => !self.catalog_match.is_other_subject,
                 _ => true,
             }
     }

@@ -30,6 +30,7 @@ const RECORDS: &[(&str, &str, &str)] = &[
         "/appointments",
         r#"{"customerId":"{customer}","start":"2030-03-05T10:00:00Z"}"#,
     ),
+    ("faqEntry", "/faq-entries", r#"{"question":"Parking?","answer":{"en":"Yes"}}"#),
     ("timeOff", "/time-off", r#"{"start":"2030-04-01T00:00:00Z","end":"2030-04-02T00:00:00Z"}"#),
 ];
 
@@ -56,6 +57,7 @@ impl Placeholders {
 /// Gives the studio one record of each kind. Its conversation is in the default department.
 pub async fn create_records(studio: &Studio) -> Placeholders {
     let owner = &studio.owner;
+    studio.receive_text("How much is a tattoo?").await;
     studio.disable_ai().await;
     studio.receive_text(CONVERSATION_TEXT).await;
     studio.approve_starter_templates().await;
@@ -73,6 +75,7 @@ pub async fn create_records(studio: &Studio) -> Placeholders {
     placeholders.insert("channel", &conversation["channelId"]);
     placeholders.insert("message", &studio.get_latest_message().await["id"]);
     placeholders.insert("failedMessage", &send_failing_reply(studio).await["id"]);
+    placeholders.insert("question", &owner.list_items("/unanswered-questions").await[0]["id"]);
     placeholders.insert("catalogItem", &owner.list_items("/catalog-items").await[0]["id"]);
     let templates =
         owner.list_items(&placeholders.substitute("/channels/{channel}/templates")).await;

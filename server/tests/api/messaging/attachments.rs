@@ -19,7 +19,7 @@ fn encode_png(width: u32, height: u32) -> Vec<u8> {
 }
 
 /// Returns one second of a tone as Ogg Opus.
-fn encode_voice_note() -> Vec<u8> {
+pub fn encode_voice_note() -> Vec<u8> {
     let mut encoder = OpusEncoder::new(48_000, 1, Application::Audio).unwrap();
     let mut writer =
         OggOpusWriter::new(Vec::new(), OpusHead::for_encoder(&encoder, 48_000)).unwrap();
@@ -38,10 +38,8 @@ async fn host_media(studio: &Studio, response: ResponseTemplate) -> String {
     format!("{}/media", studio.server.graph.server.uri())
 }
 
-/// Delivers WhatsApp media and returns the stored attachment.
-async fn receive_media(kind: &str, mime_type: &str, bytes: Vec<u8>) -> (Studio, Value) {
-    let studio = start_studio_without_ai().await;
-    let url = host_media(&studio, ResponseTemplate::new(200).set_body_bytes(bytes)).await;
+pub async fn deliver_media(studio: &Studio, kind: &str, mime_type: &str, bytes: Vec<u8>) {
+    let url = host_media(studio, ResponseTemplate::new(200).set_body_bytes(bytes)).await;
     studio
         .server
         .graph
@@ -53,6 +51,12 @@ async fn receive_media(kind: &str, mime_type: &str, bytes: Vec<u8>) -> (Studio, 
     studio
         .receive_whatsapp_event(json!({ "id": "wamid.A", "type": kind, kind: { "id": "900" } }))
         .await;
+}
+
+/// Delivers WhatsApp media and returns the stored attachment.
+async fn receive_media(kind: &str, mime_type: &str, bytes: Vec<u8>) -> (Studio, Value) {
+    let studio = start_studio_without_ai().await;
+    deliver_media(&studio, kind, mime_type, bytes).await;
     let attachment = studio.get_latest_message().await["attachments"][0].take();
     (studio, attachment)
 }

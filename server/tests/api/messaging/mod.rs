@@ -1,4 +1,4 @@
-mod attachments;
+pub mod attachments;
 mod authorization;
 mod echoes;
 mod identity;

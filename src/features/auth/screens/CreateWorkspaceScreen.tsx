@@ -1,5 +1,5 @@
 import React from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm } from 'react-hook-form';
 import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,6 +8,7 @@ import type { CreateWorkspaceRequest } from '@core/api';
 import { useServices } from '@core/services/ServicesContext';
 import { refreshAccount } from '@core/session/sessionThunks';
 import { useAppDispatch } from '@core/storeHooks';
+import { DEFAULT_WORKING_HOURS, WeeklyHoursField } from '@features/schedule';
 import {
   AiLabel,
   Button,
@@ -28,7 +29,7 @@ import { useSignOut } from '../hooks/useSignOut';
 import { findCountry } from '../services/regionOptions';
 
 export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = ({ navigation }) => {
-  const { t } = useTranslation('auth');
+  const { t } = useTranslation(['auth', 'schedule']);
   const colors = useColors();
   const dispatch = useAppDispatch();
   const { locale } = useServices();
@@ -42,6 +43,7 @@ export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = (
       currency: locale.currencyCode ?? 'EUR',
       timeZone: locale.timeZone ?? 'UTC',
       defaultLang: locale.languageCode in CUSTOMER_LANGUAGES ? locale.languageCode : 'en',
+      workingHours: DEFAULT_WORKING_HOURS,
     },
   });
 
@@ -89,6 +91,18 @@ export const CreateWorkspaceScreen: React.FC<ScreenProps<'CreateWorkspace'>> = (
         />
         <RegionFields control={form.control} names={['currency', 'timeZone', 'defaultLang']} />
       </Card>
+      <SectionHeader title={t('schedule:hours.title')} />
+      <Controller
+        control={form.control}
+        name="workingHours"
+        render={({ field, fieldState }) => (
+          <WeeklyHoursField
+            value={field.value ?? []}
+            errorMessage={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
       <SectionHeader title={t('workspace.greetingTitle')} />
       <View style={[styles.greeting, { backgroundColor: colors.aiContainer }]}>
         <AiLabel />
