@@ -14,4 +14,5 @@ runScript(async () => {
     execFileSync(SERVER_BINARY_PATH, ['export-openapi'], { maxBuffer: Infinity }),
   );
   runCommand('npx', ['rtk-query-codegen-openapi', 'openapi-config.json']);
+  runCommand('npx', ['prettier', '--write', 'src/core/api/generated.ts']);
 });

@@ -1,8 +1,10 @@
 import type { StackConfig } from '../stack/config';
 import { runQuery } from '../stack/database';
+import { seedAgenda } from './agenda';
 import { seedCatalog } from './catalog';
 import { seedConversations } from './conversations';
 import { seedCustomers } from './customers';
+import { seedFaq } from './faq';
 import { seedSales } from './sales';
 import { SAMPLE_MEMBERS, seedTeam } from './team';
 
@@ -17,7 +19,9 @@ export async function seedSampleStudio(config: StackConfig): Promise<void> {
   console.log('Creating the sample workspace.');
   const team = await seedTeam(config);
   await seedCatalog(team);
+  await seedFaq(team);
   await seedConversations(config, team);
   await seedCustomers(team);
   await seedSales(team);
+  await seedAgenda(config, team);
 }

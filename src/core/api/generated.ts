@@ -3862,6 +3862,7 @@ export type CreateWorkspaceRequest = {
   defaultLang: string;
   name: string;
   timeZone: string;
+  workingHours?: WorkingInterval[] | null;
 };
 export type SendMessageCommand = SendMessageRequest & {
   conversationId: string;

@@ -30,12 +30,7 @@ export const FaqScreen: React.FC<ScreenProps<'Faq'>> = ({ navigation }) => {
 
   return (
     <ScreenContainer
-      header={
-        <AppBar
-          title={t('title')}
-          trailing={isOwner && <IconButton variant="tonal" {...addAction} />}
-        />
-      }>
+      header={<AppBar title={t('title')} trailing={isOwner && <IconButton {...addAction} />} />}>
       <QueryBoundary query={entriesQuery}>
         {({ items }) =>
           items.length === 0 ? (

@@ -51,7 +51,7 @@ export function RegionFields<Values extends CreateWorkspaceRequest>({
           label={t(`workspace.${name}`)}
           icon={ICONS[name]}
           options={optionsByName[name]}
-          value={field.value ?? ''}
+          value={String(field.value ?? '')}
           errorMessage={fieldState.error?.message}
           onChange={field.onChange}
         />
