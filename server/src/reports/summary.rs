@@ -31,7 +31,7 @@ pub async fn build_report(pool: &PgPool, scope: &ReportScope) -> sqlx::Result<Re
         let mut transaction = begin_report_transaction(pool).await?;
         let results = (
             team::count_handled(&mut transaction, scope).await?,
-            conversations::count_inbound_by_hour(&mut transaction, scope).await?,
+            team::list_subjects(&mut transaction, scope).await?,
         );
         transaction.commit().await.map(|()| results)
     };
@@ -39,15 +39,15 @@ pub async fn build_report(pool: &PgPool, scope: &ReportScope) -> sqlx::Result<Re
         let mut transaction = begin_report_transaction(pool).await?;
         let results = (
             team::compute_response_medians(&mut transaction, scope).await?,
-            team::list_subjects(&mut transaction, scope).await?,
+            conversations::count_inbound_by_hour(&mut transaction, scope).await?,
         );
         transaction.commit().await.map(|()| results)
     };
     let (
         ((totals, channels), revenue_series, lost_reasons, won_totals),
         (previous, pipeline, handoffs),
-        (handled_counts, busiest_hours),
-        (medians, subjects),
+        (handled_counts, subjects),
+        (medians, busiest_hours),
     ) = tokio::try_join!(sales_queries, comparison_queries, activity_queries, response_queries)?;
     let team::Team { assistant, members, departments } =
         team::build_team(subjects, handled_counts, medians, won_totals);
