@@ -18,6 +18,7 @@ import { paymentScreens } from '@features/payments';
 import { pipelineScreens } from '@features/pipeline';
 import { quickReplyScreens } from '@features/quickReplies';
 import { quoteScreens } from '@features/quotes';
+import { reportScreens } from '@features/reports';
 import { spreadsheetScreens } from '@features/spreadsheets';
 import { scheduleScreens } from '@features/schedule';
 import { teamScreens } from '@features/team';
@@ -44,6 +45,7 @@ const workspaceScreens: ScreenRegistry = {
   ...paymentScreens,
   ...pipelineScreens,
   ...quoteScreens,
+  ...reportScreens,
   ...spreadsheetScreens,
   ...scheduleScreens,
   ...teamScreens,

@@ -6,6 +6,7 @@ import { useCountConversationsQuery } from '@core/api';
 import { AgendaScreen, useAgendaPrefetch } from '@features/agenda';
 import { CustomersScreen } from '@features/customers';
 import { InboxScreen } from '@features/inbox';
+import { ReportsScreen } from '@features/reports';
 import { SettingsScreen } from '@features/settings';
 import type { TabRoutes } from '@shared/types/navigation';
 
@@ -23,6 +24,7 @@ export const TabNavigator: React.FC = () => {
       <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: counts?.unread }} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Agenda" component={AgendaScreen} />
+      <Tab.Screen name="Reports" component={ReportsScreen} />
       <Tab.Screen name="Settings" component={SettingsScreen} />
     </Tab.Navigator>
   );

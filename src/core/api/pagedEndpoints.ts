@@ -13,6 +13,8 @@ import type {
   ListPaymentLinksApiResponse,
   ListQuotesApiArg,
   ListQuotesApiResponse,
+  ListReportRecordsApiArg,
+  ListReportRecordsApiResponse,
 } from './generated';
 
 interface CursorPage {
@@ -28,6 +30,7 @@ export const {
   useDealPagesInfiniteQuery,
   usePaymentLinkPagesInfiniteQuery,
   useQuotePagesInfiniteQuery,
+  useReportRecordPagesInfiniteQuery,
 } = api.injectEndpoints({
   endpoints: build => {
     const definePagedEndpoint = <Page extends CursorPage, Argument>(
@@ -67,6 +70,11 @@ export const {
       paymentLinkPages: definePagedEndpoint<ListPaymentLinksApiResponse, ListPaymentLinksApiArg>(
         'payments',
         params => ({ url: '/payment-links', params }),
+      ),
+      // Deals can be edited from this list, so their changes refresh it.
+      reportRecordPages: definePagedEndpoint<ListReportRecordsApiResponse, ListReportRecordsApiArg>(
+        'deals',
+        params => ({ url: '/reports/records', params }),
       ),
       quotePages: definePagedEndpoint<ListQuotesApiResponse, ListQuotesApiArg>(
         'quotes',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
 
 // The gap between the offsets exceeds the height that collapsing frees, so it cannot oscillate.
@@ -9,5 +9,6 @@ export function useCollapsingHeader() {
   const [isCollapsed, setIsCollapsed] = useState(false);
   const handleScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
     setIsCollapsed(nativeEvent.contentOffset.y > (isCollapsed ? EXPAND_OFFSET : COLLAPSE_OFFSET));
-  return { isCollapsed, handleScroll };
+  const expandHeader = useCallback(() => setIsCollapsed(false), []);
+  return { isCollapsed, handleScroll, expandHeader };
 }

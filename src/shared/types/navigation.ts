@@ -6,12 +6,14 @@ import type { AccountRoutes } from './accountRoutes';
 import type { AgendaRoutes } from './agendaRoutes';
 import type { AssistantRoutes } from './assistantRoutes';
 import type { InboxRoutes } from './inboxRoutes';
+import type { ReportRoutes } from './reportRoutes';
 import type { SalesRoutes } from './salesRoutes';
 
 export type TabRoutes = {
   Inbox: undefined;
   Customers: undefined;
   Agenda: undefined;
+  Reports: undefined;
   Settings: undefined;
 };
 
@@ -19,6 +21,7 @@ export type RootRoutes = { Tabs: NavigatorScreenParams<TabRoutes> | undefined } 
   AgendaRoutes &
   AssistantRoutes &
   InboxRoutes &
+  ReportRoutes &
   SalesRoutes;
 
 export type ScreenProps<Name extends keyof RootRoutes> = NativeStackScreenProps<RootRoutes, Name>;
