@@ -5,6 +5,7 @@ import { seedCatalog } from './catalog';
 import { seedConversations } from './conversations';
 import { seedCustomers } from './customers';
 import { seedFaq } from './faq';
+import { seedHistory } from './history';
 import { seedSales } from './sales';
 import { SAMPLE_MEMBERS, seedTeam } from './team';
 
@@ -24,4 +25,5 @@ export async function seedSampleStudio(config: StackConfig): Promise<void> {
   await seedCustomers(team);
   await seedSales(team);
   await seedAgenda(config, team);
+  await seedHistory(config, team);
 }
