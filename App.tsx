@@ -1,6 +1,7 @@
 import React, { useEffect, useState } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
+import { applyLanguagePreference } from '@core/i18n/languagePreference';
 import { AppProviders } from '@core/providers/AppProviders';
 import { disconnectRealtime } from '@core/realtime/realtimeThunks';
 import type { Services } from '@core/services/types';
@@ -18,9 +19,10 @@ export const App: React.FC<AppProps> = ({ services, insets }) => {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => {
-    store.dispatch(restoreSession());
+    // No screen shows before the session is restored, so none shows in the wrong language.
+    applyLanguagePreference(services).finally(() => store.dispatch(restoreSession()));
     return () => store.dispatch(disconnectRealtime());
-  }, [store]);
+  }, [services, store]);
 
   return (
     <AppProviders services={services} store={store} insets={insets}>

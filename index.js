@@ -8,8 +8,8 @@ import { createVendorServices } from '@core/services/createVendorServices';
 import { App } from './App';
 
 const serverUrl = process.env.EXPO_PUBLIC_SERVER_URL;
-if (!serverUrl) {
-  throw new Error('EXPO_PUBLIC_SERVER_URL was not set when the app was bundled');
+if (!serverUrl?.startsWith('https://')) {
+  throw new Error('EXPO_PUBLIC_SERVER_URL was not an https URL when the app was bundled');
 }
 const deviceServices = createNativeServices(serverUrl);
 const services = {

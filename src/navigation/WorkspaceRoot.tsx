@@ -4,12 +4,14 @@ import { usePaywallRedirect } from '@features/billing';
 import { useNotificationDisplay, usePushRegistration } from '@features/notifications';
 
 import { TabNavigator } from './TabNavigator';
+import { useDeepLinks } from './useDeepLinks';
 
 /** A component of its own, so that these hooks do not re-render the tabs. */
 const WorkspaceEffects: React.FC = () => {
   usePaywallRedirect();
   usePushRegistration();
   useNotificationDisplay();
+  useDeepLinks();
   return null;
 };
 

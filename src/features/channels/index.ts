@@ -10,7 +10,6 @@ export { ChannelErrorBanners } from './components/ChannelErrorBanners';
 export { ChannelsSettingsItem } from './components/ChannelsSettingsItem';
 export { TemplateSheet } from './components/TemplateSheet';
 export { WindowClosedBanner } from './components/WindowClosedBanner';
-export { useAuthorizationLinks } from './hooks/useAuthorizationLinks';
 
 export const channelScreens: ScreenRegistry = {
   Channels: ChannelsScreen,

@@ -4,7 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useCountConversationsQuery, useListQuickRepliesQuery } from '@core/api';
 import { PlanBanner } from '@features/billing';
-import { ChannelErrorBanners, useAuthorizationLinks } from '@features/channels';
+import { ChannelErrorBanners } from '@features/channels';
 import { NotificationPermissionBanner } from '@features/notifications';
 import {
   Button,
@@ -45,7 +45,6 @@ export const InboxScreen: React.FC = () => {
   const { isCollapsed, handleScroll } = useCollapsingHeader();
   // Keeps the quick replies cached for use offline.
   useListQuickRepliesQuery();
-  useAuthorizationLinks();
 
   const cancelSearch = () => {
     setSearchText('');

@@ -6,6 +6,8 @@ import { useAccount } from '@core/session/sessionHooks';
 import { useSignOut } from '@features/auth';
 import { IconTile, ListGroup, ListItem, SectionHeader, Tag } from '@shared/components';
 
+import { LanguageItem } from './LanguageItem';
+
 export const AccountSection: React.FC = () => {
   const { t } = useTranslation(['settings', 'account', 'auth', 'notifications']);
   const navigation = useNavigation();
@@ -29,6 +31,7 @@ export const AccountSection: React.FC = () => {
           leading={<IconTile icon="bell-outline" tone="warning" />}
           onPress={() => navigation.navigate('NotificationSettings')}
         />
+        <LanguageItem />
         <ListItem
           title={t('signOut')}
           leading={<IconTile icon="logout" tone="neutral" />}

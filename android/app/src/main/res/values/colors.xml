@@ -1,0 +1,3 @@
+<resources>
+    <color name="primary">#2563EB</color>
+</resources>

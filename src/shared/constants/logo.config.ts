@@ -1,0 +1,11 @@
+/** The logo's shapes on a square of 1,024 units. `npm run generate:icons` also draws them. */
+export const LOGO = {
+  FILLED_PATHS: [
+    'M458 186h108a28 28 0 0 1 0 56h-30v62h-48v-62h-30a28 28 0 0 1 0-56z',
+    'M512 288c164 0 292 130 292 296v50q0 18-18 18H238q-18 0-18-18v-50c0-166 128-296 292-296zM388 474a40 40 0 1 0 0 80a40 40 0 1 0 0-80zM512 474a40 40 0 1 0 0 80a40 40 0 1 0 0-80zM636 474a40 40 0 1 0 0 80a40 40 0 1 0 0-80z',
+    'M200 682h624a35 35 0 0 1 0 70H474L318 861c-15 10-33-3-28-20l24-89H200a35 35 0 0 1 0-70z',
+  ],
+  STROKED_PATH: 'M716 262q64 40 104 104M308 262q-64 40-104 104',
+  STROKE_WIDTH: 34,
+  STROKE_OPACITY: 0.7,
+} as const;
