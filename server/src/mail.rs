@@ -14,7 +14,6 @@ use crate::config::Environment;
 use crate::error::{ApiError, ApiResult};
 use crate::jobs::{Job, JobContext, JobOutcome, JobRegistry};
 use crate::localization::translate;
-use crate::notifications::model::STAFF_LANGUAGE;
 use crate::state::AppState;
 use crate::transaction::Transaction;
 
@@ -60,7 +59,7 @@ pub fn require_mailer(state: &AppState) -> ApiResult<&Mailer> {
 }
 
 /// Queues the Fluent messages `mail-<template>-subject` and `mail-<template>-body` for
-/// `recipient`. It does nothing without `SMTP_URL`.
+/// `recipient`, in their workspace's language. It does nothing without `SMTP_URL`.
 pub async fn queue_mail(
     transaction: &mut Transaction<'_>,
     recipient: &str,
@@ -70,19 +69,32 @@ pub async fn queue_mail(
     if transaction.state.mailer.is_none() {
         return Ok(());
     }
-    let body = render_part(template, "body", arguments);
+    let language = sqlx::query_scalar!(
+        "SELECT default_lang FROM users JOIN workspaces ON workspaces.id = workspace_id
+         WHERE email = $1",
+        recipient,
+    )
+    .fetch_optional(&mut **transaction)
+    .await?
+    .unwrap_or_else(|| "en".to_owned());
+    let body = render_part(&language, template, "body", arguments);
     let job = SendMail {
         recipient: recipient.to_owned(),
-        subject: render_part(template, "subject", arguments),
+        subject: render_part(&language, template, "subject", arguments),
         encrypted_body: transaction.state.config.secret_key.encrypt(&body, recipient.as_bytes())?,
     };
     Ok(transaction.enqueue_job(job).await?)
 }
 
-fn render_part(template: &str, part: &str, arguments: &[(&'static str, &str)]) -> String {
+fn render_part(
+    language: &str,
+    template: &str,
+    part: &str,
+    arguments: &[(&'static str, &str)],
+) -> String {
     let arguments: Vec<_> =
         arguments.iter().map(|(name, value)| (*name, FluentValue::from(*value))).collect();
-    translate(STAFF_LANGUAGE, &format!("mail-{template}-{part}"), &arguments)
+    translate(language, &format!("mail-{template}-{part}"), &arguments)
 }
 
 #[derive(Serialize, Deserialize)]

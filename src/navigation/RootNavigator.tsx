@@ -26,6 +26,7 @@ import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
 import type { RootState } from '@store/types';
 
+import { ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { WorkspaceRoot } from './WorkspaceRoot';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
@@ -51,6 +52,10 @@ const workspaceScreens: ScreenRegistry = {
   ...teamScreens,
 };
 
+const renderScreenLayout = ({ children }: React.PropsWithChildren) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);
+
 /** The first screen of each registry is its initial route. */
 function selectScreens({ session }: RootState): ScreenRegistry | null {
   if (session.account) {
@@ -71,7 +76,7 @@ export const RootNavigator: React.FC = () => {
     <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       {/* Sheets render here, so that their content can navigate. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
           {Object.entries(screens).map(([name, component]) => (
             <Stack.Screen
               key={name}

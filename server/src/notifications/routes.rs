@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::apns::PushOutcome;
 use super::model::{
     Notification, NotificationCategory, NotificationSettings, RegisterDeviceRequest,
-    STAFF_LANGUAGE, UpdateNotificationSettingsRequest,
+    UpdateNotificationSettingsRequest,
 };
 use super::push::{push_to_session, store_device_token};
 use super::queries;
@@ -73,8 +73,8 @@ pub async fn send_test_notification(
         id: Uuid::new_v4(),
         collapse_key: "test".to_owned(),
         category: NotificationCategory::Messages,
-        title: translate(STAFF_LANGUAGE, "notification-test-title", &[]),
-        body: translate(STAFF_LANGUAGE, "notification-test-body", &[]),
+        title: translate(&member.workspace.default_lang, "notification-test-title", &[]),
+        body: translate(&member.workspace.default_lang, "notification-test-body", &[]),
         target: None,
     };
     let message = match push_to_session(&state, member.session_id, &notification).await {

@@ -5,6 +5,7 @@ mod calendar_date;
 mod clock_time;
 mod scanner;
 
+use jiff::ToSpan;
 use jiff::civil::{Date, DateTime, Time};
 use serde::{Deserialize, Serialize};
 
@@ -52,7 +53,11 @@ impl TimePreference {
     }
 
     /// "No, make it 4" keeps the day, and "on the 6th instead" keeps the time.
-    pub fn merge(self, update: Self) -> Self {
+    pub fn merge(self, mut update: Self) -> Self {
+        // After "next week", "Tuesday" is the one of that week.
+        while update.is_weekday_only && update.date < self.earliest_date {
+            update.date = update.date.map(|date| date + 1.week());
+        }
         let repeats_weekday = update.is_weekday_only
             && update.date.map(Date::weekday) == self.date.map(Date::weekday)
             && self.date > update.date;

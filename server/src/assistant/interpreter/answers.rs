@@ -52,7 +52,7 @@ fn read_ordinal_choice(lexemes: &[Lexeme], option_count: usize) -> Option<Answer
     (position <= option_count).then(|| Answer::Choice(position - 1))
 }
 
-/// The yes must precede every unknown word, and "is it good?" is not one.
+/// The yes must precede every unknown word and question, and "is it good?" is not one.
 fn has_affirmation(lexemes: &[Lexeme]) -> bool {
     for clause in lexemes.split_inclusive(|lexeme| {
         matches!(lexeme.kind(), TokenKind::SentenceEnd | TokenKind::Comma)
@@ -64,7 +64,14 @@ fn has_affirmation(lexemes: &[Lexeme]) -> bool {
             {
                 return true;
             }
-            if lexeme.is_unknown() {
+            if lexeme.is_unknown()
+                || lexeme.intents().any(|intent| {
+                    matches!(
+                        intent,
+                        Intent::Price | Intent::Duration | Intent::Description | Intent::Address
+                    )
+                })
+            {
                 return false;
             }
         }

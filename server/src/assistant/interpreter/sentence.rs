@@ -18,6 +18,8 @@ struct Sentence {
     intents: Vec<Intent>,
     word_count: usize,
     is_question: bool,
+    /// The thanks come before any service: "thanks for the haircut", not "a haircut, thanks".
+    is_compliment: bool,
 }
 
 /// Adds the meaning of one sentence to `interpretation`.
@@ -37,6 +39,12 @@ pub fn interpret_sentence(
         ),
         intents: lexemes.iter().flat_map(Lexeme::intents).collect(),
         word_count: words.map(|lexeme| lexeme.tokens.len()).sum(),
+        is_compliment: lexemes
+            .iter()
+            .take_while(|lexeme| !lexeme.is_content())
+            .any(|lexeme| lexeme.has_intent(Thanks))
+            && context.state.question.is_none()
+            && interpretation.preference.is_empty(),
         is_question: lexemes.last().is_some_and(|lexeme| lexeme.tokens[0].is_question_mark()),
     };
     match match_faq_entry(lexemes, &context.knowledge.faq_entries) {
@@ -105,10 +113,13 @@ impl Sentence {
             <= self.word_count as f64 * MAX_UNKNOWN_WORD_RATIO
     }
 
-    /// "I cut my finger on a knife" names no haircut.
+    /// "Does waxing hurt?" and "thanks for the haircut" ask for no price.
     fn has_item(&self) -> bool {
-        let is_only_the_item =
-            self.is_mostly_known() && self.catalog_match.unmatched_word_count <= 1;
+        let is_other_question = self.is_question && self.catalog_match.unrecognized_word_count > 0;
+        let has_other_purpose = self.word_count > 2 && (is_other_question || (self.is_compliment));
+        let is_only_the_item = !has_other_purpose
+            && self.is_mostly_known()
+            && self.catalog_match.unmatched_word_count <= 1;
         !self.catalog_match.mentions.is_empty()
             && (self.asks_about_item() || self.asks_for_change() || is_only_the_item)
     }

@@ -5,7 +5,7 @@ use std::sync::LazyLock;
 
 use lingua::{LanguageDetector, LanguageDetectorBuilder};
 
-use super::lexicon::{LEXICONS, Lexicon};
+use super::lexicon::{LEXICONS, Lexicon, find_lexicon};
 use super::tokens::Token;
 
 /// Scores are natural logarithms of odds.
@@ -22,6 +22,15 @@ static DETECTOR: LazyLock<LanguageDetector> =
 /// Returns `None` when `words` give no reason to leave `previous_language`.
 pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'static str> {
     let words = select_decisive_words(words);
+    // A word or two that the previous language also has, such as a loanword, are no evidence.
+    let is_known_word = |word: &&Token| {
+        find_lexicon(previous_language)
+            .is_some_and(|lexicon| count_known_words(lexicon, &[word]) > 0.0)
+    };
+    if words.len() <= 2 && words.iter().all(is_known_word) {
+        return None;
+    }
+
     let mut scores: Vec<_> = LEXICONS
         .iter()
         .map(|lexicon| (lexicon.language, count_known_words(lexicon, &words)))
@@ -37,10 +46,6 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
     match leaders[..] {
         [language] if is_fully_known => return Some(language),
         _ if words.len() == 1 && best_count == 0.0 && !has_other_script(words[0]) => return None,
-        _ if is_fully_known && words.len() <= 2 && leaders.contains(&previous_language) => {
-            return None;
-        }
-        _ if words.is_empty() => return None,
         _ => {}
     }
 

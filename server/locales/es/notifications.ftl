@@ -1,0 +1,17 @@
+notification-new-message = { $detail }
+notification-new-attachment = Envió un archivo
+notification-handoff = Necesita a una persona. { $detail }
+notification-mention = Te mencionaron. { $detail }
+notification-ai-paused = La IA se pausó tras muchas respuestas seguidas. Échale un vistazo.
+notification-ai-reply-cancelled = La respuesta de la IA no se envió. Responde a este cliente.
+notification-appointment-booked = Reserva: { $start }. { $detail }
+notification-appointment-changed = Cita cambiada: { $start }. { $detail }
+notification-appointment-cancelled = Cancelada: { $start }. { $detail }
+notification-appointment-confirmed = Confirmada: { $start }. { $detail }
+notification-reminder-sent = Recordatorio enviado para { $start }. { $detail }
+notification-manual-reminder-required = No pudimos enviar el recordatorio para { $start }. Recuérdaselo tú.
+notification-quote-accepted = Aceptó tu presupuesto. { $detail }
+notification-quote-declined = Rechazó tu presupuesto. { $detail }
+notification-payment-received = Pago recibido. { $detail }
+notification-test-title = Deskbell
+notification-test-body = Las notificaciones funcionan en este teléfono.

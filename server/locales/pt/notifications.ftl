@@ -1,0 +1,17 @@
+notification-new-message = { $detail }
+notification-new-attachment = Enviou um anexo
+notification-handoff = Precisa de uma pessoa. { $detail }
+notification-mention = Mencionaram você. { $detail }
+notification-ai-paused = A IA pausou após muitas respostas seguidas. Dê uma olhada.
+notification-ai-reply-cancelled = A resposta da IA não foi enviada. Responda a este cliente.
+notification-appointment-booked = Agendado: { $start }. { $detail }
+notification-appointment-changed = Agendamento alterado: { $start }. { $detail }
+notification-appointment-cancelled = Cancelado: { $start }. { $detail }
+notification-appointment-confirmed = Confirmado: { $start }. { $detail }
+notification-reminder-sent = Lembrete enviado para { $start }. { $detail }
+notification-manual-reminder-required = Não conseguimos enviar o lembrete para { $start }. Avise o cliente você mesmo.
+notification-quote-accepted = Aceitou seu orçamento. { $detail }
+notification-quote-declined = Recusou seu orçamento. { $detail }
+notification-payment-received = Pagamento recebido. { $detail }
+notification-test-title = Deskbell
+notification-test-body = As notificações funcionam neste celular.

@@ -1,0 +1,17 @@
+notification-new-message = { $detail }
+notification-new-attachment = Bir ek gönderdi
+notification-handoff = Yetkili gerekiyor. { $detail }
+notification-mention = Sizden bahsedildi. { $detail }
+notification-ai-paused = YZ kısa sürede çok yanıt verdiği için durdu. Lütfen göz atın.
+notification-ai-reply-cancelled = YZ yanıtı gönderilmedi. Lütfen bu müşteriyi yanıtlayın.
+notification-appointment-booked = Randevu: { $start }. { $detail }
+notification-appointment-changed = Randevu değişti: { $start }. { $detail }
+notification-appointment-cancelled = İptal edildi: { $start }. { $detail }
+notification-appointment-confirmed = Onaylandı: { $start }. { $detail }
+notification-reminder-sent = { $start } için hatırlatma gönderildi. { $detail }
+notification-manual-reminder-required = { $start } için hatırlatma gönderilemedi. Lütfen kendiniz hatırlatın.
+notification-quote-accepted = Teklifinizi kabul etti. { $detail }
+notification-quote-declined = Teklifinizi reddetti. { $detail }
+notification-payment-received = Ödeme alındı. { $detail }
+notification-test-title = Deskbell
+notification-test-body = Bildirimler bu telefonda çalışıyor.
