@@ -64,7 +64,6 @@ pub struct RevenueBucket {
 pub struct ChannelCount {
     pub platform: Platform,
     pub conversation_count: i64,
-    pub ai_only_count: i64,
 }
 
 #[derive(Default, PartialEq, Serialize, ToSchema)]

@@ -3622,7 +3622,6 @@ export type Performance = {
   wonCount: number;
 };
 export type ChannelCount = {
-  aiOnlyCount: number;
   conversationCount: number;
   platform: Platform;
 };

@@ -28,6 +28,17 @@ async fn averages_middle_samples_of_even_count() {
 }
 
 #[tokio::test]
+async fn selects_middle_wait_of_odd_count() {
+    let studio = start_studio_without_ai().await;
+    for delay_seconds in [600, 10, 45] {
+        receive_from_customer(&studio, 0, "Hi").await;
+        send_reply(&studio, &studio.owner, delay_seconds).await;
+    }
+
+    assert_eq!(get_report(&studio.owner, MARCH).await["members"][0]["medianResponseSeconds"], 45.0);
+}
+
+#[tokio::test]
 async fn separates_human_and_ai_response_time() {
     let studio = start_studio().await;
     set_time_zone(&studio, "America/Sao_Paulo").await;

@@ -29,7 +29,7 @@ async function renderReport(totals: Partial<ReportTotals>, previous: Partial<Rep
     ...totals,
     previous: { ...TOTALS, ...previous },
     revenueSeries: [{ ...TOTALS, ...totals }],
-    channels: [{ platform: 'whatsapp', conversationCount: 1, aiOnlyCount: 0 }],
+    channels: [{ platform: 'whatsapp', conversationCount: 1 }],
     assistant: { handledCount: 0, wonCount: 0, revenue: '0' },
     members: [],
     departments: [],

@@ -22,7 +22,7 @@ export const ChannelMixCard: React.FC<ReportSectionProps> = ({ report, onRecords
   const colors = useColors();
   const { formatCount } = useReportFormatters();
   const totalCount = report.conversationCount;
-  const channels = report.channels.filter(channel => channel.conversationCount > 0);
+  const { channels } = report;
   const arcLengthPerConversation = CIRCUMFERENCE / totalCount;
   const countPreceding = (index: number) =>
     channels.slice(0, index).reduce((sum, channel) => sum + channel.conversationCount, 0);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import React, { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, useWindowDimensions } from 'react-native';
 
 import type { Report } from '@core/api';
 import { useShareFile } from '@core/api/useShareFile';
@@ -24,6 +24,9 @@ import { RangeSheet } from './RangeSheet';
 import { ReportFilterChips } from './ReportFilterChips';
 import { ReportSections } from './ReportSections';
 import { ReportSkeleton } from './ReportSkeleton';
+
+/** Below this window width, divided by the font scale, the filters do not fit beside the title. */
+const MIN_COLLAPSIBLE_WIDTH = 375;
 
 /** The pipeline does not count, because it is independent of the range. */
 function hasActivity(report: Report): boolean {
@@ -49,6 +52,8 @@ export const ReportDashboard: React.FC = () => {
   const { isCollapsed, handleScroll, expandHeader } = useCollapsingHeader();
   const { shareFile, isSharing } = useShareFile();
   const rangeSheet = useSheetState();
+  const { width, fontScale } = useWindowDimensions();
+  const canCollapse = width / fontScale >= MIN_COLLAPSIBLE_WIDTH;
   const queryString = `from=${scope.from}&to=${scope.to}${scope.departmentId ? `&departmentId=${scope.departmentId}` : ''}`;
 
   // Each scope has its own scroll view, which starts at the top.
@@ -97,7 +102,7 @@ export const ReportDashboard: React.FC = () => {
         {report => (
           <ScreenScrollView
             key={queryString}
-            onScroll={hasActivity(report) ? handleScroll : undefined}
+            onScroll={canCollapse && hasActivity(report) ? handleScroll : undefined}
             scrollEventThrottle={32}
             refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={handleRefresh} />}>
             {hasActivity(report) ? (
