@@ -21,6 +21,7 @@ pub struct Config {
     pub secret_key: SecretKey,
     pub database_url: SecretString,
     pub listen_address: String,
+    pub metrics_address: Option<String>,
     pub public_url: BaseUrl,
     pub storage_url: Url,
     pub font_directory: PathBuf,
@@ -42,6 +43,7 @@ impl Config {
             database_url: environment.get_secret("DATABASE_URL")?,
             public_url: environment.get_or("PUBLIC_URL", &format!("http://{listen_address}"))?,
             listen_address,
+            metrics_address: environment.get_optional("METRICS_ADDRESS")?,
             storage_url: environment.get_or("STORAGE_URL", "file:///var/lib/deskbell")?,
             font_directory: environment
                 .get_or("FONT_DIRECTORY", "/usr/share/fonts/truetype/noto")?,

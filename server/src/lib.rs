@@ -26,6 +26,7 @@ pub mod labels;
 pub mod localization;
 pub mod mail;
 pub mod messages;
+pub mod metrics;
 pub mod money;
 pub mod notifications;
 pub mod payments;

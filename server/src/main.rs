@@ -1,15 +1,17 @@
-use std::io::IsTerminal;
+use std::io::{IsTerminal, Write};
 use std::sync::Arc;
 
 use anyhow::Context;
-use clap::{Parser, Subcommand};
+use clap::{ArgGroup, Parser, Subcommand};
 use deskbell_server::billing::grant::grant_plan;
 use deskbell_server::clock::{Clock, SystemClock};
 use deskbell_server::config::Config;
 use deskbell_server::database::open_database;
+use deskbell_server::jobs::failed::{list_failed_jobs, retry_failed_jobs};
 use deskbell_server::server::{build_openapi, serve};
 use deskbell_server::state::AppState;
 use secrecy::ExposeSecret;
+use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
 
 #[derive(Parser)]
@@ -37,17 +39,26 @@ enum Command {
         #[arg(long)]
         days: u16,
     },
+    /// Prints each job that reached the attempt limit as one line of JSON.
+    ListFailedJobs,
+    /// Moves failed jobs back to the queue.
+    #[command(group(ArgGroup::new("selection").required(true)))]
+    RetryFailedJobs {
+        /// The job with this id.
+        #[arg(long, group = "selection")]
+        id: Option<i64>,
+        /// The jobs of this kind.
+        #[arg(long, group = "selection")]
+        kind: Option<String>,
+        /// Every failed job.
+        #[arg(long, group = "selection")]
+        all: bool,
+    },
 }
 
 #[tokio::main]
 async fn main() -> anyhow::Result<()> {
-    let log_filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into());
-    tracing_subscriber::fmt()
-        .with_env_filter(log_filter)
-        .with_writer(std::io::stderr)
-        .with_ansi(std::io::stderr().is_terminal())
-        .init();
-
+    initialize_logging();
     match Arguments::parse().command {
         Command::Serve => {
             let config = Config::from_variables(std::env::vars().collect())?;
@@ -56,11 +67,36 @@ async fn main() -> anyhow::Result<()> {
         }
         Command::ExportOpenapi => println!("{}", build_openapi().to_pretty_json()?),
         Command::GrantPlan { email, seats, days } => {
-            let database_url = std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?;
-            let pool = open_database(&database_url).await?;
+            let pool = open_configured_database().await?;
             let expires_at = grant_plan(&pool, &email, seats, days, SystemClock.now()).await?;
             println!("Granted {seats} seats to the workspace of {email} until {expires_at}");
         }
+        Command::ListFailedJobs => {
+            for job in list_failed_jobs(&open_configured_database().await?).await? {
+                writeln!(std::io::stdout(), "{}", serde_json::to_string(&job)?)?;
+            }
+        }
+        Command::RetryFailedJobs { id, kind, .. } => {
+            let pool = open_configured_database().await?;
+            let job_count =
+                retry_failed_jobs(&pool, id, kind.as_deref(), SystemClock.now()).await?;
+            println!("Requeued jobs: {job_count}");
+        }
     }
     Ok(())
+}
+
+/// Logs to standard error: text on a terminal, and otherwise one JSON object per line.
+fn initialize_logging() {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "info,sqlx=warn".into());
+    let subscriber = tracing_subscriber::fmt().with_env_filter(filter).with_writer(std::io::stderr);
+    if std::io::stderr().is_terminal() {
+        subscriber.init();
+    } else {
+        subscriber.json().flatten_event(true).with_span_list(false).init();
+    }
+}
+
+async fn open_configured_database() -> anyhow::Result<PgPool> {
+    open_database(&std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?).await
 }

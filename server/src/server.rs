@@ -3,9 +3,11 @@
 use std::net::TcpListener;
 
 use actix_web::dev::Server;
+use actix_web::middleware::from_fn;
 use actix_web::web::{self, Data, PathConfig};
 use actix_web::{App, HttpResponse, HttpServer};
 use anyhow::Context;
+use tokio::signal::unix::{SignalKind, signal};
 use tokio_util::sync::CancellationToken;
 use tracing_actix_web::TracingLogger;
 use utoipa::openapi::OpenApi;
@@ -14,15 +16,17 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use crate::error::ApiError;
 use crate::http::openapi::complete_openapi;
-use crate::http::request_span::RequestSpan;
+use crate::http::request_span::{RequestSpan, add_request_id_header};
 use crate::jobs::JobRegistry;
 use crate::jobs::schedule::start_scheduler;
 use crate::jobs::worker::run_worker;
+use crate::metrics::{create_metrics_server, record_request};
+use crate::realtime::peers::monitor_peers;
 use crate::realtime::relay::start_relay;
 use crate::state::AppState;
 
-/// How long a shutdown waits for open connections. WebSockets never close by themselves.
-const SHUTDOWN_TIMEOUT_SECONDS: u64 = 3;
+/// How long a shutdown waits for requests in progress.
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
 fn configure_routes(config: &mut ServiceConfig) {
     crate::accounts::configure_routes(config);
@@ -60,6 +64,7 @@ pub fn build_job_registry() -> JobRegistry {
     crate::channels::register_jobs(&mut registry);
     crate::customers::register_jobs(&mut registry);
     crate::http::register_jobs(&mut registry);
+    crate::jobs::register_jobs(&mut registry);
     crate::mail::register_jobs(&mut registry);
     crate::messages::register_jobs(&mut registry);
     crate::notifications::register_jobs(&mut registry);
@@ -87,24 +92,55 @@ pub fn create_http_server(state: Data<AppState>, listener: TcpListener) -> std::
             .default_service(web::to(|| async {
                 HttpResponse::from_error(ApiError::not_found("route"))
             }))
+            .wrap(from_fn(record_request))
+            .wrap(from_fn(add_request_id_header))
             .wrap(TracingLogger::<RequestSpan>::new())
     });
-    Ok(server.tcp_nodelay(true).shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS).listen(listener)?.run())
+    let server = server.disable_signals().shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
+    Ok(server.tcp_nodelay(true).listen(listener)?.run())
 }
 
-/// Serves requests and runs jobs until SIGINT or SIGTERM, then lets running jobs finish.
+/// Serves requests and runs jobs until SIGINT or SIGTERM, then lets the running ones finish.
 pub async fn serve(state: Data<AppState>) -> anyhow::Result<()> {
-    let listen_address = &state.config.listen_address;
-    let listener = TcpListener::bind(listen_address)
-        .with_context(|| format!("cannot listen on LISTEN_ADDRESS {listen_address}"))?;
-    let shutdown = CancellationToken::new();
+    let mut interrupt_signal = signal(SignalKind::interrupt())?;
+    let mut terminate_signal = signal(SignalKind::terminate())?;
+    let listener = bind_listener("LISTEN_ADDRESS", &state.config.listen_address)?;
+    if let Some(address) = &state.config.metrics_address {
+        let listener = bind_listener("METRICS_ADDRESS", address)?;
+        tokio::spawn(create_metrics_server(state.clone(), listener)?);
+    }
 
     start_relay(state.clone()).await?;
-    let worker = tokio::spawn(run_worker(state.clone(), shutdown.clone()));
+    tokio::spawn(monitor_peers(state.clone()));
+    let worker_shutdown = CancellationToken::new();
+    let worker = tokio::spawn(run_worker(state.clone(), worker_shutdown.clone()));
     let mut scheduler = start_scheduler(&state).await?;
-    create_http_server(state, listener)?.await?;
+    let http_server = create_http_server(state.clone(), listener)?;
+    let http_handle = http_server.handle();
+    let mut http_task = tokio::spawn(http_server);
+    tokio::select! {
+        _ = interrupt_signal.recv() => {}
+        _ = terminate_signal.recv() => {}
+        result = &mut http_task => return Ok(result??),
+    }
 
-    shutdown.cancel();
+    // Jobs finish first: they share pooled database and HTTP connections with the HTTP workers,
+    // and a connection fails once the runtime of the worker that opened it has stopped.
+    tracing::info!("shutdown started");
+    worker_shutdown.cancel();
     scheduler.shutdown().await?;
-    Ok(worker.await?)
+    worker.await?;
+    let http_stop = http_handle.stop(true);
+    state.shutdown.cancel();
+    http_stop.await;
+    http_task.await??;
+    tracing::info!("shutdown completed");
+    Ok(())
+}
+
+fn bind_listener(variable_name: &str, address: &str) -> anyhow::Result<TcpListener> {
+    let listener = TcpListener::bind(address)
+        .with_context(|| format!("cannot listen on {variable_name} {address}"))?;
+    tracing::info!(address = %listener.local_addr()?, "listening on {variable_name}");
+    Ok(listener)
 }

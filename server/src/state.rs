@@ -4,6 +4,7 @@ use std::time::Duration;
 use actix_web::web::Data;
 use object_store::ObjectStore;
 use sqlx::PgPool;
+use tokio_util::sync::CancellationToken;
 
 use crate::accounts::google_token::GoogleVerifier;
 use crate::billing::stores::StoreClients;
@@ -14,6 +15,7 @@ use crate::documents::pdf::PdfRenderer;
 use crate::http::rate_limit::RateLimits;
 use crate::jobs::JobQueue;
 use crate::mail::Mailer;
+use crate::metrics::Metrics;
 use crate::notifications::apns::ApnsClient;
 use crate::realtime::hub::RealtimeHub;
 use crate::server::build_job_registry;
@@ -38,6 +40,9 @@ pub struct AppState {
     pub jobs: JobQueue,
     pub realtime: RealtimeHub,
     pub rate_limits: RateLimits,
+    pub metrics: Metrics,
+    /// Cancelled when the HTTP server stops, which closes the WebSocket sessions.
+    pub shutdown: CancellationToken,
 }
 
 impl AppState {
@@ -54,6 +59,8 @@ impl AppState {
             jobs: JobQueue::new(build_job_registry()),
             realtime: RealtimeHub::default(),
             rate_limits: RateLimits::default(),
+            metrics: Metrics::new()?,
+            shutdown: CancellationToken::new(),
             http_client,
             config,
             pool,

@@ -3,7 +3,7 @@
 mod actions;
 mod activity;
 pub mod chat_model;
-mod dates;
+pub mod dates;
 mod dialogue;
 pub mod facts;
 pub mod faq;
@@ -11,7 +11,7 @@ mod handoff;
 pub mod interpretation;
 mod interpreter;
 pub mod knowledge;
-mod language;
+pub mod language;
 pub mod model;
 pub mod pause;
 mod plan;

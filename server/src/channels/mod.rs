@@ -12,7 +12,7 @@ pub mod media;
 mod messenger;
 pub mod model;
 pub mod outbound;
-mod payload;
+pub mod payload;
 pub mod profile;
 pub mod queries;
 mod routes;

@@ -1,5 +1,7 @@
 //! Background work: rows in PostgreSQL that any instance claims and runs in-process.
 
+pub mod claiming;
+pub mod failed;
 pub mod queries;
 pub mod schedule;
 pub mod worker;
@@ -17,8 +19,15 @@ use tokio::sync::Notify;
 use crate::clock::Timestamp;
 use crate::state::AppState;
 
+pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.schedule_task("0 40 3 * * *", failed::delete_expired_failures);
+}
+
 /// A job's payload and handler. A job runs at least once, so `run` must be idempotent. An error
 /// is retried with exponential backoff until the attempt limit.
+///
+/// Workers are shared fairly by the payload's `workspace_id` field. All jobs without that field
+/// count as one workspace.
 pub trait Job: Serialize + DeserializeOwned + Send + Sync + 'static {
     /// Stored with each row; renaming it orphans the rows that are queued.
     const KIND: &'static str;

@@ -1,59 +1,75 @@
 use std::convert::Infallible;
 use std::panic::AssertUnwindSafe;
-use std::time::Duration;
+use std::time::{Duration, Instant};
 
 use actix_web::web::Data;
 use anyhow::{Context, anyhow};
 use futures_util::FutureExt;
 use jiff::SignedDuration;
-use tokio::task::JoinSet;
+use tokio::task::{AbortHandle, JoinSet};
 use tokio_util::sync::CancellationToken;
+use tracing::Instrument;
+use uuid::Uuid;
 
+use super::claiming::{JobClaimer, LEASE_DURATION, claim_oldest_jobs};
 use super::queries::{self, ClaimedJob};
 use super::{JobContext, JobOutcome};
 use crate::state::AppState;
 
-const MAX_CONCURRENT_JOBS: usize = 32;
+const SHARED_SLOT_COUNT: usize = 32;
+/// For workspaces without a running job, while slow jobs occupy all shared slots.
+const RESERVED_SLOT_COUNT: usize = 16;
 const MAX_ATTEMPT_COUNT: i32 = 10;
-const LEASE_DURATION: SignedDuration = SignedDuration::from_secs(30);
 const LEASE_RENEWAL_INTERVAL: Duration = Duration::from_secs(10);
 /// A new job wakes the worker at once; polling finds delayed jobs and expired leases.
 const POLL_INTERVAL: Duration = Duration::from_millis(250);
 
 /// Runs due jobs until `shutdown` is cancelled, then waits for the running ones.
 pub async fn run_worker(state: Data<AppState>, shutdown: CancellationToken) {
-    let mut running_jobs = JoinSet::new();
+    let mut claimer = JobClaimer::default();
+    let mut tasks = JoinSet::new();
+    let mut running_jobs: Vec<(AbortHandle, Uuid)> = Vec::new();
     while !shutdown.is_cancelled() {
-        while running_jobs.try_join_next().is_some() {}
-        match claim_due_jobs(&state, MAX_CONCURRENT_JOBS - running_jobs.len()).await {
-            Ok(jobs) => {
-                for job in jobs {
-                    running_jobs.spawn(run_and_log_job(state.clone(), job));
-                }
-            }
+        while tasks.try_join_next().is_some() {}
+        running_jobs.retain(|(task, _)| !task.is_finished());
+        let claim = if running_jobs.len() < SHARED_SLOT_COUNT {
+            claimer.claim_jobs(&state, SHARED_SLOT_COUNT - running_jobs.len()).await
+        } else {
+            let workspace_ids: Vec<_> = running_jobs.iter().map(|(_, id)| *id).collect();
+            let limit = SHARED_SLOT_COUNT + RESERVED_SLOT_COUNT - running_jobs.len();
+            claim_oldest_jobs(&state, limit, &workspace_ids).await
+        };
+        match claim {
+            Ok(jobs) => running_jobs.extend(jobs.into_iter().map(|job| {
+                let workspace_id = job.workspace_id;
+                (tasks.spawn(run_and_log_job(state.clone(), job)), workspace_id)
+            })),
             Err(error) => tracing::error!("cannot claim jobs: {error}"),
         }
-        let has_capacity = running_jobs.len() < MAX_CONCURRENT_JOBS;
+        let has_capacity = running_jobs.len() < SHARED_SLOT_COUNT;
         tokio::select! {
             () = state.jobs.wake_signal.notified(), if has_capacity => {}
-            Some(_) = running_jobs.join_next() => {}
+            Some(_) = tasks.join_next() => {}
             () = tokio::time::sleep(POLL_INTERVAL) => {}
         }
     }
-    running_jobs.join_all().await;
-}
-
-pub async fn claim_due_jobs(state: &AppState, limit: usize) -> sqlx::Result<Vec<ClaimedJob>> {
-    let now = state.clock.now();
-    queries::claim_jobs(&state.pool, now, now + LEASE_DURATION, limit as i64).await
+    tasks.join_all().await;
 }
 
 /// Runs `job`, then deletes, defers or reschedules its row. Returns the handler's error.
 pub async fn run_job(state: &Data<AppState>, job: &ClaimedJob) -> anyhow::Result<()> {
+    let started_at = Instant::now();
     let outcome = tokio::select! {
         outcome = call_handler(state, job) => outcome,
         never = renew_lease(state, job.id) => match never {},
     };
+    let outcome_label = match &outcome {
+        Ok(JobOutcome::Completed) => "completed",
+        Ok(JobOutcome::DeferredUntil(_)) => "deferred",
+        Err(_) => "error",
+    };
+    state.metrics.record_job(&job.kind, outcome_label, started_at.elapsed());
+
     let now = state.clock.now();
     match &outcome {
         Ok(JobOutcome::Completed) => queries::delete_job(&state.pool, job).await?,
@@ -73,8 +89,9 @@ pub async fn run_job(state: &Data<AppState>, job: &ClaimedJob) -> anyhow::Result
 }
 
 async fn run_and_log_job(state: Data<AppState>, job: ClaimedJob) {
-    if let Err(error) = run_job(&state, &job).await {
-        tracing::warn!(job.id, job.kind, job.attempt_count, "job failed: {error:#}");
+    let span = tracing::warn_span!("job", job.id, job.kind, job.attempt_count);
+    if let Err(error) = run_job(&state, &job).instrument(span.clone()).await {
+        tracing::warn!(parent: &span, "job failed: {error:#}");
     }
 }
 

@@ -5,6 +5,7 @@ pub mod change;
 mod commands;
 mod events;
 pub mod hub;
+pub mod peers;
 pub mod protocol;
 pub mod relay;
 mod routes;

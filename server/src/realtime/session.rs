@@ -37,6 +37,8 @@ impl RealtimeSession {
         let first_heartbeat_at = tokio::time::Instant::now() + HEARTBEAT_INTERVAL;
         let mut heartbeat = tokio::time::interval_at(first_heartbeat_at, HEARTBEAT_INTERVAL);
         let mut last_frame_at = Instant::now();
+        let shutdown = self.state.shutdown.child_token();
+        self.state.metrics.socket_count.inc();
         let close_reason = loop {
             let result = tokio::select! {
                 frame = frames.recv() => {
@@ -50,11 +52,13 @@ impl RealtimeSession {
                     Ok(Broadcast::Resync) | Err(_) => self.resync_client().await,
                 },
                 _ = heartbeat.tick() => self.send_heartbeat(last_frame_at).await,
+                () = shutdown.cancelled() => Err(CloseCode::Restart.into()),
             };
             if let Err(close_reason) = result {
                 break close_reason;
             }
         };
+        self.state.metrics.socket_count.dec();
         timeout(CLIENT_TIMEOUT, self.socket.close(Some(close_reason))).await.ok();
     }
 

@@ -1,15 +1,15 @@
 //! CSV import and export of customers and the catalog.
 
 mod catalog_rows;
-mod cells;
+pub mod cells;
 mod columns;
 mod customer_rows;
 pub mod export;
 mod job;
-mod model;
+pub mod model;
 mod plan;
 mod routes;
-mod table;
+pub mod table;
 
 use utoipa_actix_web::service_config::ServiceConfig;
 

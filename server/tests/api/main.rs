@@ -16,6 +16,7 @@ mod messaging;
 mod notifications;
 mod passwords;
 mod realtime;
+mod reliability;
 mod reports;
 mod sales;
 mod support;

@@ -7,7 +7,8 @@ use actix_web::web::Data;
 use deskbell_server::billing::grant::grant_plan;
 use deskbell_server::clock::{Clock, Timestamp};
 use deskbell_server::config::Config;
-use deskbell_server::jobs::worker::{claim_due_jobs, run_job};
+use deskbell_server::jobs::claiming::claim_oldest_jobs;
+use deskbell_server::jobs::worker::run_job;
 use deskbell_server::realtime::relay::start_relay;
 use deskbell_server::server::create_http_server;
 use deskbell_server::state::AppState;
@@ -39,6 +40,8 @@ pub struct TestServer {
     pub graph: MockGraph,
     /// A client without a session.
     pub anonymous: ApiClient,
+    /// The environment variables of this server.
+    pub variables: HashMap<String, String>,
     clock: Arc<TestClock>,
     handle: ServerHandle,
     _storage_directory: TempDir,
@@ -74,7 +77,8 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
     let clock = Arc::new(TestClock(Mutex::new(parse_timestamp(INITIAL_TIME))));
     let pool = PgPoolOptions::new().max_connections(5).connect(&database.url()).await.unwrap();
     let state =
-        AppState::new(Config::from_variables(variables).unwrap(), pool, clock.clone()).unwrap();
+        AppState::new(Config::from_variables(variables.clone()).unwrap(), pool, clock.clone())
+            .unwrap();
     start_relay(state.clone()).await.unwrap();
     let http_server = create_http_server(state.clone(), listener).unwrap();
     let handle = http_server.handle();
@@ -90,6 +94,7 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
         state,
         graph,
         anonymous,
+        variables,
         clock,
         handle,
         _storage_directory: storage_directory,
@@ -115,7 +120,7 @@ impl TestServer {
     /// Runs jobs until none is due, and returns their errors.
     pub async fn try_run_due_jobs(&self) -> Vec<String> {
         let mut errors = Vec::new();
-        while let Some(job) = claim_due_jobs(&self.state, 1).await.unwrap().pop() {
+        while let Some(job) = claim_oldest_jobs(&self.state, 1, &[]).await.unwrap().pop() {
             errors.extend(run_job(&self.state, &job).await.err().map(|error| format!("{error:?}")));
         }
         errors
