@@ -4,7 +4,7 @@ use std::net::TcpListener;
 
 use actix_web::dev::Server;
 use actix_web::middleware::from_fn;
-use actix_web::web::{self, Data, PathConfig};
+use actix_web::web::{self, Data, FormConfig, PathConfig};
 use actix_web::{App, HttpResponse, HttpServer};
 use anyhow::Context;
 use tokio::signal::unix::{SignalKind, signal};
@@ -17,6 +17,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use crate::error::ApiError;
 use crate::http::openapi::complete_openapi;
 use crate::http::request_span::{RequestSpan, add_request_id_header};
+use crate::http::validation::create_malformed_body_error;
 use crate::jobs::JobRegistry;
 use crate::jobs::schedule::start_scheduler;
 use crate::jobs::worker::run_worker;
@@ -88,6 +89,10 @@ pub fn create_http_server(state: Data<AppState>, listener: TcpListener) -> std::
             .app_data(state.clone())
             .app_data(
                 PathConfig::default().error_handler(|_, _| ApiError::not_found("resource").into()),
+            )
+            .app_data(
+                FormConfig::default()
+                    .error_handler(|error, _| create_malformed_body_error(error).into()),
             )
             .default_service(web::to(|| async {
                 HttpResponse::from_error(ApiError::not_found("route"))

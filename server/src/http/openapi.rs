@@ -3,6 +3,9 @@ use utoipa::openapi::{Content, OpenApi, Ref, ResponseBuilder};
 
 use crate::error::ErrorBody;
 
+/// A browser opens the operations with these tags, so an invalid link is answered with a page.
+const PAGE_TAGS: [&str; 2] = ["pages", "channelAuthorizationPages"];
+
 #[derive(utoipa::OpenApi)]
 #[openapi(info(title = "Deskbell API"), components(schemas(ErrorBody)), security(("bearer" = [])))]
 struct BaseDocument;
@@ -22,7 +25,11 @@ pub fn complete_openapi(operations: OpenApi) -> OpenApi {
         let operations =
             [&mut path.get, &mut path.post, &mut path.put, &mut path.patch, &mut path.delete];
         for operation in operations.into_iter().flatten() {
-            operation.responses.responses.insert("default".into(), error_response.clone().into());
+            let mut response = error_response.clone();
+            if operation.tags.iter().flatten().any(|tag| PAGE_TAGS.contains(&tag.as_str())) {
+                response.content.insert("text/html".into(), Content::default().into());
+            }
+            operation.responses.responses.insert("default".into(), response.into());
         }
     }
     openapi

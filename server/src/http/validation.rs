@@ -126,7 +126,7 @@ fn join_path(parent_path: &str, name: &str) -> String {
     format!("{parent_path}.{name}").trim_start_matches('.').to_owned()
 }
 
-fn create_malformed_body_error(error: impl ToString) -> ApiError {
+pub fn create_malformed_body_error(error: impl ToString) -> ApiError {
     ApiError::new(StatusCode::BAD_REQUEST, "malformed_body", error.to_string())
 }
 
