@@ -27,3 +27,4 @@ CREATE TABLE package_contents (
     FOREIGN KEY (workspace_id, item_id) REFERENCES catalog_items (workspace_id, id) ON DELETE CASCADE
 );
 CREATE INDEX ON package_contents (item_id);
+CREATE INDEX ON package_contents (workspace_id);

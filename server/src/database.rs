@@ -2,20 +2,34 @@ use std::time::Duration;
 
 use anyhow::Context;
 use sqlx::migrate::Migrator;
-use sqlx::postgres::PgPoolOptions;
-use sqlx::{PgConnection, PgPool};
+use sqlx::postgres::{PgConnectOptions, PgPoolOptions};
+use sqlx::{Connection, PgConnection, PgPool};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 const MAX_CONNECTION_COUNT: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
+/// A connection that was used more recently is acquired without the round trip of a ping.
+const MIN_IDLE_TIME_FOR_PING: Duration = Duration::from_secs(1);
+/// Exceeds the number of queries, so that each connection prepares and plans a query only once.
+const STATEMENT_CACHE_CAPACITY: usize = 512;
 
 /// Connects to `database_url` and applies pending migrations.
 pub async fn open_database(database_url: &str) -> anyhow::Result<PgPool> {
+    let options: PgConnectOptions = database_url.parse().context("cannot parse DATABASE_URL")?;
     let pool = PgPoolOptions::new()
         .max_connections(MAX_CONNECTION_COUNT)
         .acquire_timeout(ACQUIRE_TIMEOUT)
-        .connect(database_url)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for >= MIN_IDLE_TIME_FOR_PING {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_with(options.statement_cache_capacity(STATEMENT_CACHE_CAPACITY))
         .await
         .context("cannot connect to the database at DATABASE_URL")?;
     MIGRATOR.run(&pool).await.context("cannot apply the migrations")?;

@@ -1,11 +1,13 @@
 //! Loads a conversation's unanswered messages, and converts them for the interpreter.
 
+use std::sync::Arc;
+
 use uuid::Uuid;
 
 use super::chat_model::ModelSession;
 use super::dialogue::BUTTON_PREFIX;
 use super::interpreter::CustomerInput;
-use super::knowledge::{Knowledge, load_knowledge};
+use super::knowledge::{Knowledge, load_cached_knowledge};
 use super::pause::AiState;
 use super::queries::{CustomerMessage, Dialogue, list_unprocessed_messages, load_dialogue};
 use crate::appointments::reminder_buttons::{ReminderAction, ReminderTap};
@@ -18,12 +20,11 @@ use crate::messages::model::ContextKind;
 use crate::messages::outbound::check_send_allowed;
 use crate::state::AppState;
 use crate::workspaces::model::WorkspaceId;
-use crate::workspaces::queries::get_workspace;
 
 /// A snapshot, read without locks, so that no connection is held while a model answers.
 pub struct Turn {
     pub conversation: Conversation,
-    pub knowledge: Knowledge,
+    pub knowledge: Arc<Knowledge>,
     pub dialogue: Dialogue,
     /// Never empty.
     pub messages: Vec<CustomerMessage>,
@@ -64,8 +65,7 @@ pub async fn load_turn(
     {
         dialogue.state.forget_topic();
     }
-    let workspace = get_workspace(&mut connection, workspace_id, now).await?;
-    let knowledge = load_knowledge(&mut connection, workspace).await?;
+    let knowledge = load_cached_knowledge(&mut connection, workspace_id, now).await?;
     Ok(Some(Turn { conversation, knowledge, dialogue, messages, last_sequence, last_received_at }))
 }
 

@@ -35,7 +35,8 @@ pub async fn record_response(connection: &mut PgConnection, message_id: Uuid) ->
          UPDATE conversations
          SET first_response_at = coalesce(first_response_at, responded_at),
              handoff_at = CASE WHEN author_id IS NULL OR is_urgent THEN handoff_at END
-         FROM sample WHERE id = conversation_id",
+         FROM sample
+         WHERE id = conversation_id AND (first_response_at IS NULL OR handoff_at IS NOT NULL)",
         message_id,
     )
     .execute(connection)

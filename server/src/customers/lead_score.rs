@@ -34,20 +34,25 @@ pub async fn record_customer_activity(
     customer_id: Uuid,
     activity: CustomerActivity<'_>,
 ) -> sqlx::Result<()> {
-    sqlx::query!(
-        "UPDATE customers
+    let is_score_stale = sqlx::query_scalar!(
+        r#"UPDATE customers
          SET last_inbound_at = greatest(last_inbound_at, $2),
              last_buying_intent_at = greatest(last_buying_intent_at, $3),
              language = coalesce($4, language)
-         WHERE id = $1",
+         WHERE id = $1
+         RETURNING lead_score <> compute_lead_score(customers, $5) AS "is_score_stale!""#,
         customer_id,
         activity.occurred_at,
         activity.has_buying_intent.then_some(activity.occurred_at),
         activity.detected_language,
+        transaction.now,
     )
-    .execute(&mut **transaction)
+    .fetch_optional(&mut **transaction)
     .await?;
-    refresh_lead_scores(transaction, &[customer_id]).await
+    if is_score_stale == Some(true) {
+        refresh_lead_scores(transaction, &[customer_id]).await?;
+    }
+    Ok(())
 }
 
 /// Recomputes the scores of `customer_ids` and publishes those that changed.

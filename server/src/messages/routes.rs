@@ -10,7 +10,7 @@ use super::model::{Message, ReactionRequest, SendMessageRequest};
 use super::queries::{self, MessageSortKey};
 use super::reactions::set_business_reaction;
 use crate::accounts::access::Member;
-use crate::conversations::visibility::get_visible_conversation;
+use crate::conversations::visibility::require_conversation_access;
 use crate::error::ApiResult;
 use crate::http::pagination::{Page, PageQuery};
 use crate::http::validation::{ValidJson, ValidQuery};
@@ -36,7 +36,7 @@ pub async fn list_messages(
     ValidQuery(page_query): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<Page<Message>>> {
     let mut connection = state.pool.acquire().await?;
-    get_visible_conversation(&mut connection, &member, *id, state.clock.now()).await?;
+    require_conversation_access(&mut connection, &member, *id).await?;
     let upper_bound = match (page_query.decode_cursor()?, query.around_id) {
         (None, Some(message_id)) => {
             queries::find_bound_after(

@@ -1,9 +1,7 @@
 use super::escalation::schedule_escalation;
-use super::model::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, STAFF_LANGUAGE,
-};
+use super::model::{NewNotification, NotificationKind, NotificationTarget, STAFF_LANGUAGE};
 use super::push::enqueue_pushes;
-use super::queries::{self, NotificationContent, Subject};
+use super::queries::{find_local_start, upsert_notifications};
 use crate::localization::translate;
 use crate::realtime::change::Change;
 use crate::transaction::Transaction;
@@ -19,26 +17,16 @@ pub async fn notify(
     notification: NewNotification<'_>,
 ) -> sqlx::Result<()> {
     let NewNotification { workspace_id, kind, target, .. } = notification;
-    let Some(subject) = queries::find_subject(transaction, workspace_id, target).await? else {
-        return Ok(());
-    };
-    let mut user_ids = match notification.recipients {
-        Recipients::Conversation(id) => {
-            queries::list_conversation_recipients(transaction, workspace_id, id).await?
+    let local_start = match target {
+        NotificationTarget::Appointment(id) => {
+            find_local_start(transaction, workspace_id, id).await?
         }
-        Recipients::Users(user_ids) => user_ids,
+        _ => None,
     };
-    user_ids.retain(|user_id| Some(*user_id) != notification.actor_id);
-
-    let content = NotificationContent {
-        collapse_key: build_collapse_key(kind, target),
-        category: kind.category(),
-        target,
-        body: render_body(kind, notification.detail, &subject),
-        subject,
-    };
+    let body = render_body(kind, notification.detail, &local_start.unwrap_or_default());
+    let collapse_key = build_collapse_key(kind, target);
     let notification_ids =
-        queries::upsert_notifications(transaction, workspace_id, &user_ids, &content).await?;
+        upsert_notifications(transaction, &notification, &collapse_key, &body).await?;
     for id in &notification_ids {
         transaction.publish_change(workspace_id, Change::NotificationCreated(*id));
     }
@@ -58,13 +46,12 @@ fn build_collapse_key(kind: NotificationKind, target: NotificationTarget) -> Str
     }
 }
 
-fn render_body(kind: NotificationKind, detail: &str, subject: &Subject) -> String {
+fn render_body(kind: NotificationKind, detail: &str, start: &str) -> String {
     let detail: String = detail.trim().chars().take(MAX_DETAIL_CHARACTERS).collect();
     let message_id = match kind {
         NotificationKind::NewMessage if detail.is_empty() => "notification-new-attachment",
         _ => kind.message_id(),
     };
-    let start = subject.local_start.as_deref().unwrap_or_default();
     translate(STAFF_LANGUAGE, message_id, &[("detail", detail.into()), ("start", start.into())])
         .trim_end()
         .to_owned()

@@ -65,6 +65,8 @@ async fn build_broadcasts(
     let mut connection = state.pool.acquire().await?;
     let messages = load_messages(&mut connection, workspace_id, &message_ids).await?;
     conversation_ids.extend(messages.iter().map(|message| message.conversation_id));
+    conversation_ids.sort_unstable();
+    conversation_ids.dedup();
     let conversations =
         load_conversations(&mut connection, workspace_id, &conversation_ids, state.clock.now())
             .await?;

@@ -15,6 +15,8 @@ use crate::state::AppState;
 const NOTIFY_CHANNEL: &str = "deskbell_changes";
 /// Keeps a payload under PostgreSQL's limit of 8,000 bytes.
 const MAX_CHANGES_PER_NOTIFICATION: usize = 50;
+/// The changes committed within this time of the previous batch share their queries and `NOTIFY`.
+const MIN_BATCH_INTERVAL: Duration = Duration::from_millis(10);
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
 #[derive(Serialize, Deserialize)]
@@ -59,6 +61,7 @@ async fn relay_local_changes(state: Data<AppState>, instance_id: Uuid) {
             tracing::warn!("cannot notify other instances: {error:#}");
             tokio::time::sleep(RECONNECT_DELAY).await;
         }
+        tokio::time::sleep(MIN_BATCH_INTERVAL).await;
     }
 }
 

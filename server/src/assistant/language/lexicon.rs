@@ -1,6 +1,6 @@
 use std::cmp::Reverse;
 use std::collections::{BTreeSet, HashMap, HashSet};
-use std::sync::LazyLock;
+use std::sync::{Arc, LazyLock};
 
 use super::locale_files::{COMMON_FILE, FILES_BY_LANGUAGE, Grammar, LocaleFile, split_phrases};
 use super::term::{Lexeme, Term};
@@ -65,13 +65,15 @@ pub fn is_misspelling(word: &str, correct_word: &str) -> bool {
     let is_transposition = strsim::hamming(word, correct_word) == Ok(2);
     let min_length =
         if is_transposition { MIN_TRANSPOSABLE_LENGTH } else { MIN_CORRECTABLE_LENGTH };
-    correct_word.chars().count().min(word.chars().count()) >= min_length
+    let (length, correct_length) = (word.chars().count(), correct_word.chars().count());
+    length.min(correct_length) >= min_length
+        && length.abs_diff(correct_length) <= 1
         && strsim::osa_distance(word, correct_word) == 1
 }
 
 struct Phrase {
     /// A word that ends in `*` matches any ending.
-    words: Vec<String>,
+    words: Box<[Arc<str>]>,
     terms: Vec<Term>,
 }
 
@@ -80,9 +82,10 @@ pub struct Lexicon {
     pub grammar: &'static Grammar,
     prefixes: Vec<String>,
     suffixes: Vec<String>,
-    phrases_by_first_word: HashMap<String, Vec<Phrase>>,
-    vocabulary: HashSet<String>,
-    correctable_words: BTreeSet<String>,
+    phrases_by_first_word: HashMap<Arc<str>, Vec<Phrase>>,
+    /// Holds the one allocation of each word, which the other fields share.
+    vocabulary: HashSet<Arc<str>>,
+    correctable_words: BTreeSet<Arc<str>>,
 }
 
 impl Lexicon {
@@ -118,7 +121,7 @@ impl Lexicon {
                 last_word.push('*');
             }
         }
-        self.vocabulary.extend(words.iter().cloned());
+        let words: Box<[_]> = words.iter().map(|word| self.intern_word(word)).collect();
         if matches!(
             term,
             Term::Concept(_)
@@ -139,8 +142,17 @@ impl Lexicon {
         match phrases.iter_mut().find(|phrase| phrase.words == words) {
             Some(phrase) if phrase.terms.contains(&term) => {}
             Some(phrase) => phrase.terms.push(term),
-            None => phrases.push(Phrase { words, terms: vec![term] }),
+            None => {
+                phrases.reserve_exact(1);
+                phrases.push(Phrase { words, terms: vec![term] });
+            }
         }
+    }
+
+    fn intern_word(&mut self, word: &str) -> Arc<str> {
+        let shared_word = self.vocabulary.get(word).cloned().unwrap_or_else(|| word.into());
+        self.vocabulary.insert(shared_word.clone());
+        shared_word
     }
 
     /// The word occurs in a phrase exactly as written.
@@ -181,7 +193,7 @@ impl Lexicon {
                         .words
                         .iter()
                         .zip(forms)
-                        .all(|(word, word_forms)| word_forms.contains(&word.as_str()))
+                        .all(|(word, word_forms)| word_forms.contains(&word.as_ref()))
             })
             .min_by_key(|phrase| Reverse(phrase.words.len()))
     }
@@ -192,7 +204,7 @@ impl Lexicon {
             forms.extend(
                 self.correctable_words
                     .iter()
-                    .map(String::as_str)
+                    .map(Arc::as_ref)
                     .find(|word| is_misspelling(&token.text, word)),
             );
         }
@@ -220,14 +232,14 @@ impl Lexicon {
             .copied()
             .chain(stems)
             .filter_map(|form| self.vocabulary.get(form))
-            .map(String::as_str)
+            .map(Arc::as_ref)
             .collect();
 
         for base in bases {
             let mut pattern: String = base.chars().take(MAX_STEM_LENGTH).collect();
             while !pattern.is_empty() {
                 pattern.push('*');
-                forms.extend(self.vocabulary.get(&pattern).map(String::as_str));
+                forms.extend(self.vocabulary.get(pattern.as_str()).map(Arc::as_ref));
                 pattern.pop();
                 pattern.pop();
             }

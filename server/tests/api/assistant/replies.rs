@@ -14,6 +14,19 @@ async fn answers_price_question_from_catalog() {
 }
 
 #[tokio::test]
+async fn quotes_price_that_changed_since_previous_reply() {
+    let studio = start_studio().await;
+    let haircut = &studio.owner.list_items("/catalog-items").await[0];
+    let haircut_path = format!("/catalog-items/{}", haircut["id"].as_str().unwrap());
+    studio.receive_text("How much is a haircut?").await;
+
+    studio.owner.patch(&haircut_path, serde_json::json!({ "price": "35" })).await.expect_success();
+    studio.receive_text("How much is a haircut?").await;
+
+    assert!(studio.server.graph.list_sent_texts().await[1].contains("€35"));
+}
+
+#[tokio::test]
 async fn answers_spanish_question_in_spanish() {
     let studio = start_studio().await;
 
