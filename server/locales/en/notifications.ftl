@@ -1,4 +1,3 @@
-notification-new-message = { $detail }
 notification-new-attachment = Sent an attachment
 notification-handoff = Needs a person. { $detail }
 notification-mention = You were mentioned. { $detail }

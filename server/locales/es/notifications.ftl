@@ -1,4 +1,3 @@
-notification-new-message = { $detail }
 notification-new-attachment = Envió un archivo
 notification-handoff = Necesita a una persona. { $detail }
 notification-mention = Te mencionaron. { $detail }

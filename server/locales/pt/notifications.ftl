@@ -1,4 +1,3 @@
-notification-new-message = { $detail }
 notification-new-attachment = Enviou um anexo
 notification-handoff = Precisa de uma pessoa. { $detail }
 notification-mention = Mencionaram você. { $detail }

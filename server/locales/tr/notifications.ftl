@@ -1,4 +1,3 @@
-notification-new-message = { $detail }
 notification-new-attachment = Bir ek gönderdi
 notification-handoff = Yetkili gerekiyor. { $detail }
 notification-mention = Sizden bahsedildi. { $detail }

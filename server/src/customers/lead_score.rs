@@ -62,7 +62,8 @@ pub async fn refresh_lead_scores(
 ) -> sqlx::Result<()> {
     let changed_customers = sqlx::query!(
         "UPDATE customers SET lead_score = compute_lead_score(customers, $2)
-         WHERE id = ANY($1) AND lead_score <> compute_lead_score(customers, $2)
+         WHERE id = ANY(ARRAY(SELECT unnest($1::uuid[])))
+           AND lead_score <> compute_lead_score(customers, $2)
          RETURNING id, workspace_id",
         customer_ids,
         transaction.now,

@@ -1,7 +1,8 @@
 use super::escalation::schedule_escalation;
-use super::model::{NewNotification, NotificationKind, NotificationTarget, STAFF_LANGUAGE};
+use super::model::{NewNotification, NotificationKind, NotificationTarget};
 use super::push::enqueue_pushes;
-use super::queries::{find_local_start, upsert_notifications};
+use super::queries::{load_body_context, upsert_notifications};
+use crate::date_format::{DateStyle, format_datetime};
 use crate::localization::translate;
 use crate::realtime::change::Change;
 use crate::transaction::Transaction;
@@ -17,13 +18,7 @@ pub async fn notify(
     notification: NewNotification<'_>,
 ) -> sqlx::Result<()> {
     let NewNotification { workspace_id, kind, target, .. } = notification;
-    let local_start = match target {
-        NotificationTarget::Appointment(id) => {
-            find_local_start(transaction, workspace_id, id).await?
-        }
-        _ => None,
-    };
-    let body = render_body(kind, notification.detail, &local_start.unwrap_or_default());
+    let body = render_body(transaction, &notification).await?;
     let collapse_key = build_collapse_key(kind, target);
     let notification_ids =
         upsert_notifications(transaction, &notification, &collapse_key, &body).await?;
@@ -46,13 +41,28 @@ fn build_collapse_key(kind: NotificationKind, target: NotificationTarget) -> Str
     }
 }
 
-fn render_body(kind: NotificationKind, detail: &str, start: &str) -> String {
-    let detail: String = detail.trim().chars().take(MAX_DETAIL_CHARACTERS).collect();
-    let message_id = match kind {
-        NotificationKind::NewMessage if detail.is_empty() => "notification-new-attachment",
-        _ => kind.message_id(),
+/// Uses the workspace's language. The text of a new message is shown as it is, without a query.
+async fn render_body(
+    transaction: &mut Transaction<'_>,
+    notification: &NewNotification<'_>,
+) -> sqlx::Result<String> {
+    let detail: String = notification.detail.trim().chars().take(MAX_DETAIL_CHARACTERS).collect();
+    let message_id = match notification.kind {
+        NotificationKind::NewMessage if !detail.is_empty() => return Ok(detail),
+        kind => kind.message_id(),
     };
-    translate(STAFF_LANGUAGE, message_id, &[("detail", detail.into()), ("start", start.into())])
-        .trim_end()
-        .to_owned()
+    let appointment_id = match notification.target {
+        NotificationTarget::Appointment(id) => Some(id),
+        _ => None,
+    };
+    let context = load_body_context(transaction, notification.workspace_id, appointment_id).await?;
+    let start = context.local_start.map_or_else(String::new, |start| {
+        format_datetime(start.to_jiff(), DateStyle::ShortDayAndTime, &context.language)
+    });
+    let body = translate(
+        &context.language,
+        message_id,
+        &[("detail", detail.into()), ("start", start.into())],
+    );
+    Ok(body.trim_end().to_owned())
 }

@@ -6,9 +6,6 @@ use validator::{Validate, ValidationError};
 use crate::http::validation::create_validation_error;
 use crate::workspaces::model::WorkspaceId;
 
-/// The language of notifications and mail for the team: that of the app.
-pub const STAFF_LANGUAGE: &str = "en";
-
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum NotificationKind {
     NewMessage,
@@ -48,7 +45,7 @@ impl NotificationKind {
 
     pub fn message_id(self) -> &'static str {
         match self {
-            Self::NewMessage => "notification-new-message",
+            Self::NewMessage => "notification-new-attachment",
             Self::Handoff => "notification-handoff",
             Self::Mention => "notification-mention",
             Self::AiPaused => "notification-ai-paused",
