@@ -21,7 +21,7 @@ pub async fn get_ai_activity(state: Data<AppState>, member: Member) -> ApiResult
     let activity = sqlx::query_as!(
         AiActivity,
         r#"SELECT (SELECT count(*) FROM response_samples
-                   WHERE workspace_id = $1 AND responded_at >= day_start
+                   WHERE workspace_id = $1 AND responded_at >= date_trunc('day', $3::timestamptz, $4)
                      AND author_id IS NULL AND department_id = ANY($2)) AS "reply_count!",
                   (SELECT count(*) FROM appointments
                    WHERE workspace_id = $1 AND start_at >= day_start AND created_at >= day_start
