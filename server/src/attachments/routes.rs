@@ -109,7 +109,11 @@ pub async fn upload_attachment(
 }
 
 /// Returns a file of a conversation that the caller may see. Accepts `Range`.
-#[utoipa::path(tag = "files", responses((status = OK, content_type = "application/octet-stream")))]
+#[utoipa::path(tag = "files", responses(
+    (status = OK, content_type = "*/*"),
+    (status = PARTIAL_CONTENT, content_type = "*/*"),
+    (status = RANGE_NOT_SATISFIABLE),
+))]
 #[get("/attachments/{id}")]
 pub async fn download_attachment(
     state: Data<AppState>,
@@ -121,7 +125,11 @@ pub async fn download_attachment(
 }
 
 /// Returns an image's JPEG thumbnail or a voice note's WAV form. Accepts `Range`.
-#[utoipa::path(tag = "files", responses((status = OK, content_type = "application/octet-stream")))]
+#[utoipa::path(tag = "files", responses(
+    (status = OK, content_type = "*/*"),
+    (status = PARTIAL_CONTENT, content_type = "*/*"),
+    (status = RANGE_NOT_SATISFIABLE),
+))]
 #[get("/attachments/{id}/preview")]
 pub async fn download_attachment_preview(
     state: Data<AppState>,
@@ -133,8 +141,11 @@ pub async fn download_attachment_preview(
 }
 
 /// Returns an outbound file to the platform that holds its signed URL.
-#[utoipa::path(tag = "files", security(()),
-    responses((status = OK, content_type = "application/octet-stream")))]
+#[utoipa::path(tag = "files", security(()), responses(
+    (status = OK, content_type = "*/*"),
+    (status = PARTIAL_CONTENT, content_type = "*/*"),
+    (status = RANGE_NOT_SATISFIABLE),
+))]
 #[get("/signed-files/{id}/{expiry}/{signature}/{name}")]
 pub async fn download_signed_file(
     state: Data<AppState>,

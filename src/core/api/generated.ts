@@ -1391,11 +1391,13 @@ export type PreviewAssistantApiResponse = /** status 200 undefined */ Preview;
 export type PreviewAssistantApiArg = {
   previewRequest: PreviewRequest;
 };
-export type DownloadAttachmentApiResponse = /** status 200 undefined */ Blob;
+export type DownloadAttachmentApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
 export type DownloadAttachmentApiArg = {
   id: string;
 };
-export type DownloadAttachmentPreviewApiResponse = /** status 200 undefined */ Blob;
+export type DownloadAttachmentPreviewApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
 export type DownloadAttachmentPreviewApiArg = {
   id: string;
 };
@@ -1989,7 +1991,8 @@ export type ListReportRecordsApiArg = {
   /** The page size: 1 to 100, 50 by default. */
   limit?: number;
 };
-export type DownloadSignedFileApiResponse = /** status 200 undefined */ Blob;
+export type DownloadSignedFileApiResponse =
+  /** status 200 undefined */ Blob | /** status 206 undefined */ Blob;
 export type DownloadSignedFileApiArg = {
   id: string;
   expiry: number;
