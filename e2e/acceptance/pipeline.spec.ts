@@ -74,3 +74,14 @@ test('a deal can be added for a new customer', async ({ page, owner }) => {
 
   await expect(getColumn(page, 'New')).toContainText(/Colour.*Mia Falk.*€80.50/);
 });
+
+test('a deal dropped on Lost asks for the reason', async ({ page, owner }) => {
+  await createDeal(owner);
+  await signIn(page, owner.email);
+  await openPipeline(page);
+
+  await dragDeal(page, getButton(page, /^Balayage/), 290, 700);
+  await page.mouse.up();
+
+  await expect(getVisibleText(page, 'Why was it lost?')).toBeVisible();
+});
