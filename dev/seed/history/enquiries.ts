@@ -77,7 +77,7 @@ function createRandomSource() {
     min + Math.floor(drawFraction() * (max - min + 1));
   /** A `skew` above 1 favours the first items. */
   const drawItem = <Item>(items: Item[], skew = 1.6) =>
-    items[Math.floor(drawFraction() ** skew * items.length)];
+    items[Math.floor(drawFraction() ** skew * items.length)] as Item;
   return { drawFraction, drawInteger, drawItem };
 }
 
@@ -94,12 +94,12 @@ export function generateEnquiries(catalog: CatalogItem[], timeZone: string): Enq
     const closingTime = date.clone().hour(18).valueOf();
     const freeTimes = { lena: openingTime, marco: openingTime, aylin: openingTime };
     const enquiryCount = Math.round(
-      ENQUIRIES_BY_WEEKDAY[date.day()] * (1 - 0.4 * age + 0.3 * drawFraction()),
+      (ENQUIRIES_BY_WEEKDAY[date.day()] ?? 0) * (1 - 0.4 * age + 0.3 * drawFraction()),
     );
 
     for (let index = 0; index < enquiryCount; index++) {
       const item = drawItem(items);
-      const specialist = BEAUTY_SERVICES.includes(item.name.en) ? 'aylin' : 'marco';
+      const specialist = BEAUTY_SERVICES.includes(item.name.en ?? '') ? 'aylin' : 'marco';
       const memberName = drawFraction() < 0.25 ? 'lena' : specialist;
       const askedAt = date
         .clone()

@@ -46,12 +46,13 @@ const DERIVE_FROM_MESSAGES = `
 
 /** Inserts the keys of `rows` that are columns of the table. Other columns get their defaults. */
 async function insertRows(databaseUrl: string, tableName: string, rows: object[]) {
-  const [{ columns }] = await runQuery<{ columns: string }>(
+  const columnRows = await runQuery<{ name: string }>(
     databaseUrl,
-    `SELECT string_agg(quote_ident(attname), ', ') AS columns FROM pg_attribute
+    `SELECT quote_ident(attname) AS name FROM pg_attribute
      WHERE attrelid = $1::regclass AND attname = ANY($2)`,
-    [tableName, Object.keys(rows[0])],
+    [tableName, Object.keys(rows[0] ?? {})],
   );
+  const columns = columnRows.map(column => column.name).join(', ');
   await runQuery(
     databaseUrl,
     `INSERT INTO ${tableName} (${columns})

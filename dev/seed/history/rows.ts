@@ -44,7 +44,7 @@ function createId(time: number): string {
 }
 
 function findDepartmentId({ departments }: Studio, { item }: Enquiry) {
-  const departmentName = BEAUTY_SERVICES.includes(item.name.en) ? 'Beauty' : 'Hair';
+  const departmentName = BEAUTY_SERVICES.includes(item.name.en ?? '') ? 'Beauty' : 'Hair';
   return departments.find(({ name }) => name === departmentName)?.id;
 }
 
@@ -119,7 +119,7 @@ function addMessages(tables: Tables, studio: Studio, enquiry: Enquiry, keys: For
   addMessage(
     'customer',
     enquiry.askedAt,
-    `Hi! How much is a ${item.name.en.toLowerCase()}? ${handoff?.question ?? ''}`,
+    `Hi! How much is a ${item.name.en?.toLowerCase()}? ${handoff?.question ?? ''}`,
     handoff?.reason,
   );
   addMessage(
