@@ -161,6 +161,8 @@ async function backdateConversation(
        UPDATE messages SET ${shiftColumns('created_at', 'received_at')} WHERE conversation_id = $1
      ), shifted_samples AS (
        UPDATE response_samples SET ${shiftColumns('responded_at')} WHERE conversation_id = $1
+     ), shifted_handoffs AS (
+       UPDATE handoffs SET ${shiftColumns('created_at')} WHERE conversation_id = $1
      ), shifted_conversation AS (
        UPDATE conversations
        SET ${shiftColumns('last_message_at', 'last_inbound_at', 'last_human_reply_at')},

@@ -1,3 +1,5 @@
+import type { Route } from '@playwright/test';
+
 import { SAMPLE_MEMBERS } from '../../dev/seed/team';
 import { getVisibleText, openConversation, openSetting, openTab, signIn } from '../support/app';
 import { captureScreen } from '../support/captureScreen';
@@ -6,14 +8,15 @@ import { test } from '../support/fixtures';
 const TAB_DATA_URL = /\/(conversations|customers|agenda|reports)(\?|$)/;
 const DATA_TABS = ['Inbox', 'Customers', 'Agenda', 'Reports'];
 
-for (const state of ['loading', 'error', 'offline']) {
+const ROUTE_HANDLERS: Record<string, (route: Route) => unknown> = {
+  loading: () => undefined,
+  error: route => route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
+  offline: route => route.abort(),
+};
+
+for (const [state, handleRoute] of Object.entries(ROUTE_HANDLERS)) {
   test(`tabs in the ${state} state`, async ({ page, context, owner }) => {
-    await page.route(
-      TAB_DATA_URL,
-      route =>
-        state === 'loading' ||
-        route.fulfill({ status: 500, json: { code: 'internal', message: '' } }),
-    );
+    await page.route(TAB_DATA_URL, handleRoute);
     await signIn(page, owner.email);
     await context.setOffline(state === 'offline');
     for (const tab of DATA_TABS) {

@@ -100,6 +100,6 @@ const styles = StyleSheet.create({
     gap: 2,
     minHeight: MIN_TOUCH_TARGET,
   },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, textTransform: 'capitalize' },
   members: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
 });
