@@ -91,3 +91,22 @@ test('new time off lists the appointment that it affects', async ({ page }) => {
 
   await expect(getVisibleText(page, '1 appointment is still booked')).toBeVisible();
 });
+
+test('tapping an empty time starts a booking at that time', async ({ page }) => {
+  await page.getByLabel(/^Book 11:00 with/).click();
+
+  await expect(getButton(page, 'Start: 11:00')).toBeVisible();
+});
+
+test('swiping left selects the next day', async ({ page }) => {
+  await getButton(page, BOOKED_HAIRCUT).hover();
+
+  await page.mouse.move(340, 550);
+  await page.mouse.down();
+  await page.mouse.move(80, 550, { steps: 10 });
+  await page.mouse.up();
+
+  await getButton(page, BOOKED_HAIRCUT).waitFor({ state: 'detached' });
+  await getButton(page, 'New appointment').click();
+  await expect(getButton(page, /^Date: Thu/)).toBeVisible();
+});

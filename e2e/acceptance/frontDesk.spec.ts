@@ -62,3 +62,14 @@ test('a sent quote is shared as a PDF', async ({ page }) => {
 
   expect(readFileSync(await (await download).path(), 'latin1')).toMatch(/^%PDF/);
 });
+
+test('Preview opens the customer’s page of a draft quote', async ({ page, context }) => {
+  await addToConversation(page, 'Quote');
+  await getButton(page, 'From catalog').click();
+  await getButton(page, /^Haircut/).click();
+  const previewPage = context.waitForEvent('page');
+
+  await getButton(page, 'Preview').click();
+
+  await expect((await previewPage).getByText('Haircut').first()).toBeVisible();
+});

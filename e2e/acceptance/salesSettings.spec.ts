@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 
-import { getButton, getField, openSetting, signIn } from '../support/app';
+import { getSampleMediaPath } from '../../dev/seed/sampleMedia';
+import { getButton, getField, getVisibleText, openSetting, openTab, signIn } from '../support/app';
 import { expect, test } from '../support/fixtures';
 
 test.beforeEach(({ page, owner }) => signIn(page, owner.email));
@@ -36,4 +37,29 @@ test('the customer export is a CSV file with each customer', async ({ page, owne
   await getButton(page, /^Export customers/).click();
 
   expect(readFileSync(await (await download).path(), 'utf8')).toContain('Greta Lind');
+});
+
+test('a catalog item keeps its other names and "from" price', async ({ page, owner }) => {
+  await owner.api.post('/catalog-items', { name: { en: 'Haircut' }, price: '30' });
+  await openSetting(page, 'Catalog');
+  await getButton(page, /^Haircut/).click();
+  await getField(page, 'Other names (optional)').fill('mullet, bob');
+  await page.getByRole('switch', { name: /From/ }).click();
+
+  await getButton(page, 'Save').click();
+
+  await expect
+    .poll(() => owner.api.listItems('/catalog-items'))
+    .toMatchObject([{ otherNames: ['mullet', 'bob'], isFromPrice: true }]);
+});
+
+test('the owner uploads a logo', async ({ page }) => {
+  await openTab(page, 'Settings');
+  await getVisibleText(page, /· Owner/).click();
+  const fileChooser = page.waitForEvent('filechooser');
+
+  await getButton(page, 'Upload logo').click();
+  await (await fileChooser).setFiles(getSampleMediaPath('photo'));
+
+  await expect(getButton(page, 'Change logo')).toBeVisible();
 });
