@@ -33,9 +33,9 @@ export class FaultyServices {
   createApp() {
     return express()
       .use(express.json())
-      .post('/model/chat/completions', (_request, response) => this.answerModelRequest(response))
+      .post('/model/chat/completions', (_request, response) => this.handleModelRequest(response))
       .post('/graph/:version/:id/messages', (request, response) =>
-        this.answerSend(request, response),
+        this.handleSendRequest(request, response),
       )
       .get('/graph/:version/debug_token', (_request, response) =>
         response.json({ data: { is_valid: true, app_id: META_APP.ID } }),
@@ -71,15 +71,15 @@ export class FaultyServices {
     );
   }
 
-  private drawFault<Fault extends string>(percentages: Record<Fault, number>): Fault | undefined {
-    let remainder = this.random.drawInteger(100);
+  private pickFault<Fault extends string>(percentages: Record<Fault, number>): Fault | undefined {
+    let remainder = this.random.generateInteger(100);
     const faults = this.hasFaults ? (Object.keys(percentages) as Fault[]) : [];
     return faults.find(fault => (remainder -= percentages[fault]) < 0);
   }
 
   /** The model never gives a valid answer, so each reply comes from the built-in interpreter. */
-  private async answerModelRequest(response: Response) {
-    const fault = this.drawFault(MODEL_FAULTS);
+  private async handleModelRequest(response: Response) {
+    const fault = this.pickFault(MODEL_FAULTS);
     if (fault === 'invalidOutput') {
       return response.json({ choices: [{ message: { content: 'not JSON' } }] });
     }
@@ -89,11 +89,11 @@ export class FaultyServices {
     return response.sendStatus(500);
   }
 
-  private async answerSend({ body }: Request, response: Response) {
+  private async handleSendRequest({ body }: Request, response: Response) {
     if (body.status === 'read') {
       return response.json({ success: true });
     }
-    const fault = this.drawFault(SEND_FAULTS);
+    const fault = this.pickFault(SEND_FAULTS);
     if (fault === 'rateLimited') {
       return response.status(400).json({ error: { code: GRAPH_ERROR_CODES.RATE_LIMITED } });
     }

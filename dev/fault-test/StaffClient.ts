@@ -29,7 +29,7 @@ export async function listAllItems<Item>(client: ApiClient, path: string): Promi
   return items;
 }
 
-function storeNewest<Item extends { id: string; version: number }>(
+function storeNewestVersion<Item extends { id: string; version: number }>(
   cache: Map<string, Item>,
   items: Item[],
 ) {
@@ -49,7 +49,7 @@ export class StaffClient {
   readonly openConversationIds: string[] = [];
   readonly outbox: StaffMessage[] = [];
   readonly acknowledgedMessages: StaffMessage[] = [];
-  readonly refusalCodes: string[] = [];
+  readonly rejectionCodes: string[] = [];
   private socket: WebSocket | undefined;
   private syncCursor = '';
   private syncQueue = Promise.resolve();
@@ -88,10 +88,10 @@ export class StaffClient {
 
   private handleEvent(event: ServerEvent): void {
     if ('message' in event) {
-      storeNewest(this.messages, [event.message]);
+      storeNewestVersion(this.messages, [event.message]);
     }
     if (event.type === 'conversation:update') {
-      storeNewest(this.conversations, [event.conversation]);
+      storeNewestVersion(this.conversations, [event.conversation]);
     } else if (event.type === 'sync:required') {
       this.queueSync();
     } else if (event.type === 'message:error' && event.isRetryable) {
@@ -101,7 +101,7 @@ export class StaffClient {
       if (event.type === 'message:ack') {
         this.acknowledgedMessages.push(message);
       } else {
-        this.refusalCodes.push(event.error.code);
+        this.rejectionCodes.push(event.error.code);
       }
       this.sendNextMessage();
     }
@@ -115,12 +115,12 @@ export class StaffClient {
     const sync = await this.api.get<ConversationSync>(
       `/conversations/sync?cursor=${this.syncCursor}`,
     );
-    storeNewest(
+    storeNewestVersion(
       this.conversations,
       sync.isReset ? await listAllItems<Conversation>(this.api, '/conversations') : sync.items,
     );
     for (const id of this.openConversationIds) {
-      storeNewest(
+      storeNewestVersion(
         this.messages,
         await listAllItems<Message>(this.api, `/conversations/${id}/messages`),
       );

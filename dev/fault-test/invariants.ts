@@ -89,7 +89,7 @@ export async function findViolations(
       clients.flatMap(client => client.acknowledgedMessages.map(({ clientId }) => clientId)),
       rows.map(row => row.client_id),
     ),
-    'no staff message is refused': clients.flatMap(client => client.refusalCodes),
+    'no staff message is refused': clients.flatMap(client => client.rejectionCodes),
     'no message is sent twice': findKeysNotStoredOnce(sentIds, sentIds),
     'each outbound message is sent or marked as failed': outboundRows.filter(row =>
       row.status === 'failed'

@@ -5,35 +5,35 @@ import type { AddressInfo } from 'node:net';
 
 /** A sequence of random numbers that `seed` determines. */
 export class SeededRandom {
-  private drawCount = 0;
+  private callCount = 0;
 
   constructor(private readonly seed: string) {}
 
   /** Returns an integer from 0 to `limit - 1`. */
-  drawInteger(limit: number): number {
+  generateInteger(limit: number): number {
     return (
-      createHash('sha256').update(`${this.seed}:${this.drawCount++}`).digest().readUInt32BE() %
+      createHash('sha256').update(`${this.seed}:${this.callCount++}`).digest().readUInt32BE() %
       limit
     );
   }
 
   pickItem<Item>(items: readonly Item[]): Item {
-    return items[this.drawInteger(items.length)]!;
+    return items[this.generateInteger(items.length)]!;
   }
 
   /** Moves each item by less than `maxDistance` positions. */
   shuffleItems<Item>(items: Item[], maxDistance: number): Item[] {
     return items
-      .map((item, index) => ({ item, sortKey: index + this.drawInteger(maxDistance) }))
+      .map((item, index) => ({ item, sortKey: index + this.generateInteger(maxDistance) }))
       .sort((left, right) => left.sortKey - right.sortKey)
       .map(({ item }) => item);
   }
 }
 
 export async function findFreePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address() as AddressInfo;
+  await once(server.close(), 'close');
   return port;
 }

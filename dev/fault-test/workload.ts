@@ -23,7 +23,7 @@ function buildInboundMessages(count: number, customerCount: number, random: Seed
     const turnIndex = Math.floor(index / customerCount);
     const texts = [
       'How much is a haircut?',
-      `Can I book a haircut on ${random.pickItem(WEEKDAYS)} at ${10 + random.drawInteger(7)}:00?`,
+      `Can I book a haircut on ${random.pickItem(WEEKDAYS)} at ${10 + random.generateInteger(7)}:00?`,
       'Yes',
     ];
     return {
@@ -52,10 +52,14 @@ function listFaults({ cluster, instances, clients }: FaultStack, random: SeededR
 }
 
 /** Requests the same slot from each instance at once, and returns the acknowledged bookings. */
-async function raceBookings({ clients }: FaultStack, customerId: string, random: SeededRandom) {
+async function sendConcurrentBookings(
+  { clients }: FaultStack,
+  customerId: string,
+  random: SeededRandom,
+) {
   const start = new Date();
-  start.setUTCDate(start.getUTCDate() + 1 + random.drawInteger(7));
-  start.setUTCHours(10 + random.drawInteger(7), 15 * random.drawInteger(4), 0, 0);
+  start.setUTCDate(start.getUTCDate() + 1 + random.generateInteger(7));
+  start.setUTCHours(10 + random.generateInteger(7), 15 * random.generateInteger(4), 0, 0);
   const body = {
     customerId,
     start,
@@ -87,21 +91,21 @@ export async function runWorkload(stack: FaultStack, count: number, random: Seed
 
   async function runStep(message: InboundMessage) {
     const { id: conversationId, customerId } = random.pickItem(staffConversations);
-    if (random.drawInteger(100) < STAFF_MESSAGE_PERCENTAGE) {
+    if (random.generateInteger(100) < STAFF_MESSAGE_PERCENTAGE) {
       const clientId = `staff-${staffMessageCount++}`;
       random
         .pickItem(clients)
         .queueMessage({ clientId, conversationId, text: `About your haircut: ${clientId}` });
     }
-    if (random.drawInteger(100) < STAFF_BOOKING_PERCENTAGE) {
-      appointmentIds.push(...(await raceBookings(stack, customerId, random)));
+    if (random.generateInteger(100) < STAFF_BOOKING_PERCENTAGE) {
+      appointmentIds.push(...(await sendConcurrentBookings(stack, customerId, random)));
     }
     await services.deliverWebhook({ messages: [message] });
   }
 
   const deliveries = random.shuffleItems(
     inboundMessages.flatMap(message =>
-      random.drawInteger(100) < REDELIVERY_PERCENTAGE ? [message, message] : [message],
+      random.generateInteger(100) < REDELIVERY_PERCENTAGE ? [message, message] : [message],
     ),
     2 * customerCount,
   );

@@ -19,7 +19,7 @@ export function buildApnsEnvironment(config: StackConfig): Record<string, string
   };
 }
 
-function findRefusal(
+function findRequestError(
   request: Request<{ token: string }>,
 ): { status: number; reason: string } | null {
   if (key.verifyToken(getBearerToken(request))?.iss !== TEAM_ID) {
@@ -49,9 +49,9 @@ export function createApnsRouter(): Router {
       response.json(listPayloads(params.token)),
     )
     .post('/apns/3/device/:token', (request, response) => {
-      const refusal = findRefusal(request);
-      if (refusal) {
-        return response.status(refusal.status).json({ reason: refusal.reason });
+      const requestError = findRequestError(request);
+      if (requestError) {
+        return response.status(requestError.status).json({ reason: requestError.reason });
       }
       payloadsByToken.set(request.params.token, [
         ...listPayloads(request.params.token),

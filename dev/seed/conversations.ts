@@ -145,8 +145,6 @@ export async function connectChannel(owner: SeededMember, accountId: string): Pr
   });
 }
 
-export const connectWhatsApp = connectChannel;
-
 /** Moves everything that happened in a conversation `ageMinutes` into the past. */
 async function backdateConversation(
   config: StackConfig,
@@ -176,7 +174,7 @@ async function backdateConversation(
 }
 
 /** Plays the conversation through the mock platform, so the server itself produces the data. */
-async function playConversation(
+async function simulateConversation(
   config: StackConfig,
   team: SampleTeam,
   sample: SampleConversation,
@@ -241,7 +239,7 @@ export async function seedConversations(config: StackConfig, team: SampleTeam): 
   const conversations = await Promise.all(
     SAMPLE_CONVERSATIONS.map(async (sample, index) => ({
       ...sample,
-      id: await playConversation(config, team, sample, `43660555014${index}`),
+      id: await simulateConversation(config, team, sample, `43660555014${index}`),
     })),
   );
 

@@ -49,13 +49,13 @@ export async function stopProcess(child: ChildProcess): Promise<void> {
 }
 
 export async function assertPortIsFree(port: number): Promise<void> {
-  const probe = createServer().listen(port, '127.0.0.1');
-  await once(probe, 'listening').catch(() => {
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening').catch(() => {
     throw new SetupError(
       `Port ${port} is in use: stop the program that uses it, or set DESKBELL_PORT_OFFSET=100.`,
     );
   });
-  await once(probe.close(), 'close');
+  await once(server.close(), 'close');
 }
 
 export async function startHttpServer(

@@ -10,17 +10,17 @@ import { buildAccount, buildMessage } from './builders';
 export class EchoSocketServer {
   readonly receivedCommands: ClientCommand[] = [];
   private readonly server: WebSocketServer;
-  private nextRefusalCode: string | undefined;
+  private nextErrorCode: string | undefined;
 
   constructor(httpServer: Server) {
     this.server = new WebSocketServer({ server: httpServer, path: '/ws' });
     this.server.on('connection', socket =>
-      socket.on('message', data => this.answerCommand(JSON.parse(String(data)))),
+      socket.on('message', data => this.handleCommand(JSON.parse(String(data)))),
     );
   }
 
-  refuseNextCommand(code: string): void {
-    this.nextRefusalCode = code;
+  rejectNextCommand(code: string): void {
+    this.nextErrorCode = code;
   }
 
   sendEvent(event: ServerEvent): void {
@@ -31,10 +31,10 @@ export class EchoSocketServer {
     this.server.clients.forEach(socket => socket.terminate());
   }
 
-  private answerCommand(command: ClientCommand): void {
+  private handleCommand(command: ClientCommand): void {
     const { clientId, conversationId, text } = command;
-    const code = this.nextRefusalCode;
-    this.nextRefusalCode = undefined;
+    const code = this.nextErrorCode;
+    this.nextErrorCode = undefined;
     this.receivedCommands.push(command);
     const message = buildMessage({
       id: `server-${clientId}`,

@@ -5,7 +5,7 @@ import { expect, test as baseTest } from '@playwright/test';
 
 import { createOwner } from '../../dev/seed/accounts';
 import type { SeededMember } from '../../dev/seed/accounts';
-import { connectWhatsApp } from '../../dev/seed/conversations';
+import { connectChannel } from '../../dev/seed/conversations';
 import { buildE2eConfig, REPOSITORY_ROOT } from '../../dev/stack/config';
 import { grantPlan } from '../../dev/stack/server';
 import { MockCustomer } from './MockCustomer';
@@ -47,7 +47,7 @@ export const test = baseTest.extend<Fixtures>({
   },
   customer: async ({ owner }, provide) => {
     const accountId = String(randomInt(10 ** 12, 10 ** 13));
-    await connectWhatsApp(owner, accountId);
+    await connectChannel(owner, accountId);
     await owner.api.post('/catalog-items', {
       name: { en: 'Haircut' },
       price: '30',

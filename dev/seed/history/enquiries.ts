@@ -72,53 +72,53 @@ const LAST_NAMES =
 function createRandomSource() {
   const modulus = 2 ** 31 - 1;
   let state = 20_240_917;
-  const drawFraction = () => (state = (state * 48_271) % modulus) / modulus;
-  const drawInteger = (min: number, max: number) =>
-    min + Math.floor(drawFraction() * (max - min + 1));
+  const generateFraction = () => (state = (state * 48_271) % modulus) / modulus;
+  const generateInteger = (min: number, max: number) =>
+    min + Math.floor(generateFraction() * (max - min + 1));
   /** A `skew` above 1 favours the first items. */
-  const drawItem = <Item>(items: Item[], skew = 1.6) =>
-    items[Math.floor(drawFraction() ** skew * items.length)] as Item;
-  return { drawFraction, drawInteger, drawItem };
+  const pickItem = <Item>(items: Item[], skew = 1.6) =>
+    items[Math.floor(generateFraction() ** skew * items.length)] as Item;
+  return { generateFraction, generateInteger, pickItem };
 }
 
 /** Generates the enquiries for each day until yesterday, oldest first. Demand grows over time. */
 export function generateEnquiries(catalog: CatalogItem[], timeZone: string): Enquiry[] {
-  const { drawFraction, drawInteger, drawItem } = createRandomSource();
+  const { generateFraction, generateInteger, pickItem } = createRandomSource();
   const items = SERVICES.flatMap(name => catalog.filter(item => item.name.en === name));
   const enquiries: Enquiry[] = [];
 
   for (let daysAgo = DAY_COUNT; daysAgo > 0; daysAgo--) {
     const date = moment.tz(timeZone).startOf('day').subtract(daysAgo, 'days');
-    const age = daysAgo / DAY_COUNT;
+    const ageFraction = daysAgo / DAY_COUNT;
     const openingTime = date.clone().hour(9).valueOf();
     const closingTime = date.clone().hour(18).valueOf();
     const freeTimes = { lena: openingTime, marco: openingTime, aylin: openingTime };
     const enquiryCount = Math.round(
-      (ENQUIRIES_BY_WEEKDAY[date.day()] ?? 0) * (1 - 0.4 * age + 0.3 * drawFraction()),
+      (ENQUIRIES_BY_WEEKDAY[date.day()] ?? 0) * (1 - 0.4 * ageFraction + 0.3 * generateFraction()),
     );
 
     for (let index = 0; index < enquiryCount; index++) {
-      const item = drawItem(items);
+      const item = pickItem(items);
       const specialist = BEAUTY_SERVICES.includes(item.name.en ?? '') ? 'aylin' : 'marco';
-      const memberName = drawFraction() < 0.25 ? 'lena' : specialist;
+      const memberName = generateFraction() < 0.25 ? 'lena' : specialist;
       const askedAt = date
         .clone()
-        .subtract(drawInteger(0, 2), 'days')
-        .hour(drawItem(ENQUIRY_HOURS))
-        .minute(drawInteger(0, 59))
+        .subtract(generateInteger(0, 2), 'days')
+        .hour(pickItem(ENQUIRY_HOURS))
+        .minute(generateInteger(0, 59))
         .valueOf();
-      const aiReplyAt = askedAt + (drawInteger(3, 8) + Math.round(6 * age)) * 1000;
-      const handoff = drawFraction() < 0.22 ? drawItem(HANDOFFS) : undefined;
-      const replyMinutes = drawInteger(1, { marco: 8, aylin: 12, lena: 18 }[memberName]);
+      const aiReplyAt = askedAt + (generateInteger(3, 8) + Math.round(6 * ageFraction)) * 1000;
+      const handoff = generateFraction() < 0.22 ? pickItem(HANDOFFS) : undefined;
+      const replyMinutes = generateInteger(1, { marco: 8, aylin: 12, lena: 18 }[memberName]);
       const enquiry: Enquiry = {
-        customerName: `${drawItem(FIRST_NAMES[specialist], 1)} ${drawItem(LAST_NAMES, 1)}`,
+        customerName: `${pickItem(FIRST_NAMES[specialist], 1)} ${pickItem(LAST_NAMES, 1)}`,
         item,
         memberName,
         askedAt,
         aiReplyAt,
         handoff,
         memberReplyAt:
-          handoff || drawFraction() < 0.35 ? aiReplyAt + replyMinutes * MINUTE_MS : undefined,
+          handoff || generateFraction() < 0.35 ? aiReplyAt + replyMinutes * MINUTE_MS : undefined,
       };
 
       const startAt = Math.max(
@@ -126,12 +126,13 @@ export function generateEnquiries(catalog: CatalogItem[], timeZone: string): Enq
         moment.utc(askedAt).startOf('hour').add(2, 'hours').valueOf(),
       );
       const endAt = startAt + Number(item.durationMin) * MINUTE_MS;
-      if (endAt > closingTime || drawFraction() < 0.15) {
-        enquiry.lostReason = drawItem(LOST_REASONS);
+      if (endAt > closingTime || generateFraction() < 0.15) {
+        enquiry.lostReason = pickItem(LOST_REASONS);
       } else {
         enquiry.appointmentStartAt = startAt;
-        enquiry.lostReason = drawFraction() < 0.05 + 0.06 * age ? 'No reply' : undefined;
-        freeTimes[memberName] = endAt + drawInteger(0, 2) * 30 * MINUTE_MS;
+        enquiry.lostReason =
+          generateFraction() < 0.05 + 0.06 * ageFraction ? 'No reply' : undefined;
+        freeTimes[memberName] = endAt + generateInteger(0, 2) * 30 * MINUTE_MS;
       }
       enquiries.push(enquiry);
     }

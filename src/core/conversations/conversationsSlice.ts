@@ -37,11 +37,11 @@ type ConversationsState = typeof initialState;
 function mergeConversations(state: ConversationsState, conversations: Conversation[]) {
   // An equal version can still differ in the fields that depend on time or workspace settings.
   const changedConversations = conversations.filter(conversation => {
-    const cached = state.entities[conversation.id];
+    const cachedConversation = state.entities[conversation.id];
     return (
-      !cached ||
-      (conversation.version >= cached.version &&
-        JSON.stringify(conversation) !== JSON.stringify(cached))
+      !cachedConversation ||
+      (conversation.version >= cachedConversation.version &&
+        JSON.stringify(conversation) !== JSON.stringify(cachedConversation))
     );
   });
   adapter.setMany(state, changedConversations);

@@ -16,8 +16,8 @@ function compareMessages(left: Message, right: Message): number {
 
 function mergeMessage(state: MessagesState, message: Message) {
   const thread = state[message.conversationId] ?? [];
-  const cached = thread.find(({ id }) => id === message.id);
-  if (!cached || cached.version < message.version) {
+  const cachedMessage = thread.find(({ id }) => id === message.id);
+  if (!cachedMessage || cachedMessage.version < message.version) {
     state[message.conversationId] = [message, ...thread.filter(({ id }) => id !== message.id)].sort(
       compareMessages,
     );

@@ -7,7 +7,7 @@ import type { Notification } from '../api';
 import { refreshAccount } from '../session/sessionThunks';
 import { serverEventReceived, syncCompleted } from './realtimeActions';
 
-const UNCACHED = { subscribe: false, forceRefetch: true };
+const UNCACHED_QUERY_OPTIONS = { subscribe: false, forceRefetch: true };
 
 export const reconnectRealtime =
   (): AppThunk<void> =>
@@ -42,11 +42,14 @@ export const runCatchUpSync = (): AppThunk => async (dispatch, getState) => {
   const { syncCursor, ids: cachedIds } = getState().conversations;
   dispatch(refreshAccount());
   let sync = await dispatch(
-    api.endpoints.syncConversations.initiate({ cursor: syncCursor ?? undefined }, UNCACHED),
+    api.endpoints.syncConversations.initiate(
+      { cursor: syncCursor ?? undefined },
+      UNCACHED_QUERY_OPTIONS,
+    ),
   ).unwrap();
   if (sync.isReset) {
     const { items } = await dispatch(
-      api.endpoints.listConversations.initiate({}, UNCACHED),
+      api.endpoints.listConversations.initiate({}, UNCACHED_QUERY_OPTIONS),
     ).unwrap();
     sync = {
       ...sync,

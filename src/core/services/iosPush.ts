@@ -40,7 +40,9 @@ export function createIosPush(): PushService {
   const tokens = createEmitter<string>();
   const messages = createEmitter<Notification>();
   library.addPushTokenListener(({ data }) => tokens.emit(data));
-  library.addNotificationReceivedListener(received => forwardPayload(received, messages.emit));
+  library.addNotificationReceivedListener(notification =>
+    forwardPayload(notification, messages.emit),
+  );
 
   return {
     async register() {

@@ -69,7 +69,9 @@ export function createNativeNotifications(): NotificationService {
       if (Platform.OS === 'ios') {
         unsubscribeCallbacks.push(subscribeToRemotePresses(listener));
       } else {
-        notifee.getInitialNotification().then(initial => emitPress(initial?.notification));
+        notifee
+          .getInitialNotification()
+          .then(initialPress => emitPress(initialPress?.notification));
       }
       return () => unsubscribeCallbacks.forEach(unsubscribe => unsubscribe());
     },

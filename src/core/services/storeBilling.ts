@@ -12,7 +12,7 @@ interface StoreBillingModule {
     isDowngrade: boolean,
   ): Promise<{ status: 'purchased'; receipt: string } | { status: 'cancelled' | 'pending' }>;
   getCurrentPurchase(): Promise<{ productId: string; receipt: string } | null>;
-  synchronize(): Promise<void>;
+  syncPurchases(): Promise<void>;
 }
 
 const PLAN_SEAT_COUNTS = [1, 3, 5, 10];
@@ -55,7 +55,7 @@ export function createStoreBilling(): BillingService {
         ? { status: 'purchased', receipt: { store, receipt: result.receipt } }
         : result;
     },
-    restore: () => nativeModule.synchronize().then(getCurrentReceipt),
+    restore: () => nativeModule.syncPurchases().then(getCurrentReceipt),
     status: getCurrentReceipt,
     openManagement: () => Linking.openURL(MANAGEMENT_URLS[store]),
   };

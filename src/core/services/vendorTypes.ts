@@ -9,7 +9,7 @@ export interface Plan {
   currency: string;
 }
 
-export type PurchaseResult =
+type PurchaseResult =
   { status: 'purchased'; receipt: PurchaseReceipt } | { status: 'cancelled' | 'pending' };
 
 /** The phone's app store. Only the server decides what a receipt is worth. */

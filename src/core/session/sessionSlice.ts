@@ -6,7 +6,7 @@ import { connectionChanged } from '../realtime/realtimeActions';
 import type { ConnectionStatus } from '../realtime/RealtimeClient';
 import { notificationPermissionChecked, sessionEnded, sessionStarted } from './sessionActions';
 
-export interface SessionState {
+interface SessionState {
   status: 'restoring' | 'signedOut' | 'expired' | 'signedIn';
   token: string | null;
   account: Account | null;

@@ -16,22 +16,22 @@ interface PendingConfirmation extends Confirmation {
 export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
   const { t } = useTranslation();
   const colors = useColors();
-  const [pending, setPending] = useState<PendingConfirmation | null>(null);
+  const [pendingConfirmation, setPendingConfirmation] = useState<PendingConfirmation | null>(null);
 
   const requestConfirmation = useCallback((confirmation: Confirmation) => {
     Keyboard.dismiss();
-    return new Promise<boolean>(resolve => setPending({ ...confirmation, resolve }));
+    return new Promise<boolean>(resolve => setPendingConfirmation({ ...confirmation, resolve }));
   }, []);
 
   const handleAnswer = (isConfirmed: boolean) => {
-    pending?.resolve(isConfirmed);
-    setPending(null);
+    pendingConfirmation?.resolve(isConfirmed);
+    setPendingConfirmation(null);
   };
 
   return (
     <ConfirmationContext value={requestConfirmation}>
       {children}
-      {pending && (
+      {pendingConfirmation && (
         <Portal>
           <Dialog
             visible
@@ -39,18 +39,18 @@ export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ childr
             style={[styles.dialog, { backgroundColor: colors.surfaceRaised }]}>
             <View role="alertdialog" style={styles.content}>
               <Text role="heading" variant="titleLarge">
-                {pending.title}
+                {pendingConfirmation.title}
               </Text>
               <Text color="textSecondary" style={styles.message}>
-                {pending.message}
+                {pendingConfirmation.message}
               </Text>
               <Button
-                label={pending.confirmLabel}
-                variant={pending.isDestructive ? 'destructive' : 'filled'}
+                label={pendingConfirmation.confirmLabel}
+                variant={pendingConfirmation.isDestructive ? 'destructive' : 'filled'}
                 onPress={() => handleAnswer(true)}
               />
               <Button
-                label={pending.cancelLabel ?? t('cancel')}
+                label={pendingConfirmation.cancelLabel ?? t('cancel')}
                 variant="text"
                 onPress={() => handleAnswer(false)}
               />

@@ -32,10 +32,10 @@ export function getLocalizedText(
 
 /** Ignores letter case and accents. */
 export function matchesSearch(text: string, search: string): boolean {
-  const foldText = (value: string) =>
+  const normalizeText = (value: string) =>
     value
       .normalize('NFKD')
       .replace(/[\u0300-\u036f]/g, '')
       .toLowerCase();
-  return foldText(text).includes(foldText(search.trim()));
+  return normalizeText(text).includes(normalizeText(search.trim()));
 }

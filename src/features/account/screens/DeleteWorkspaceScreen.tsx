@@ -16,7 +16,7 @@ export const DeleteWorkspaceScreen: React.FC = () => {
   const { billing } = useServices();
   const { name } = useWorkspace();
   const { showSuccess } = useToast();
-  const mayStillBeBilled = useGetSubscriptionQuery().data?.willRenew !== false;
+  const isBillingWarningVisible = useGetSubscriptionQuery().data?.willRenew !== false;
   const [deleteWorkspace] = useDeleteWorkspaceMutation();
   const form = useForm({ defaultValues: { confirmation: '' } });
   const handleSubmit = useFormSubmit(form, async () => {
@@ -37,7 +37,7 @@ export const DeleteWorkspaceScreen: React.FC = () => {
           title={t('warningTitle')}
           message={t('warningMessage')}
         />
-        {mayStillBeBilled && (
+        {isBillingWarningVisible && (
           <Banner
             tone="warning"
             icon="credit-card-outline"

@@ -70,7 +70,9 @@ export function buildGridColumn(
     appointment,
     indentLevel: appointments
       .slice(0, index)
-      .filter(earlier => Date.parse(earlier.end) > Date.parse(appointment.start)).length,
+      .filter(
+        earlierAppointment => Date.parse(earlierAppointment.end) > Date.parse(appointment.start),
+      ).length,
   }));
   return { date, ownerId, blocks, openRanges: agenda.openPeriods.filter(isInColumn).map(toRange) };
 }

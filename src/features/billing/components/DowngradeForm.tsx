@@ -50,14 +50,15 @@ export const DowngradeForm: React.FC<DowngradeFormProps> = ({ seats, selection }
       : showFailure(t('downgrade.limit'));
   };
   const handleChannelsChange = (ids: string[]) => {
-    const selected = channels.filter(channel => ids.includes(channel.id));
-    const isWithinLimit = selected.every(
-      ({ platform }) => selected.filter(other => other.platform === platform).length <= seats,
+    const selectedChannels = channels.filter(channel => ids.includes(channel.id));
+    const isWithinLimit = selectedChannels.every(
+      ({ platform }) =>
+        selectedChannels.filter(other => other.platform === platform).length <= seats,
     );
     return isWithinLimit
       ? form.setValue(
           'retainedChannelIds',
-          selected.map(channel => channel.id),
+          selectedChannels.map(channel => channel.id),
           { shouldDirty: true },
         )
       : showFailure(t('downgrade.limit'));

@@ -65,11 +65,11 @@ export const PaywallScreen: React.FC<ScreenProps<'Paywall'>> = ({ navigation }) 
       </PaywallLayout>
     );
   }
-  const hadPlan = planSeats > 0;
+  const hasPurchasedPlan = planSeats > 0;
   return (
     <PaywallLayout
-      title={hadPlan ? t('paywall.renewTitle') : t('paywall.title')}
-      introduction={hadPlan ? t('paywall.ended') : undefined}
+      title={hasPurchasedPlan ? t('paywall.renewTitle') : t('paywall.title')}
+      introduction={hasPurchasedPlan ? t('paywall.ended') : undefined}
       footer={
         <>
           {selectedSeats < planSeats && (
@@ -90,7 +90,7 @@ export const PaywallScreen: React.FC<ScreenProps<'Paywall'>> = ({ navigation }) 
           <StoreLinks />
         </>
       }>
-      {!hadPlan && (
+      {!hasPurchasedPlan && (
         <View style={styles.benefits}>
           {BENEFITS.map(({ name, icon, tone }) => (
             <Row key={name}>

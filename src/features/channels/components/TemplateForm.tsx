@@ -50,13 +50,21 @@ export const TemplateForm: React.FC<TemplateFormProps> = ({
   });
   const [isSubmitted, setIsSubmitted] = useState(false);
   const options = selectTranslations(templates, [language, defaultLang]);
-  const selected = options.filter(isSendable).find(({ name }) => name === (selectedName ?? name));
-  const parameters = selected ? listParameters(selected) : [];
+  const selectedTemplate = options
+    .filter(isSendable)
+    .find(({ name }) => name === (selectedName ?? name));
+  const parameters = selectedTemplate ? listParameters(selectedTemplate) : [];
 
   const handleSubmit = () => {
     setIsSubmitted(true);
-    if (selected && parameters.every(({ component, name }) => values[component][name]?.trim())) {
-      onSubmit({ text: fillTemplate(selected, values), template: { id: selected.id, values } });
+    if (
+      selectedTemplate &&
+      parameters.every(({ component, name }) => values[component][name]?.trim())
+    ) {
+      onSubmit({
+        text: fillTemplate(selectedTemplate, values),
+        template: { id: selectedTemplate.id, values },
+      });
     }
   };
 
@@ -71,7 +79,7 @@ export const TemplateForm: React.FC<TemplateFormProps> = ({
           <TemplateOption
             key={template.name}
             template={template}
-            isSelected={template === selected}
+            isSelected={template === selectedTemplate}
             onSelect={() => {
               setSelectedName(template.name);
               setIsSubmitted(false);
@@ -103,7 +111,7 @@ export const TemplateForm: React.FC<TemplateFormProps> = ({
           </TemplateOption>
         ))}
       </ScrollView>
-      <Button label={t('templates.send')} isDisabled={!selected} onPress={handleSubmit} />
+      <Button label={t('templates.send')} isDisabled={!selectedTemplate} onPress={handleSubmit} />
     </>
   );
 };

@@ -4,7 +4,7 @@ export type MessageTemplate = PageMessageTemplate['items'][number];
 
 export const TEMPLATE_COMPONENTS = ['header', 'body'] as const;
 
-export type TemplateComponent = (typeof TEMPLATE_COMPONENTS)[number];
+type TemplateComponent = (typeof TEMPLATE_COMPONENTS)[number];
 export type ParameterValues = Record<TemplateComponent, Record<string, string>>;
 
 /** The parts at odd indexes are parameter names. */
@@ -54,6 +54,7 @@ export function selectTranslations(
         rankLanguage(left) - rankLanguage(right),
     )
     .filter(
-      (template, index, sorted) => sorted.findIndex(({ name }) => name === template.name) === index,
+      (template, index, sortedTemplates) =>
+        sortedTemplates.findIndex(({ name }) => name === template.name) === index,
     );
 }

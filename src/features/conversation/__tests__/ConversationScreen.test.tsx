@@ -36,7 +36,7 @@ async function sendReply(text) {
 
 it('shows why the server refused a message', async () => {
   const backend = await openConversation();
-  backend.socketServer.refuseNextCommand('window_closed');
+  backend.socketServer.rejectNextCommand('window_closed');
 
   await sendReply('Still interested?');
 
@@ -47,7 +47,7 @@ it('shows why the server refused a message', async () => {
 
 it('retries a refused message with the same client id', async () => {
   const { socketServer } = await openConversation();
-  socketServer.refuseNextCommand('channel_disconnected');
+  socketServer.rejectNextCommand('channel_disconnected');
   await sendReply('Still interested?');
 
   await pressByRole('button', 'Retry');
@@ -66,7 +66,7 @@ it('shows when a paused AI resumes, in the workspace time zone', async () => {
 
 it('offers templates for a text that arrived after the window closed', async () => {
   const { socketServer } = await openConversation();
-  socketServer.refuseNextCommand('window_closed');
+  socketServer.rejectNextCommand('window_closed');
   await sendReply('Still interested?');
 
   await pressByRole('button', 'Use a template instead');

@@ -83,7 +83,7 @@ export const Composer: React.FC<ComposerProps> = ({
     );
   }
   const hasContent = text.trim() !== '' || upload !== undefined;
-  const awaitsPerson =
+  const isHumanReplyPending =
     conversation.isUrgent ||
     (conversation.lastMessageAuthor === 'customer' && conversation.aiState.status !== 'on');
   const closedWindowAction =
@@ -105,7 +105,7 @@ export const Composer: React.FC<ComposerProps> = ({
           onSelect={handleQuickReply}
         />
       )}
-      {isOpen && awaitsPerson && !hasContent && !isNote && !isPickerOpen && (
+      {isOpen && isHumanReplyPending && !hasContent && !isNote && !isPickerOpen && (
         <SuggestReply
           conversationId={conversation.id}
           onSuggest={suggestion => updateDraft({ text: suggestion })}

@@ -7,7 +7,7 @@ import type { PickedFile } from '@core/services/types';
 import { useAppDispatch } from '@core/storeHooks';
 import { useErrorMessages, useToast } from '@shared/hooks';
 
-import { findFileRefusal } from '../services/files';
+import { findFileError } from '../services/files';
 
 export interface Upload {
   file: PickedFile;
@@ -33,9 +33,9 @@ export function useAttachmentUpload({ id, platform }: Conversation) {
 
   /** Resolves with undefined if the file is refused or removed, or its upload fails. */
   const startUpload = async (file: PickedFile, durationMs?: number) => {
-    const refusal = limits && findFileRefusal(file, limits.items);
-    if (refusal) {
-      showFailure(describeCode(refusal.code, refusal.details));
+    const fileError = limits && findFileError(file, limits.items);
+    if (fileError) {
+      showFailure(describeCode(fileError.code, fileError.details));
       return undefined;
     }
     const updateUpload = (changes: Partial<Upload>) =>

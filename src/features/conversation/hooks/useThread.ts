@@ -35,7 +35,7 @@ function buildThreadItems(messages: Message[], outboxEntries: OutboxEntry[]): Th
 }
 
 /** Returns whether `older` reaches `newest`, so that no message lies between them. */
-function areConnected(newest: Message[], older: Message[]): boolean {
+function areContiguous(newest: Message[], older: Message[]): boolean {
   return newest.some(({ id }) => id === older[0]?.id);
 }
 
@@ -50,20 +50,21 @@ export function useThread(conversationId: string, anchorId: string | undefined) 
   );
   const [fetchPage, olderPageQuery] = useLazyListMessagesQuery();
 
-  const around = useMessagesAround(conversationId, anchorId);
+  const anchorRange = useMessagesAround(conversationId, anchorId);
   const hasGap =
-    around.messages !== undefined && !areConnected(cachedMessages ?? [], around.messages);
+    anchorRange.messages !== undefined &&
+    !areContiguous(cachedMessages ?? [], anchorRange.messages);
 
   const items = useMemo(() => {
     const newestMessages = hasGap ? [] : (cachedMessages ?? []);
-    const olderMessages = (around.messages ?? []).filter(
+    const olderMessages = (anchorRange.messages ?? []).filter(
       message => !newestMessages.some(({ id }) => id === message.id),
     );
     return buildThreadItems(
       [...newestMessages, ...olderMessages],
       outbox.filter(entry => !hasGap && entry.command.conversationId === conversationId),
     );
-  }, [around.messages, cachedMessages, conversationId, hasGap, outbox]);
+  }, [anchorRange.messages, cachedMessages, conversationId, hasGap, outbox]);
 
   // A refetched first page replaces the older pages, so paging continues from the latest response.
   const isOlderPageLatest =
@@ -76,13 +77,14 @@ export function useThread(conversationId: string, anchorId: string | undefined) 
     }
   };
 
-  const isLocatingAnchor = anchorId !== undefined && (around.isLoading || firstPageQuery.isLoading);
+  const isLocatingAnchor =
+    anchorId !== undefined && (anchorRange.isLoading || firstPageQuery.isLoading);
   const hasData = !isLocatingAnchor && (items.length > 0 || firstPageQuery.data !== undefined);
   return {
     threadQuery: { ...firstPageQuery, data: hasData ? items : undefined },
     /** Set while newer messages exist than those shown. */
-    newestLoadedId: hasGap ? around.messages?.[0]?.id : undefined,
-    loadOlderMessages: around.messages ? around.loadOlderMessages : loadOlderMessages,
-    isLoadingOlder: around.isLoadingOlder || olderPageQuery.isFetching,
+    newestLoadedId: hasGap ? anchorRange.messages?.[0]?.id : undefined,
+    loadOlderMessages: anchorRange.messages ? anchorRange.loadOlderMessages : loadOlderMessages,
+    isLoadingOlder: anchorRange.isLoadingOlder || olderPageQuery.isFetching,
   };
 }

@@ -5,7 +5,7 @@ export const BYTES_PER_KILOBYTE = 1024;
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
 /** Applies the server's limits before the upload, with the server's error codes. */
-export function findFileRefusal(
+export function findFileError(
   { mimeType, sizeBytes = 0 }: PickedFile,
   limits: PageAttachmentLimit['items'],
 ): { code: string; details: Record<string, string> } | undefined {

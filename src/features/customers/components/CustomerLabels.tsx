@@ -45,7 +45,10 @@ export const CustomerLabels: React.FC<CustomerLabelsProps> = ({
 
   const saveChange = (change: Partial<Pick<Customer, 'leadScore' | 'scoreOverride' | 'tags'>>) => {
     const patch = dispatch(
-      api.util.updateQueryData('getCustomer', { id }, cached => ({ ...cached, ...change })),
+      api.util.updateQueryData('getCustomer', { id }, cachedCustomer => ({
+        ...cachedCustomer,
+        ...change,
+      })),
     );
     updateCustomer({ id, updateCustomerRequest: change })
       .unwrap()

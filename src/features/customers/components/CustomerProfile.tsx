@@ -24,7 +24,7 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
   const otherPlatforms = Object.entries(PLATFORMS).filter(
     ([platform]) => platform in handles && !(platform === 'whatsapp' && formattedPhone),
   );
-  const facts = [
+  const detailTexts = [
     CUSTOMER_LANGUAGES[customer.language] ?? customer.language,
     visitCount > 0 && t('visitCount', { count: visitCount }),
     Number(totalSpent) > 0 &&
@@ -72,7 +72,7 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
           )}
         </Row>
         <Text variant="label" color="textSecondary">
-          {facts.filter(Boolean).join(' · ')}
+          {detailTexts.filter(Boolean).join(' · ')}
         </Text>
       </View>
     </Row>

@@ -32,7 +32,7 @@ export const CustomersScreen: React.FC = () => {
   const { data: counts } = useCountCustomersQuery();
   const customerSheet = useSheetState();
   const dealSheet = useSheetState<Customer>();
-  const showsPeople = segment === 'people';
+  const isCustomerListVisible = segment === 'people';
 
   const actions = (
     <>
@@ -66,7 +66,7 @@ export const CustomersScreen: React.FC = () => {
           },
         ]}
       />
-      {showsPeople ? (
+      {isCustomerListVisible ? (
         <IconButton
           variant="tonal"
           icon="account-plus-outline"
@@ -95,7 +95,7 @@ export const CustomersScreen: React.FC = () => {
               value={segment}
               onChange={setSegment}
             />
-            {showsPeople && (
+            {isCustomerListVisible && (
               <SearchBar
                 value={searchText}
                 placeholder={
@@ -107,7 +107,7 @@ export const CustomersScreen: React.FC = () => {
           </View>
         </>
       }>
-      {showsPeople ? (
+      {isCustomerListVisible ? (
         <CustomerList
           searchText={searchText}
           counts={counts}

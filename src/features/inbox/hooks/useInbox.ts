@@ -73,16 +73,18 @@ export function useInbox(view: InboxView) {
   const nextCursor = pageQuery.currentData?.nextCursor;
   // Cached rows beyond the loaded pages can have gaps between them, so they show only offline.
   const loadedPage = lastPage.cursor ? pageQuery.data : pageQuery.currentData;
-  const lastLoaded = loadedPage?.nextCursor && !isOffline ? loadedPage.items.at(-1) : undefined;
+  const lastLoadedConversation =
+    loadedPage?.nextCursor && !isOffline ? loadedPage.items.at(-1) : undefined;
 
   const conversations = useMemo(
     () =>
       cachedConversations.filter(
         conversation =>
           matchesView(conversation, view, user) &&
-          (!lastLoaded || compareConversations(conversation, lastLoaded) <= 0),
+          (!lastLoadedConversation ||
+            compareConversations(conversation, lastLoadedConversation) <= 0),
       ),
-    [cachedConversations, lastLoaded, user, view],
+    [cachedConversations, lastLoadedConversation, user, view],
   );
   const hasData =
     conversations.length > 0 || pageQuery.currentData !== undefined || (hasSynced && isOffline);

@@ -13,7 +13,7 @@ export function usePushRegistration(): void {
   const dispatch = useAppDispatch();
   const { notifications, push } = useServices();
   const { pushEnabled } = useAccount().user;
-  const hasHadPlan = useWorkspace().planSeats > 0;
+  const hasPurchasedPlan = useWorkspace().planSeats > 0;
   const isGranted = useAppSelector(state => state.session.isNotificationPermissionGranted);
   const isOnline = useAppSelector(state => state.session.connectionStatus === 'online');
   const [token, setToken] = useState<string>();
@@ -21,10 +21,10 @@ export function usePushRegistration(): void {
 
   // The system asks only once, so the prompt must not cover a new owner's Paywall.
   useEffect(() => {
-    if (pushEnabled && hasHadPlan) {
+    if (pushEnabled && hasPurchasedPlan) {
       notifications.requestPermission().then(notificationPermissionChecked).then(dispatch);
     }
-  }, [dispatch, hasHadPlan, notifications, pushEnabled]);
+  }, [dispatch, hasPurchasedPlan, notifications, pushEnabled]);
 
   useForegroundEffect(
     useCallback(

@@ -32,7 +32,7 @@ export const KanbanColumn: React.FC<KanbanColumnProps> = ({
   const { t } = useTranslation('pipeline');
   const colors = useColors();
   const { formatMoney } = useFormatters();
-  const restingColor = useIsDarkTheme() ? colors.background : colors.outlineVariant;
+  const defaultColor = useIsDarkTheme() ? colors.background : colors.outlineVariant;
   return (
     <View
       role="group"
@@ -40,7 +40,7 @@ export const KanbanColumn: React.FC<KanbanColumnProps> = ({
       style={[
         styles.column,
         {
-          backgroundColor: isDropTarget ? colors.primaryContainer : restingColor,
+          backgroundColor: isDropTarget ? colors.primaryContainer : defaultColor,
           borderColor: isDropTarget ? colors.primary : colors.outlineVariant,
         },
       ]}>

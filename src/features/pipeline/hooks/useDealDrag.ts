@@ -31,7 +31,11 @@ export function useDealDrag(columnCount: number, onDrop: (deal: Deal, target: Dr
   const boardRef = useRef<ComponentRef<typeof View>>(null);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const viewport = useRef({ x: 0, y: 0, width: 0, height: 0, scrollOffset: 0 }).current;
-  const gesture = useRef<{ start: DragEvent; latest: DragEvent; target: DropTarget | null }>(null);
+  const gesture = useRef<{
+    startEvent: DragEvent;
+    latestEvent: DragEvent;
+    target: DropTarget | null;
+  }>(null);
   const cardPosition = useSharedValue<Point>({ x: 0, y: 0 });
   const [draggedDeal, setDraggedDeal] = useState<Deal | null>(null);
   const [dropTarget, setDropTarget] = useState<DropTarget | null>(null);
@@ -41,16 +45,16 @@ export function useDealDrag(columnCount: number, onDrop: (deal: Deal, target: Dr
     [viewport],
   );
 
-  const followPointer = useCallback(
+  const updateDropTarget = useCallback(
     (event: DragEvent) => {
       if (!gesture.current) {
         return;
       }
-      const { start, target: previousTarget } = gesture.current;
+      const { startEvent, target: previousTarget } = gesture.current;
       const pointer = toBoardPoint(event);
       const target = findDropTarget(pointer, viewport, columnCount);
-      gesture.current = { start, latest: event, target };
-      cardPosition.set({ x: pointer.x - start.x, y: pointer.y - start.y });
+      gesture.current = { startEvent, latestEvent: event, target };
+      cardPosition.set({ x: pointer.x - startEvent.x, y: pointer.y - startEvent.y });
       if (target !== previousTarget) {
         haptics.playSelection();
         setDropTarget(target);
@@ -67,29 +71,30 @@ export function useDealDrag(columnCount: number, onDrop: (deal: Deal, target: Dr
       if (typeof gesture.current?.target !== 'number') {
         return;
       }
-      const { start, latest } = gesture.current;
-      const offset = computeAutoScrollOffset(toBoardPoint(latest), viewport, columnCount);
-      const hasMoved = Math.abs(latest.absoluteX - start.absoluteX) >= MIN_AUTO_SCROLL_DISTANCE;
+      const { startEvent, latestEvent } = gesture.current;
+      const offset = computeAutoScrollOffset(toBoardPoint(latestEvent), viewport, columnCount);
+      const hasMoved =
+        Math.abs(latestEvent.absoluteX - startEvent.absoluteX) >= MIN_AUTO_SCROLL_DISTANCE;
       if (hasMoved && offset !== viewport.scrollOffset) {
         viewport.scrollOffset = offset;
         scrollViewRef.current?.scrollTo({ x: offset, animated: false });
-        followPointer(latest);
+        updateDropTarget(latestEvent);
       }
     }, FRAME_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, [columnCount, draggedDeal, followPointer, toBoardPoint, viewport]);
+  }, [columnCount, draggedDeal, updateDropTarget, toBoardPoint, viewport]);
 
   const dragHandlers: DragHandlers = {
     onDragStart(deal, event) {
-      gesture.current = { start: event, latest: event, target: null };
+      gesture.current = { startEvent: event, latestEvent: event, target: null };
       haptics.playMediumImpact();
       setDraggedDeal(deal);
       boardRef.current?.measureInWindow((x, y, width, height) => {
         Object.assign(viewport, { x, y, width, height });
-        followPointer(event);
+        updateDropTarget(event);
       });
     },
-    onDragMove: followPointer,
+    onDragMove: updateDropTarget,
     onDragEnd(deal, isCancelled) {
       const target = gesture.current?.target ?? null;
       gesture.current = null;

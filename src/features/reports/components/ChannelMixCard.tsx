@@ -24,7 +24,7 @@ export const ChannelMixCard: React.FC<ReportSectionProps> = ({ report, onRecords
   const totalCount = report.conversationCount;
   const { channels } = report;
   const arcLengthPerConversation = CIRCUMFERENCE / totalCount;
-  const countPreceding = (index: number) =>
+  const countPrecedingConversations = (index: number) =>
     channels.slice(0, index).reduce((sum, channel) => sum + channel.conversationCount, 0);
   const arcGap = channels.length > 1 ? 2 : 0;
 
@@ -52,7 +52,7 @@ export const ChannelMixCard: React.FC<ReportSectionProps> = ({ report, onRecords
                     Math.max(conversationCount * arcLengthPerConversation - arcGap, 1),
                     CIRCUMFERENCE,
                   ]}
-                  strokeDashoffset={-countPreceding(index) * arcLengthPerConversation}
+                  strokeDashoffset={-countPrecedingConversations(index) * arcLengthPerConversation}
                 />
               ))}
             </Svg>
