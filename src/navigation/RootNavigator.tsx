@@ -1,7 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
 import { Portal } from 'react-native-paper';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppSelector } from '@core/storeHooks';
 import { accountScreens } from '@features/account';
@@ -26,8 +28,12 @@ import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
 import type { RootState } from '@store/types';
 
-import { ScreenErrorBoundary } from './ScreenErrorBoundary';
+import { renderScreenLayout, ScreenErrorBoundary } from './ScreenErrorBoundary';
 import { WorkspaceRoot } from './WorkspaceRoot';
+
+interface RootNavigatorProps {
+  initialState?: InitialState;
+}
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
@@ -52,10 +58,6 @@ const workspaceScreens: ScreenRegistry = {
   ...teamScreens,
 };
 
-const renderScreenLayout = ({ children }: React.PropsWithChildren) => (
-  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-);
-
 /** The first screen of each registry is its initial route. */
 function selectScreens({ session }: RootState): ScreenRegistry | null {
   if (session.account) {
@@ -64,28 +66,35 @@ function selectScreens({ session }: RootState): ScreenRegistry | null {
   return session.status === 'restoring' ? null : signedOutScreens;
 }
 
-export const RootNavigator: React.FC = () => {
+export const RootNavigator: React.FC<RootNavigatorProps> = ({ initialState }) => {
   const screens = useAppSelector(selectScreens);
   const { background } = useColors();
   const baseTheme = useIsDarkTheme() ? DarkTheme : DefaultTheme;
+  const animation = useReducedMotion() ? 'fade' : 'default';
 
   if (!screens) {
     return null;
   }
   return (
-    <NavigationContainer theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-      {/* Sheets render here, so that their content can navigate. */}
-      <Portal.Host>
-        <Stack.Navigator screenLayout={renderScreenLayout} screenOptions={{ headerShown: false }}>
-          {Object.entries(screens).map(([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name as keyof RootRoutes}
-              component={component as React.FC}
-            />
-          ))}
-        </Stack.Navigator>
-      </Portal.Host>
+    <NavigationContainer
+      initialState={initialState}
+      theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
+      {/* Sheets render in this host, outside their screen, so it has its own error boundary. */}
+      <ScreenErrorBoundary>
+        <Portal.Host>
+          <Stack.Navigator
+            screenLayout={renderScreenLayout}
+            screenOptions={{ headerShown: false, animation }}>
+            {Object.entries(screens).map(([name, component]) => (
+              <Stack.Screen
+                key={name}
+                name={name as keyof RootRoutes}
+                component={component as React.FC}
+              />
+            ))}
+          </Stack.Navigator>
+        </Portal.Host>
+      </ScreenErrorBoundary>
     </NavigationContainer>
   );
 };

@@ -40,3 +40,8 @@ export class ScreenErrorBoundary extends React.Component<
     );
   }
 }
+
+/** A navigator's `screenLayout`. */
+export const renderScreenLayout = ({ children }: React.PropsWithChildren) => (
+  <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+);

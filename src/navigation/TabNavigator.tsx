@@ -10,6 +10,7 @@ import { ReportsScreen } from '@features/reports';
 import { SettingsScreen } from '@features/settings';
 import type { TabRoutes } from '@shared/types/navigation';
 
+import { renderScreenLayout } from './ScreenErrorBoundary';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -20,7 +21,10 @@ export const TabNavigator: React.FC = () => {
   const { data: counts } = useCountConversationsQuery({});
   useAgendaPrefetch();
   return (
-    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator
+      tabBar={renderTabBar}
+      screenLayout={renderScreenLayout}
+      screenOptions={{ headerShown: false }}>
       <Tab.Screen name="Inbox" component={InboxScreen} options={{ tabBarBadge: counts?.unread }} />
       <Tab.Screen name="Customers" component={CustomersScreen} />
       <Tab.Screen name="Agenda" component={AgendaScreen} />

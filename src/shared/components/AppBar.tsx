@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MIN_TOUCH_TARGET, SPACING } from '../constants';
+import { FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../constants';
 import { BackButton } from './BackButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -17,7 +17,12 @@ export const AppBar: React.FC<AppBarProps> = ({ title, leading = <BackButton />,
   <Row style={styles.bar}>
     <Row style={styles.side}>{leading}</Row>
     {typeof title === 'string' ? (
-      <Text role="heading" variant="title" numberOfLines={1} style={styles.title}>
+      <Text
+        role="heading"
+        variant="title"
+        numberOfLines={1}
+        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}
+        style={styles.title}>
         {title}
       </Text>
     ) : (

@@ -1,13 +1,7 @@
-import React, { useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import React, { useContext, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  BackHandler,
-  Keyboard,
-  Pressable,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { Portal } from 'react-native-paper';
@@ -19,8 +13,14 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MOTION, RADII, SHADOWS, SPACING } from '../constants';
-import { useColors } from '../hooks';
+import { FONT_SCALE, MOTION, RADII, SHADOWS, SPACING } from '../constants';
+import {
+  SheetDirtyStateContext,
+  useBackHandler,
+  useColors,
+  useDiscardConfirmation,
+} from '../hooks';
+import { FieldGroup } from './FieldGroup';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -34,9 +34,10 @@ interface BottomSheetProps extends React.PropsWithChildren {
 
 const DISMISS_DRAG_DISTANCE = 80;
 
-/** Content that can exceed the screen needs its own ScrollView. */
+/** Content that can exceed the screen needs a `SheetScrollView` or a list. */
 export const BottomSheet: React.FC<BottomSheetProps> = props => {
   const [isMounted, setIsMounted] = useState(props.isVisible);
+  const screenNavigation = useContext(NavigationContext);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -48,7 +49,9 @@ export const BottomSheet: React.FC<BottomSheetProps> = props => {
 
   return props.isVisible || isMounted ? (
     <Portal>
-      <SheetLayout {...props} />
+      <NavigationContext value={screenNavigation}>
+        <SheetLayout {...props} />
+      </NavigationContext>
     </Portal>
   ) : null;
 };
@@ -64,6 +67,9 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const screenNavigation = useContext(NavigationContext);
+  const confirmDiscard = useDiscardConfirmation();
+  const [isDirty, setIsDirty] = useState(false);
   const offset = useSharedValue(height);
   const sheetStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
@@ -75,20 +81,29 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
     offset.set(withTiming(isVisible ? 0 : height, { duration, easing: Easing.out(Easing.cubic) }));
   }, [height, isVisible, offset]);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+  const handleDismiss = async () => {
+    if (!isDirty || (await confirmDiscard())) {
       onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+    }
+  };
+  useBackHandler(isVisible, handleDismiss);
+
+  // A notification or a link can open another screen, which the sheet would cover.
+  useEffect(
+    () => (isVisible && !isDirty ? screenNavigation?.addListener('blur', onClose) : undefined),
+    [isDirty, isVisible, onClose, screenNavigation],
+  );
 
   const dragGesture = usePanGesture({
     runOnJS: true,
     activeOffsetY: SPACING.sm,
     onUpdate: ({ translationY }) => offset.set(Math.max(0, translationY)),
-    onDeactivate: ({ translationY }) =>
-      translationY > DISMISS_DRAG_DISTANCE ? onClose() : offset.set(withTiming(0)),
+    onDeactivate: ({ translationY }) => {
+      offset.set(withTiming(0));
+      if (translationY > DISMISS_DRAG_DISTANCE) {
+        handleDismiss();
+      }
+    },
   });
 
   return (
@@ -99,14 +114,14 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <Pressable
           accessible={false}
-          onPress={onClose}
+          onPress={handleDismiss}
           style={[styles.fill, { minHeight: insets.top + SPACING.lg }]}
         />
         <Animated.View
           role="dialog"
           aria-modal
           aria-label={title}
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={handleDismiss}
           style={[
             styles.sheet,
             { backgroundColor: colors.surface, paddingBottom: Math.max(insets.bottom, SPACING.lg) },
@@ -117,20 +132,34 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
               <View style={[styles.handle, { backgroundColor: colors.outline }]} />
               <Row>
                 <View style={styles.fill}>
-                  <Text role="heading" variant="titleLarge" numberOfLines={2}>
+                  <Text
+                    role="heading"
+                    variant="titleLarge"
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
                     {title}
                   </Text>
                   {subtitle ? (
-                    <Text variant="label" color="textTertiary">
+                    <Text
+                      variant="label"
+                      color="textTertiary"
+                      maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
                       {subtitle}
                     </Text>
                   ) : null}
                 </View>
-                <IconButton icon="close" variant="neutral" label={t('close')} onPress={onClose} />
+                <IconButton
+                  icon="close"
+                  variant="neutral"
+                  label={t('close')}
+                  onPress={handleDismiss}
+                />
               </Row>
             </View>
           </GestureDetector>
-          {children}
+          <SheetDirtyStateContext value={setIsDirty}>
+            <FieldGroup>{children}</FieldGroup>
+          </SheetDirtyStateContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

@@ -1,7 +1,7 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING, TONES } from '../constants';
+import { FONT_SCALE, RADII, SPACING, TONES } from '../constants';
 import type { Tone } from '../constants';
 import { useColors } from '../hooks';
 import { Button } from './Button';
@@ -29,7 +29,10 @@ export const ContentPlaceholder: React.FC<ContentPlaceholderProps> = ({
   const { content } = TONES[tone];
   const circleStyle = [styles.circle, { backgroundColor: `${colors[content]}12` }];
   return (
-    <View style={styles.placeholder}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.placeholder}>
       {typeof illustration === 'string' ? (
         <View style={circleStyle}>
           <View style={circleStyle}>
@@ -39,14 +42,19 @@ export const ContentPlaceholder: React.FC<ContentPlaceholderProps> = ({
       ) : (
         illustration
       )}
-      <Text role="heading" variant="titleLarge" align="center" style={styles.title}>
+      <Text
+        role="heading"
+        variant="titleLarge"
+        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}
+        align="center"
+        style={styles.title}>
         {title}
       </Text>
       <Text variant="bodySmall" color="textSecondary" align="center">
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
-    </View>
+    </ScrollView>
   );
 };
 

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { MIN_TOUCH_TARGET, RADII } from '../constants';
+import { MIN_TOUCH_TARGET, RADII, SPACING } from '../constants';
 import { useColors } from '../hooks';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
@@ -34,6 +34,8 @@ export const QuantityStepper: React.FC<QuantityStepperProps> = ({ value, maxValu
         selectTextOnFocus
         aria-label={t('quantity.label')}
         inputMode="numeric"
+        returnKeyType="done"
+        hitSlop={SPACING.sm}
         maxFontSizeMultiplier={1.2}
         value={isCleared ? '' : String(value)}
         onChangeText={text => changeValue(Number(text.replace(/\D/g, '')))}

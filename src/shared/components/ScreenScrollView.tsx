@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../constants';
+import { FieldGroup } from './FieldGroup';
 
 /** Room between the focused field and the keyboard for its message and a `ScreenFooter`. */
 const KEYBOARD_CLEARANCE = 130;
@@ -12,20 +13,23 @@ const KEYBOARD_CLEARANCE = 130;
 /** A screen's scrolling body, with the standard margins. It keeps the focused field visible. */
 export const ScreenScrollView: React.FC<ScrollViewProps> = ({
   contentContainerStyle,
+  children,
   ...scrollViewProps
 }) => {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAwareScrollView
       bottomOffset={KEYBOARD_CLEARANCE}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       {...scrollViewProps}
       contentContainerStyle={[
         styles.content,
         { paddingBottom: insets.bottom + SPACING.xl },
         contentContainerStyle,
-      ]}
-    />
+      ]}>
+      <FieldGroup>{children}</FieldGroup>
+    </KeyboardAwareScrollView>
   );
 };
 

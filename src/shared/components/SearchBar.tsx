@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '../constants';
+import { FONT_SCALE, MIN_TOUCH_TARGET, RADII, SPACING } from '../constants';
 import { useColors } from '../hooks';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
@@ -45,6 +45,7 @@ export const SearchBar: React.FC<SearchBarProps> = ({
         autoCorrect={false}
         returnKeyType="search"
         maxLength={100}
+        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
@@ -73,6 +74,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     alignSelf: 'stretch',
+    marginVertical: -2,
     padding: 0,
     fontSize: 15,
     outlineWidth: 0,

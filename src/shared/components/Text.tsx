@@ -2,7 +2,7 @@ import React from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
-import { TYPOGRAPHY } from '../constants';
+import { FONT_SCALE, TYPOGRAPHY } from '../constants';
 import type { ColorToken } from '../constants';
 import { useColors } from '../hooks';
 
@@ -25,6 +25,7 @@ export const Text: React.FC<TextProps> = ({
   const colors = useColors();
   return (
     <PaperText
+      maxFontSizeMultiplier={FONT_SCALE.MAX}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -1,9 +1,10 @@
-import React, { useImperativeHandle, useRef, useState } from 'react';
+import React, { useImperativeHandle, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, TextInput, View } from 'react-native';
 import type { TextInputProps } from 'react-native';
 
-import { useColors } from '../hooks';
+import { FONT_SCALE } from '../constants';
+import { useColors, useFieldGroup } from '../hooks';
 import { FieldFrame } from './FieldFrame';
 import type { FieldFrameProps } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -27,7 +28,7 @@ export const TextField: React.FC<TextFieldProps> = ({
 }) => {
   const { t } = useTranslation();
   const colors = useColors();
-  const inputRef = useRef<React.ComponentRef<typeof TextInput>>(null);
+  const { inputRef, returnKeyProps } = useFieldGroup();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const focusInput = () => inputRef.current?.focus();
@@ -58,9 +59,12 @@ export const TextField: React.FC<TextFieldProps> = ({
         errorMessage={errorMessage}
         isFocused={isFocused}>
         <TextInput
+          {...(!inputProps.multiline && returnKeyProps)}
           {...inputProps}
           ref={inputRef}
           aria-label={label}
+          accessibilityHint={errorMessage ?? hint}
+          maxFontSizeMultiplier={FONT_SCALE.MAX}
           secureTextEntry={secureTextEntry && !isRevealed}
           placeholderTextColor={colors.textTertiary}
           selectionColor={colors.primary}

@@ -1,5 +1,6 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import type { ToastConfig, ToastConfigParams } from 'react-native-toast-message';
@@ -54,8 +55,14 @@ const TOAST_CONFIG: ToastConfig = {
 /** The height of an `AppBar`, whose buttons a toast must not cover. */
 const HEADER_CLEARANCE = 56;
 
+const NO_ANIMATION = { type: 'timing', duration: 0 } as const;
+
 export const ToastHost: React.FC = () => (
-  <Toast config={TOAST_CONFIG} topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE} />
+  <Toast
+    config={TOAST_CONFIG}
+    topOffset={useSafeAreaInsets().top + HEADER_CLEARANCE}
+    animationConfig={useReducedMotion() ? NO_ANIMATION : undefined}
+  />
 );
 
 const styles = StyleSheet.create({

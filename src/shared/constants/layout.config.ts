@@ -23,6 +23,12 @@ export const TYPOGRAPHY = {
   micro: { fontSize: 11, lineHeight: 14, fontWeight: '600' },
 } as const;
 
+export const FONT_SCALE = {
+  /** Above this, rows stack. Text in bars, which cannot stack, stops growing here. */
+  MAX_COMPACT: 1.4,
+  MAX: 2,
+} as const;
+
 export const SHADOWS = {
   card: '0 4px 14px #1118270D',
   darkCard: '0 0 0 1px #FFFFFF0D',

@@ -1,3 +1,4 @@
+export * from './useBackHandler';
 export * from './useCollapsingHeader';
 export * from './useConfirmation';
 export * from './useConfirmedDeletion';
@@ -6,8 +7,10 @@ export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useDiscardGuard';
 export * from './useErrorMessages';
+export * from './useFieldGroup';
 export * from './useFormSubmit';
 export * from './useHaptics';
+export * from './useIsLargeText';
 export * from './useRequiredContext';
 export * from './useSheetState';
 export * from './useTheme';

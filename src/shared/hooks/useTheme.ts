@@ -1,9 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { DARK_COLORS, LIGHT_COLORS } from '../constants';
 
+export const DarkThemeContext = createContext(false);
+
 export function useIsDarkTheme(): boolean {
-  return useColorScheme() === 'dark';
+  return useContext(DarkThemeContext);
 }
 
 export function useColors() {

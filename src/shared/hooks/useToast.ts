@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useErrorMessages } from './useErrorMessages';
@@ -18,6 +19,7 @@ export function useToast() {
   return useMemo(() => {
     const showSuccess = (text: string, action?: ToastAction) => {
       haptics.playSuccess();
+      AccessibilityInfo.announceForAccessibility(text);
       Toast.show({
         type: 'success',
         text1: text,
@@ -27,6 +29,7 @@ export function useToast() {
     };
     const showFailure = (text: string) => {
       haptics.playError();
+      AccessibilityInfo.announceForAccessibility(text);
       Toast.show({ type: 'error', text1: text });
     };
     const showApiError = (error: unknown) => showFailure(describeError(error));

@@ -43,6 +43,7 @@ export const BusinessProfileForm: React.FC<BusinessProfileFormProps> = ({ profil
           label={t('auth:workspace.name')}
           icon="storefront-outline"
           autoCapitalize="words"
+          autoComplete="organization"
           maxLength={100}
         />
         <FormTextField

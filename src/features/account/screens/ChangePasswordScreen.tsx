@@ -13,7 +13,7 @@ import {
   HelperText,
   ScreenContainer,
 } from '@shared/components';
-import { useFormSubmit } from '@shared/hooks';
+import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
 
 import { useAccountChange } from '../hooks/useAccountChange';
 
@@ -23,6 +23,7 @@ export const ChangePasswordScreen: React.FC = () => {
   const { completeChange } = useAccountChange();
   const [changePassword] = useChangePasswordMutation();
   const form = useForm({ defaultValues: { currentPassword: '', password: '' } });
+  useDiscardGuard(form.formState);
   const handleSubmit = useFormSubmit(form, changePasswordRequest =>
     completeChange(changePassword({ changePasswordRequest }), t('password.done')),
   );
@@ -45,8 +46,6 @@ export const ChangePasswordScreen: React.FC = () => {
               icon="lock-open-variant-outline"
               autoCapitalize="none"
               autoComplete="current-password"
-              returnKeyType="next"
-              onSubmitEditing={() => form.setFocus('password')}
             />
           )}
           <NewPasswordField control={form.control} onSubmit={handleSubmit} />

@@ -1,7 +1,6 @@
 import React from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { useListCatalogItemsQuery } from '@core/api';
 import type { Appointment } from '@core/api';
@@ -13,9 +12,9 @@ import {
   Banner,
   Button,
   Card,
+  FieldRow,
   FormTextField,
   ListItem,
-  Row,
   ScreenFooter,
   ScreenScrollView,
   SectionHeader,
@@ -97,38 +96,35 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
               />
             )}
           />
-          <Row style={styles.fieldRow}>
+          <FieldRow weights={[5, 3]}>
             <Controller
               control={control}
               name="ownerId"
               render={({ field, fieldState }) => (
-                <View style={styles.wideField}>
-                  <SelectField
-                    label={t('editor.owner')}
-                    options={ownerOptions}
-                    value={field.value}
-                    errorMessage={fieldState.error?.message}
-                    onChange={field.onChange}
-                  />
-                </View>
+                <SelectField
+                  label={t('editor.owner')}
+                  options={ownerOptions}
+                  value={field.value}
+                  errorMessage={fieldState.error?.message}
+                  onChange={field.onChange}
+                />
               )}
             />
-            <View style={styles.narrowField}>
-              <FormTextField
-                isRequired
-                control={control}
-                name="durationMin"
-                label={t('editor.duration')}
-                inputMode="numeric"
-                maxLength={3}
-                validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
-              />
-            </View>
-          </Row>
+
+            <FormTextField
+              isRequired
+              control={control}
+              name="durationMin"
+              label={t('editor.duration')}
+              inputMode="numeric"
+              maxLength={3}
+              validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
+            />
+          </FieldRow>
         </Card>
         <SectionHeader title={t('editor.when')} />
         <Card isPadded>
-          <Row style={styles.fieldRow}>
+          <FieldRow weights={[5, 3]}>
             <Controller
               control={control}
               name="date"
@@ -138,7 +134,6 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
                   label={t('editor.date')}
                   value={field.value}
                   onChange={field.onChange}
-                  style={styles.wideField}
                 />
               )}
             />
@@ -152,11 +147,10 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
                   value={field.value}
                   errorMessage={fieldState.error?.message}
                   onChange={handleTimeChange}
-                  style={styles.narrowField}
                 />
               )}
             />
-          </Row>
+          </FieldRow>
           <FreeTimes
             values={form.watch()}
             movedAppointmentId={appointment?.id}
@@ -214,9 +208,3 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  fieldRow: { alignItems: 'flex-start' },
-  wideField: { flex: 5 },
-  narrowField: { flex: 3 },
-});

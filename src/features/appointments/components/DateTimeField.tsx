@@ -1,5 +1,4 @@
 import React from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
 
 import { FieldFrame, PressableSurface, Text } from '@shared/components';
 import type { FieldFrameProps } from '@shared/components';
@@ -10,14 +9,12 @@ interface DateTimeFieldProps extends FieldFrameProps {
   mode: 'date' | 'time';
   value: string;
   onChange(value: string): void;
-  style?: StyleProp<ViewStyle>;
 }
 
 export const DateTimeField: React.FC<DateTimeFieldProps> = ({
   mode,
   value,
   onChange,
-  style,
   ...frameProps
 }) => {
   const { picker, openPicker, valueLabel } = useDateTimePicker({
@@ -28,10 +25,7 @@ export const DateTimeField: React.FC<DateTimeFieldProps> = ({
   });
   return (
     <>
-      <PressableSurface
-        aria-label={`${frameProps.label}: ${valueLabel}`}
-        onPress={openPicker}
-        style={style}>
+      <PressableSurface aria-label={`${frameProps.label}: ${valueLabel}`} onPress={openPicker}>
         <FieldFrame {...frameProps}>
           <Text variant="titleSmall" weight="400" numberOfLines={1}>
             {valueLabel}

@@ -27,7 +27,9 @@ export const SignInHero: React.FC = () => {
         <Trans
           t={t}
           i18nKey="hero.headline"
-          components={{ em: <Text variant="display" color="primaryText" /> }}
+          components={{
+            em: <Text variant="display" color="primaryText" maxFontSizeMultiplier={1.3} />,
+          }}
         />
       </Text>
       <View style={styles.dialogue}>

@@ -49,8 +49,6 @@ export const CreateAccountScreen: React.FC<ScreenProps<'CreateAccount'>> = ({ ro
           autoCapitalize="words"
           autoComplete="name"
           maxLength={100}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('email')}
         />
         <FormTextField
           {...EMAIL_INPUT_PROPS}
@@ -59,8 +57,6 @@ export const CreateAccountScreen: React.FC<ScreenProps<'CreateAccount'>> = ({ ro
           name="email"
           label={t('email')}
           icon="email-outline"
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
         />
         <NewPasswordField control={form.control} label={t('password')} onSubmit={handleSubmit} />
       </Card>

@@ -48,8 +48,6 @@ export const SignInScreen: React.FC<ScreenProps<'SignIn'>> = ({ navigation }) =>
           control={form.control}
           name="email"
           label={t('email')}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('password')}
         />
         <FormTextField
           isRequired

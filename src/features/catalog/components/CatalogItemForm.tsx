@@ -1,19 +1,18 @@
 import React from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { CatalogItem } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
 import {
   Button,
   Card,
-  FormBody,
+  FieldRow,
   FormAmountField,
+  FormBody,
   FormSwitchItem,
   FormTextField,
   ListGroup,
-  Row,
   SegmentedControl,
   Text,
 } from '@shared/components';
@@ -59,28 +58,23 @@ export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item, initialN
           name="name"
           label={t('editor.name')}
           maxLength={120}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('price')}
         />
-        <Row style={styles.fieldPair}>
-          <View style={styles.field}>
-            <FormAmountField
-              isRequired
-              control={control}
-              name="price"
-              label={t('editor.price')}
-              currency={currency}
-            />
-          </View>
-          <View style={styles.field}>
-            <FormAmountField
-              control={control}
-              name="deposit"
-              label={t('editor.deposit')}
-              currency={currency}
-            />
-          </View>
-        </Row>
+        <FieldRow>
+          <FormAmountField
+            isRequired
+            control={control}
+            name="price"
+            label={t('editor.price')}
+            currency={currency}
+          />
+
+          <FormAmountField
+            control={control}
+            name="deposit"
+            label={t('editor.deposit')}
+            currency={currency}
+          />
+        </FieldRow>
         <FormTextField
           control={control}
           name="durationMin"
@@ -129,5 +123,3 @@ export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item, initialN
     </FormBody>
   );
 };
-
-const styles = StyleSheet.create({ fieldPair: { alignItems: 'flex-start' }, field: { flex: 1 } });

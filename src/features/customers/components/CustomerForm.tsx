@@ -62,8 +62,6 @@ export const CustomerForm: React.FC<CustomerFormProps> = ({ customer }) => {
           label={t('editor.name')}
           autoCapitalize="words"
           maxLength={120}
-          returnKeyType="next"
-          onSubmitEditing={() => form.setFocus('phone')}
         />
         <FormTextField
           control={control}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateCustomerMutation } from '@core/api';
 import type { Customer } from '@core/api';
-import { Button, FormTextField } from '@shared/components';
-import { useFormSubmit } from '@shared/hooks';
+import { Button, FormTextField, SheetScrollView } from '@shared/components';
+import { useFormSubmit, useSheetDiscardGuard } from '@shared/hooks';
 
 interface QuickAddFormProps {
   /** The search that found nobody: a name or a phone number. */
@@ -21,11 +21,12 @@ export const QuickAddForm: React.FC<QuickAddFormProps> = ({ initialText, onAdd, 
   const form = useForm({
     defaultValues: { name: isPhone ? '' : initialText, phone: isPhone ? initialText : '' },
   });
+  useSheetDiscardGuard(form.formState.isDirty);
   const handleAdd = useFormSubmit(form, async createCustomerRequest =>
     onAdd(await createCustomer({ createCustomerRequest }).unwrap()),
   );
   return (
-    <>
+    <SheetScrollView>
       <FormTextField
         isRequired
         autoFocus
@@ -48,6 +49,6 @@ export const QuickAddForm: React.FC<QuickAddFormProps> = ({ initialText, onAdd, 
         onPress={handleAdd}
       />
       <Button isCompact variant="text" label={t('picker.backToSearch')} onPress={onCancel} />
-    </>
+    </SheetScrollView>
   );
 };

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -15,7 +16,7 @@ import {
   SearchBar,
 } from '@shared/components';
 import { SPACING } from '@shared/constants';
-import { useCollapsingHeader, useDebouncedValue } from '@shared/hooks';
+import { useBackHandler, useCollapsingHeader, useDebouncedValue } from '@shared/hooks';
 
 import { ConversationList } from '../components/ConversationList';
 import { EmptyInbox } from '../components/EmptyInbox';
@@ -50,6 +51,8 @@ export const InboxScreen: React.FC = () => {
     setSearchText('');
     Keyboard.dismiss();
   };
+  useBackHandler(useIsFocused() && searchText !== '', cancelSearch);
+
   const clearFilters = () => {
     cancelSearch();
     setView(DEFAULT_VIEW);

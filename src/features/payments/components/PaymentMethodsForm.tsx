@@ -56,6 +56,7 @@ export const PaymentMethodsForm: React.FC<PaymentMethodsFormProps> = ({ methods 
               control={control}
               name="pixCity"
               label={t('methods.pixCity')}
+              autoCapitalize="words"
               maxLength={60}
             />
           </Card>
@@ -79,6 +80,7 @@ export const PaymentMethodsForm: React.FC<PaymentMethodsFormProps> = ({ methods 
           control={control}
           name="accountHolder"
           label={t('methods.accountHolder')}
+          autoCapitalize="words"
           maxLength={70}
         />
         <FormTextField

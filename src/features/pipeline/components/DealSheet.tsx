@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import React from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useListStagesQuery } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
@@ -10,6 +10,7 @@ import { useMembers, useWorkspace } from '@core/session/sessionHooks';
 import {
   Banner,
   Button,
+  FieldRow,
   FormAmountField,
   FormSheet,
   FormTextField,
@@ -18,6 +19,7 @@ import {
   SegmentedControl,
   SelectField,
 } from '@shared/components';
+import { useDiscardConfirmation } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
 import { useDealForm } from '../hooks/useDealForm';
@@ -33,6 +35,7 @@ const STATUSES = ['open', 'won', 'lost'] as const;
 export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }) => {
   const { t } = useTranslation(['pipeline', 'common']);
   const navigation = useNavigation();
+  const confirmDiscard = useDiscardConfirmation();
   const { currency } = useWorkspace();
   const { formatDate, formatMoney } = useFormatters();
   const owners = useMembers().filter(member => member.active || member.id === deal.ownerId);
@@ -47,6 +50,13 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
       t(deal.openedByAi ? 'deal.openedByAi' : 'deal.opened', { date: formatDate(deal.createdAt) }),
     Number(deal.paidAmount) > 0 && t('deal.paid', { amount: formatMoney(Number(deal.paidAmount)) }),
   ];
+
+  const openConversation = async (id: string) => {
+    if (!formState.isDirty || (await confirmDiscard())) {
+      onClose();
+      navigation.navigate('Conversation', { conversationId: id });
+    }
+  };
 
   return (
     <FormSheet
@@ -74,35 +84,32 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
             label={t('deal.title')}
             maxLength={200}
           />
-          <Row style={styles.fieldPair}>
-            <View style={styles.field}>
-              <FormAmountField
-                control={control}
-                name="value"
-                label={t('deal.value')}
-                currency={currency}
-              />
-            </View>
-            <View style={styles.field}>
-              <Controller
-                control={control}
-                name="ownerId"
-                render={({ field, fieldState }) => (
-                  <SelectField
-                    label={t('deal.owner')}
-                    options={owners.map(member => ({
-                      value: member.id,
-                      label: member.name,
-                      leading: <MemberAvatar member={member} size={28} />,
-                    }))}
-                    value={field.value}
-                    errorMessage={fieldState.error?.message}
-                    onChange={field.onChange}
-                  />
-                )}
-              />
-            </View>
-          </Row>
+          <FieldRow>
+            <FormAmountField
+              control={control}
+              name="value"
+              label={t('deal.value')}
+              currency={currency}
+            />
+
+            <Controller
+              control={control}
+              name="ownerId"
+              render={({ field, fieldState }) => (
+                <SelectField
+                  label={t('deal.owner')}
+                  options={owners.map(member => ({
+                    value: member.id,
+                    label: member.name,
+                    leading: <MemberAvatar member={member} size={28} />,
+                  }))}
+                  value={field.value}
+                  errorMessage={fieldState.error?.message}
+                  onChange={field.onChange}
+                />
+              )}
+            />
+          </FieldRow>
           <Controller
             control={control}
             name="stageId"
@@ -157,10 +164,7 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
               variant="text"
               icon="message-text-outline"
               label={t('deal.openConversation')}
-              onPress={() => {
-                onClose();
-                navigation.navigate('Conversation', { conversationId });
-              }}
+              onPress={() => openConversation(conversationId)}
             />
           )}
           {canEdit && (
@@ -178,7 +182,5 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
 };
 
 const styles = StyleSheet.create({
-  fieldPair: { alignItems: 'flex-start' },
-  field: { flex: 1 },
   links: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useImperativeHandle } from 'react';
 import { useController } from 'react-hook-form';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +7,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { FormTextField, Icon, IconButton, QuantityStepper, Row, Text } from '@shared/components';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
-import { useColors } from '@shared/hooks';
+import { useColors, useFieldGroup } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
 
 import type { QuoteFormValues } from '../hooks/useQuoteForm';
@@ -40,6 +40,8 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
     name: `lines.${index}.unitPrice`,
     rules: { validate: text => parseAmount(text) !== null || t('common:rules.amount') },
   });
+  const { inputRef, returnKeyProps } = useFieldGroup();
+  useImperativeHandle(unitPrice.ref, () => inputRef.current);
   return (
     <View style={styles.line}>
       <Row gap="md">
@@ -73,13 +75,15 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
         />
         <Icon name="close" size={14} color="textTertiary" />
         <TextInput
-          ref={unitPrice.ref}
+          {...returnKeyProps}
+          ref={inputRef}
           selectTextOnFocus
           aria-label={t('editor.unitPrice')}
           placeholder={t('editor.price')}
           placeholderTextColor={colors.textTertiary}
           inputMode="decimal"
           maxLength={15}
+          maxFontSizeMultiplier={1.2}
           value={unitPrice.value}
           onChangeText={unitPrice.onChange}
           style={[

@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { DateTimeField } from '@features/appointments';
-import { BottomSheet, Button } from '@shared/components';
+import { BottomSheet, Button, SheetScrollView } from '@shared/components';
 import type { SheetProps } from '@shared/hooks';
 
 import { findRangeError } from '../services/dateRange';
@@ -29,21 +29,23 @@ export const CustomRangeSheet: React.FC<CustomRangeSheetProps> = ({
 
   return (
     <BottomSheet {...sheetProps} title={t('filters.custom')}>
-      <DateTimeField
-        mode="date"
-        icon="calendar-blank-outline"
-        label={t('filters.from')}
-        value={range.from}
-        onChange={from => setRange({ ...range, from })}
-      />
-      <DateTimeField
-        mode="date"
-        icon="calendar-blank-outline"
-        label={t('filters.to')}
-        value={range.to}
-        onChange={to => setRange({ ...range, to })}
-        errorMessage={errorRule && t(`rules.${errorRule}`)}
-      />
+      <SheetScrollView>
+        <DateTimeField
+          mode="date"
+          icon="calendar-blank-outline"
+          label={t('filters.from')}
+          value={range.from}
+          onChange={from => setRange({ ...range, from })}
+        />
+        <DateTimeField
+          mode="date"
+          icon="calendar-blank-outline"
+          label={t('filters.to')}
+          value={range.to}
+          onChange={to => setRange({ ...range, to })}
+          errorMessage={errorRule && t(`rules.${errorRule}`)}
+        />
+      </SheetScrollView>
       <Button
         label={t('filters.apply')}
         isDisabled={errorRule !== undefined}

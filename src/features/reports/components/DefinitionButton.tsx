@@ -1,10 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { BottomSheet, Icon, PressableSurface, Text } from '@shared/components';
-import { MIN_TOUCH_TARGET, SPACING } from '@shared/constants';
+import { BottomSheet, Icon, PressableSurface, SheetScrollView, Text } from '@shared/components';
+import { MIN_TOUCH_TARGET } from '@shared/constants';
 import { useSheetState } from '@shared/hooks';
 
 import { FIGURE_NAMES } from '../figures.config';
@@ -28,14 +28,14 @@ export const DefinitionButton: React.FC<DefinitionButtonProps> = ({ name, figure
         <Icon name="information-outline" size={16} color="textTertiary" />
       </PressableSurface>
       <BottomSheet {...sheetProps} title={t('definitions.title')}>
-        <ScrollView contentContainerStyle={styles.definitions}>
+        <SheetScrollView>
           {figures.map(figure => (
             <View key={figure}>
               <Text variant="titleSmall">{t(FIGURE_NAMES[figure])}</Text>
               <Text color="textSecondary">{t(`definitions.${figure}`)}</Text>
             </View>
           ))}
-        </ScrollView>
+        </SheetScrollView>
       </BottomSheet>
     </>
   );
@@ -49,5 +49,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  definitions: { gap: SPACING.lg, paddingBottom: SPACING.sm },
 });

@@ -1,4 +1,5 @@
-import React, { useState } from 'react';
+import React from 'react';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -6,7 +7,7 @@ import { useSetBookingRuleMutation } from '@core/api';
 import type { BookingRule } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMembers } from '@core/session/sessionHooks';
-import { BottomSheet, Button, Chip, MemberAvatar, Row, SectionHeader } from '@shared/components';
+import { Button, Chip, FormSheet, MemberAvatar, Row, SectionHeader } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useToast } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
@@ -29,10 +30,15 @@ export const BookingRuleSheet: React.FC<BookingRuleSheetProps> = ({
   const { formatDuration } = useFormatters();
   const members = useMembers().filter(member => member.active);
   const [setBookingRule, { isLoading }] = useSetBookingRuleMutation();
-  const [performerIds, setPerformerIds] = useState(
-    rule.performerIds.filter(id => members.some(member => member.id === id)),
-  );
-  const [bufferMin, setBufferMin] = useState(rule.bufferMin);
+  const form = useForm({
+    defaultValues: {
+      performerIds: rule.performerIds.filter(id => members.some(member => member.id === id)),
+      bufferMin: rule.bufferMin,
+    },
+  });
+  const { performerIds, bufferMin } = form.watch();
+  const setPerformerIds = (ids: string[]) =>
+    form.setValue('performerIds', ids, { shouldDirty: true });
 
   const togglePerformer = (id: string) =>
     setPerformerIds(
@@ -46,7 +52,12 @@ export const BookingRuleSheet: React.FC<BookingRuleSheetProps> = ({
       .then(onClose, showApiError);
 
   return (
-    <BottomSheet isVisible title={serviceName} onClose={onClose}>
+    <FormSheet
+      isVisible
+      title={serviceName}
+      isDirty={form.formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common:save')} isLoading={isLoading} onPress={handleSave} />}>
       <SectionHeader title={t('bookingRules.performers')} />
       <Row style={styles.chips}>
         <Chip
@@ -71,12 +82,11 @@ export const BookingRuleSheet: React.FC<BookingRuleSheetProps> = ({
             key={minutes}
             label={minutes === 0 ? t('bookingRules.noBuffer') : formatDuration(minutes)}
             isSelected={minutes === bufferMin}
-            onPress={() => setBufferMin(minutes)}
+            onPress={() => form.setValue('bufferMin', minutes, { shouldDirty: true })}
           />
         ))}
       </Row>
-      <Button label={t('common:save')} isLoading={isLoading} onPress={handleSave} />
-    </BottomSheet>
+    </FormSheet>
   );
 };
 

@@ -13,6 +13,7 @@ import {
   AppBar,
   Button,
   Card,
+  FieldRow,
   FormTextField,
   Row,
   ScreenContainer,
@@ -93,7 +94,7 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
             />
           )}
           <Row>
-            <Text variant="titleSmall" weight="500" style={styles.wideField}>
+            <Text variant="titleSmall" weight="500" style={styles.switchLabel}>
               {t('timeOff.allDay')}
             </Text>
             <Controller
@@ -109,7 +110,7 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
             />
           </Row>
           {BOUNDS.map(bound => (
-            <Row key={bound} style={styles.fieldRow}>
+            <FieldRow key={bound} weights={[5, 3]}>
               <Controller
                 control={control}
                 name={bound}
@@ -120,7 +121,6 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
                     value={field.value}
                     errorMessage={fieldState.error?.message}
                     onChange={date => handleDateChange(bound, date)}
-                    style={styles.wideField}
                   />
                 )}
               />
@@ -134,12 +134,11 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
                       label={t('timeOff.time')}
                       value={field.value}
                       onChange={field.onChange}
-                      style={styles.narrowField}
                     />
                   )}
                 />
               )}
-            </Row>
+            </FieldRow>
           ))}
           <FormTextField control={control} name="note" label={t('timeOff.note')} maxLength={200} />
         </Card>
@@ -155,8 +154,4 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
   );
 };
 
-const styles = StyleSheet.create({
-  fieldRow: { alignItems: 'flex-start' },
-  wideField: { flex: 5 },
-  narrowField: { flex: 3 },
-});
+const styles = StyleSheet.create({ switchLabel: { flex: 1 } });

@@ -7,7 +7,7 @@ import type { Invite } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useServices } from '@core/services/ServicesContext';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { BottomSheet, Button, IconButton, Row, Text } from '@shared/components';
+import { BottomSheet, Button, IconButton, Row, SheetScrollView, Text } from '@shared/components';
 import { RADII, SPACING } from '@shared/constants';
 import { useColors, useToast } from '@shared/hooks';
 
@@ -40,39 +40,41 @@ export const InviteSheet: React.FC<InviteSheetProps> = ({
         isExpired ? t('invite.expired') : t('invite.validUntil', { date: formatDate(expiresAt) })
       }
       onClose={onClose}>
-      {!isExpired && (
-        <>
-          <Row style={[styles.codeBox, { backgroundColor: colors.surfaceVariant }]}>
-            <Text selectable variant="headline" maxFontSizeMultiplier={1.2} style={styles.code}>
-              {code}
-            </Text>
-            <IconButton icon="content-copy" label={t('invite.copy')} onPress={handleCopy} />
-          </Row>
-          <Button
-            icon="export-variant"
-            label={t('invite.share')}
-            onPress={() =>
-              Share.share({ message: t('invite.shareMessage', { name, code }) }).catch(handleCopy)
-            }
-          />
-        </>
-      )}
-      <Button
-        variant={isExpired ? 'filled' : 'tonal'}
-        label={t('invite.resend')}
-        isLoading={isResending}
-        onPress={() =>
-          resendInvite({ id })
-            .unwrap()
-            .then(() => showSuccess(t('invite.resent')), showApiError)
-        }
-      />
-      <Button
-        variant="destructiveText"
-        label={t('invite.revoke')}
-        isLoading={isRevoking}
-        onPress={() => revokeInvite({ id }).unwrap().then(onClose, showApiError)}
-      />
+      <SheetScrollView>
+        {!isExpired && (
+          <>
+            <Row style={[styles.codeBox, { backgroundColor: colors.surfaceVariant }]}>
+              <Text selectable variant="headline" maxFontSizeMultiplier={1.2} style={styles.code}>
+                {code}
+              </Text>
+              <IconButton icon="content-copy" label={t('invite.copy')} onPress={handleCopy} />
+            </Row>
+            <Button
+              icon="export-variant"
+              label={t('invite.share')}
+              onPress={() =>
+                Share.share({ message: t('invite.shareMessage', { name, code }) }).catch(handleCopy)
+              }
+            />
+          </>
+        )}
+        <Button
+          variant={isExpired ? 'filled' : 'tonal'}
+          label={t('invite.resend')}
+          isLoading={isResending}
+          onPress={() =>
+            resendInvite({ id })
+              .unwrap()
+              .then(() => showSuccess(t('invite.resent')), showApiError)
+          }
+        />
+        <Button
+          variant="destructiveText"
+          label={t('invite.revoke')}
+          isLoading={isRevoking}
+          onPress={() => revokeInvite({ id }).unwrap().then(onClose, showApiError)}
+        />
+      </SheetScrollView>
     </BottomSheet>
   );
 };

@@ -1,10 +1,17 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { UpgradeOffer } from '@features/billing';
-import { BottomSheet, Button, IconTile, MemberAvatar, Row, Text } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import {
+  BottomSheet,
+  Button,
+  IconTile,
+  MemberAvatar,
+  Row,
+  SheetScrollView,
+  Text,
+} from '@shared/components';
 
 import { useSeatUsage } from '../hooks/useSeatUsage';
 
@@ -21,7 +28,7 @@ export const SeatLimitSheet: React.FC<SeatLimitSheetProps> = ({ isVisible, onClo
   const { activeMembers, planSeats } = useSeatUsage();
   return (
     <BottomSheet isVisible={isVisible} title={t('errors.seat_limit_reached')} onClose={onClose}>
-      <ScrollView contentContainerStyle={styles.content}>
+      <SheetScrollView>
         <Row style={styles.avatars}>
           {activeMembers.slice(0, MAX_AVATAR_COUNT).map(member => (
             <MemberAvatar key={member.id} member={member} size={AVATAR_SIZE} />
@@ -31,14 +38,14 @@ export const SeatLimitSheet: React.FC<SeatLimitSheetProps> = ({ isVisible, onClo
         <Text color="textSecondary" align="center">
           {t('seatLimit', { count: planSeats })}
         </Text>
-      </ScrollView>
-      <UpgradeOffer onUpgraded={onClose} />
-      <Button variant="text" label={t('notNow')} onPress={onClose} />
+
+        <UpgradeOffer onUpgraded={onClose} />
+        <Button variant="text" label={t('notNow')} onPress={onClose} />
+      </SheetScrollView>
     </BottomSheet>
   );
 };
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.lg, paddingVertical: SPACING.xs },
   avatars: { justifyContent: 'center' },
 });
