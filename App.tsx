@@ -1,3 +1,4 @@
+import type { InitialState } from '@react-navigation/native';
 import React, { useEffect, useState } from 'react';
 import type { EdgeInsets } from 'react-native-safe-area-context';
 
@@ -13,9 +14,10 @@ interface AppProps {
   services: Services;
   /** Replaces the safe-area insets that the device reports. */
   insets?: EdgeInsets;
+  initialNavigationState?: InitialState;
 }
 
-export const App: React.FC<AppProps> = ({ services, insets }) => {
+export const App: React.FC<AppProps> = ({ services, insets, initialNavigationState }) => {
   const [store] = useState(() => createStore(services));
 
   useEffect(() => {
@@ -26,7 +28,7 @@ export const App: React.FC<AppProps> = ({ services, insets }) => {
 
   return (
     <AppProviders services={services} store={store} insets={insets}>
-      <RootNavigator />
+      <RootNavigator initialState={initialNavigationState} />
     </AppProviders>
   );
 };

@@ -14,18 +14,16 @@ export default defineConfig({
   use: {
     actionTimeout: 15_000,
     baseURL: buildE2eConfig().previewUrl,
-    launchOptions: { executablePath: findChromium() },
+    // Without a GPU, Chromium would emulate one, which is slower than rendering in software.
+    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
     locale: 'en-GB',
     viewport: { width: 390, height: 844 },
     screenshot: 'only-on-failure',
   },
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
-    {
-      name: 'screenshots',
-      testDir: 'e2e/screenshots',
-      timeout: 240_000,
-      use: { deviceScaleFactor: 2 },
-    },
+    { name: 'scene-data', testDir: 'e2e/scenes', testMatch: '*.setup.ts' },
+    { name: 'accessibility', testDir: 'e2e/accessibility', dependencies: ['scene-data'] },
+    { name: 'screenshots', testDir: 'e2e/screenshots', dependencies: ['scene-data'] },
   ],
 });

@@ -1,8 +1,21 @@
+export interface BrowserElement {
+  style: { setProperty(name: string, value: string): void };
+  closest(selector: string): BrowserElement;
+}
+
 interface BrowserGlobals {
   location: { href: string };
   document: {
+    body: BrowserElement;
     getElementById(id: string): never;
     createElement(tagName: 'a'): { href: string; download: string; click(): void };
+    querySelectorAll(selector: string): Iterable<BrowserElement>;
+  };
+  visualViewport: { dispatchEvent(event: object): void };
+  getComputedStyle(element: BrowserElement): { fontSize: string; lineHeight: string };
+  Event: new (type: string) => object;
+  MutationObserver: new (callback: () => void) => {
+    observe(target: BrowserElement, options: object): void;
   };
 }
 

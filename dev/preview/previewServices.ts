@@ -6,9 +6,6 @@ import { browser } from './browser';
 import { PreviewDateTimePicker } from './PreviewDateTimePicker';
 import { createPreviewLinks } from './previewLinks';
 
-/** The safe area of a 390 × 844 phone. */
-export const PREVIEW_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
-
 /** A browser cannot set headers on these requests; the preview proxy moves the token into one. */
 function appendAccessToken(url: string, token: string): string {
   return `${url}${url.includes('?') ? '&' : '?'}access_token=${token}`;

@@ -1,23 +1,11 @@
 import { WebSocket as NodeWebSocket } from 'ws';
 
-import type { KeyValueStorage, Services } from '@core/services/types';
+import type { Services } from '@core/services/types';
 
 import { SAMPLE_PLANS } from '../fakeBilling';
 import { createFakeNotifications } from '../fakeNotifications';
 import { createFakePush } from '../fakePush';
-
-function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
-  return {
-    getItem: async key => values.get(key) ?? null,
-    setItem: async (key, value) => {
-      values.set(key, value);
-    },
-    removeItem: async key => {
-      values.delete(key);
-    },
-  };
-}
+import { createMemoryStorage } from '../memoryStorage';
 
 export function createTestServices(serverUrl: string): Services {
   return {

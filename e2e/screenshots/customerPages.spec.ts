@@ -53,14 +53,14 @@ for (const { language, currency, name, label, lineCount } of DOCUMENTS) {
     const link = await api.post<PaymentLink>('/payment-links', { customerId, quoteId: quote.id });
 
     await page.goto(link.url);
-    await captureScreen(page, `page-payment-${language}`);
+    await captureScreen(page, `page-payment-${language}`, { hasLargeText: false });
     await page.goto(quote.url);
-    await captureScreen(page, `page-quote-${language}`);
+    await captureScreen(page, `page-quote-${language}`, { hasLargeText: false });
     await writeFile(
       `build/screenshots/quote-${language}.pdf`,
       await (await request.get(`${quote.url}/pdf`)).body(),
     );
     await page.locator('button[value=true]').click();
-    await captureScreen(page, `page-quote-accepted-${language}`);
+    await captureScreen(page, `page-quote-accepted-${language}`, { hasLargeText: false });
   });
 }

@@ -2,6 +2,7 @@ import { randomInt, randomUUID } from 'node:crypto';
 import path from 'node:path';
 
 import { expect, test as baseTest } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import { createOwner } from '../../dev/seed/accounts';
 import type { SeededMember } from '../../dev/seed/accounts';
@@ -14,6 +15,21 @@ export const config = buildE2eConfig();
 
 export const createEmail = () => `${randomUUID()}@example.com`;
 
+/** Like an installed app, the bundle loads from disk, so the app can restart while offline. */
+export async function servePreviewBundle(page: Page) {
+  await page.route(`${config.previewUrl}/**`, route => {
+    const { pathname } = new URL(route.request().url());
+    return route.fulfill({
+      path: path.join(
+        REPOSITORY_ROOT,
+        'build/preview',
+        path.extname(pathname) ? decodeURIComponent(pathname) : 'index.html',
+      ),
+    });
+  });
+  await page.context().grantPermissions(['local-network-access']);
+}
+
 interface Fixtures {
   /** The owner of a new, empty workspace with 3 seats. */
   owner: SeededMember;
@@ -22,19 +38,8 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
-  // Like an installed app, the bundle loads from disk, so the app can restart while offline.
   page: async ({ page }, provide) => {
-    await page.route(`${config.previewUrl}/**`, route => {
-      const { pathname } = new URL(route.request().url());
-      return route.fulfill({
-        path: path.join(
-          REPOSITORY_ROOT,
-          'build/preview',
-          path.extname(pathname) ? decodeURIComponent(pathname) : 'index.html',
-        ),
-      });
-    });
-    await page.context().grantPermissions(['local-network-access']);
+    await servePreviewBundle(page);
     const pageErrors: Error[] = [];
     page.on('pageerror', error => pageErrors.push(error));
     await provide(page);

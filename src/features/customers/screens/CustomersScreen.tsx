@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import {
   SegmentedControl,
 } from '@shared/components';
 import { SPACING } from '@shared/constants';
-import { useSheetState } from '@shared/hooks';
+import { useBackHandler, useSheetState } from '@shared/hooks';
 
 import { CustomerList } from '../components/CustomerList';
 import { CustomerPickerSheet } from '../components/CustomerPickerSheet';
@@ -33,6 +33,9 @@ export const CustomersScreen: React.FC = () => {
   const customerSheet = useSheetState();
   const dealSheet = useSheetState<Customer>();
   const isCustomerListVisible = segment === 'people';
+  useBackHandler(useIsFocused() && isCustomerListVisible && searchText !== '', () =>
+    setSearchText(''),
+  );
 
   const actions = (
     <>

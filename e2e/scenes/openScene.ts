@@ -1,0 +1,74 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page, Request } from '@playwright/test';
+
+import type { PreviewControls } from '../../dev/preview/PreviewApp';
+import { CREDENTIALS_KEY } from '../../src/core/session/credentials';
+import { getButton } from '../support/app';
+import { waitForRendering } from '../support/waitForRendering';
+import type { NamedScene } from '.';
+import { expect } from './fixtures';
+import type { SceneData } from './seed/seedScenes';
+
+declare const preview: PreviewControls;
+
+export const SCENE_DATA_PATH = 'build/scene-data.json';
+
+const TAB_NAMES = ['Inbox', 'Customers', 'Agenda', 'Reports', 'Settings'];
+
+function buildStoredSession({ token, account }: SceneData['sessions']['owner']) {
+  const userId = account.user.id;
+  return {
+    [CREDENTIALS_KEY]: JSON.stringify({ token, userId }),
+    [`deskbell.${userId}.account.v1`]: JSON.stringify(account),
+  };
+}
+
+/** Starts the app at the scene's screen, as the scene's user, with an empty cache. */
+export async function launchApp(page: Page, { routeName, user = 'owner', getParams }: NamedScene) {
+  const { sessions, records }: SceneData = JSON.parse(readFileSync(SCENE_DATA_PATH, 'utf8'));
+  const launch = {
+    route: TAB_NAMES.includes(routeName)
+      ? { name: 'Tabs', params: { screen: routeName } }
+      : { name: routeName, params: getParams?.(records) },
+    storedValues: user === 'signedOut' ? {} : buildStoredSession(sessions[user]),
+  };
+  await page.evaluate(async ({ route, storedValues }) => {
+    const findControl = () => document.querySelector('[role=button], [role=tab]');
+    const previousControl = findControl();
+    preview.restartApp({ routes: [route] }, storedValues);
+    while (previousControl?.isConnected || !findControl()) {
+      await new Promise(requestAnimationFrame);
+    }
+  }, launch);
+}
+
+/** Launches the app, runs the scene's steps and waits until the result is rendered. */
+export async function openScene(page: Page, scene: NamedScene) {
+  const pendingRequests = new Set<Request>();
+  const addRequest = (request: Request) =>
+    request.resourceType() === 'fetch' && pendingRequests.add(request);
+  const removeRequest = (request: Request) => pendingRequests.delete(request);
+  const countPendingRequests = async () => {
+    const initialCount = pendingRequests.size;
+    await waitForRendering(page);
+    return initialCount + pendingRequests.size;
+  };
+  const waitUntilIdle = () => expect.poll(countPendingRequests, { intervals: [20] }).toBe(0);
+
+  page
+    .on('request', addRequest)
+    .on('requestfinished', removeRequest)
+    .on('requestfailed', removeRequest);
+  await launchApp(page, scene);
+  await waitUntilIdle();
+  for (const step of scene.steps ?? []) {
+    // A sheet's buttons follow its screen's.
+    await (typeof step === 'function' ? step(page) : getButton(page, step).last().click());
+    await waitUntilIdle();
+  }
+  page
+    .off('request', addRequest)
+    .off('requestfinished', removeRequest)
+    .off('requestfailed', removeRequest);
+}

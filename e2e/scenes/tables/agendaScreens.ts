@@ -1,0 +1,48 @@
+import type { AgendaRoutes } from '../../../src/shared/types/agendaRoutes';
+import { EMPTY, selectRadio, WITHOUT_PARAMS } from '../steps';
+import type { ScreenTable } from '../types';
+
+export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
+  Agenda: {
+    scenes: {
+      empty: EMPTY,
+      sample: { user: 'sampleOwner' },
+      week: { steps: [selectRadio('Week')] },
+    },
+  },
+  Appointment: {
+    getParams: ({ appointmentId }) => ({ appointmentId }),
+    scenes: { cancelDialog: { steps: ['Cancel appointment'] } },
+  },
+  AppointmentEditor: {
+    getParams: ({ appointmentId }) => ({ appointmentId }),
+    scenes: {
+      empty: WITHOUT_PARAMS,
+      serviceSheet: { steps: [/^Service:/] },
+      ownerSheet: { steps: [/^With:/] },
+      overlap: {
+        getParams: ({ customerId, managerId, appointmentDate }) => ({
+          customerId,
+          ownerId: managerId,
+          date: appointmentDate,
+          time: '10:15',
+        }),
+        steps: ['Book appointment'],
+      },
+    },
+  },
+  Reschedule: { getParams: ({ appointmentId }) => ({ appointmentId }) },
+  WorkingHours: {
+    ...WITHOUT_PARAMS,
+    scenes: { member: { getParams: ({ managerId }) => ({ userId: managerId }) } },
+  },
+  TimeOff: { scenes: { empty: EMPTY, deleteDialog: { steps: ['Delete'] } } },
+  TimeOffEditor: {
+    isStatic: true,
+    scenes: {
+      partOfDay: { steps: [page => page.getByRole('switch').click()] },
+      memberSheet: { steps: [/^Who:/] },
+    },
+  },
+  BookingRules: { scenes: { empty: EMPTY, ruleSheet: { steps: [/^All-inclusive/] } } },
+};

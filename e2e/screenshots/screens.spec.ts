@@ -1,0 +1,54 @@
+import type { Page, Route } from '@playwright/test';
+
+import { SCREENS, SECONDARY_SCENES } from '../scenes';
+import { test } from '../scenes/fixtures';
+import { launchApp, openScene } from '../scenes/openScene';
+import { captureScreen } from '../support/captureScreen';
+import { config } from '../support/fixtures';
+
+function interceptApi(page: Page, handleRoute: (route: Route) => unknown) {
+  return page.context().route(url => Number(url.port) === config.ports.previewProxy, handleRoute);
+}
+
+const NETWORK_STATES: Record<string, (page: Page) => Promise<unknown>> = {
+  loading: page => interceptApi(page, () => undefined),
+  // A failed sync would put the app into its offline state, so that request stays pending.
+  error: page =>
+    interceptApi(page, route =>
+      route.request().url().includes('/conversations/sync')
+        ? undefined
+        : route.fulfill({ status: 500, json: { code: 'internal' } }),
+    ),
+  offline: page => page.context().setOffline(true),
+};
+
+for (const screen of SCREENS) {
+  test(screen.name, async ({ page }) => {
+    await openScene(page, screen);
+    await captureScreen(page, screen.name);
+    if (!screen.isStatic) {
+      await page.context().setOffline(true);
+      await captureScreen(page, `${screen.routeName}.offlineWithCache`, { hasLargeText: false });
+    }
+  });
+}
+
+for (const screen of SCREENS.filter(({ isStatic }) => !isStatic)) {
+  for (const [state, setUpNetwork] of Object.entries(NETWORK_STATES)) {
+    test(`${screen.routeName}.${state}`, async ({ page }, { title }) => {
+      await setUpNetwork(page);
+      await launchApp(page, screen);
+      if (state !== 'loading') {
+        await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+      }
+      await captureScreen(page, title, { hasLargeText: false });
+    });
+  }
+}
+
+for (const scene of SECONDARY_SCENES) {
+  test(scene.name, async ({ page }) => {
+    await openScene(page, scene);
+    await captureScreen(page, scene.name);
+  });
+}
