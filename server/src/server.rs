@@ -43,6 +43,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::deals::configure_routes(config);
     crate::documents::configure_routes(config);
     crate::http::configure_routes(config);
+    crate::locations::configure_routes(config);
     crate::messages::configure_routes(config);
     crate::notifications::configure_routes(config);
     crate::payments::configure_routes(config);
@@ -51,6 +52,7 @@ fn configure_routes(config: &mut ServiceConfig) {
     crate::realtime::configure_routes(config);
     crate::reports::configure_routes(config);
     crate::spreadsheets::configure_routes(config);
+    crate::stickers::configure_routes(config);
     crate::team::configure_routes(config);
     crate::templates::configure_routes(config);
     crate::workspaces::configure_routes(config);

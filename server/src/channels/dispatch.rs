@@ -1,11 +1,12 @@
 //! Passes each event of a webhook to the operation that handles it.
 
+use super::contact_sync::apply_contact_sync;
 use super::inbound::{AccountEvent, AddressedEvent, InboundEvent, ParsedWebhook, UnparsedEvent};
 use super::model::Channel;
 use super::queries::{find_receiving_channel, list_account_channels, mark_token_rejected};
 use crate::conversations::queries::find_contact_conversation_id;
 use crate::conversations::updates::record_interaction;
-use crate::customers::identity::{apply_contact_name, change_identity};
+use crate::customers::identity::change_identity;
 use crate::messages::echo::apply_echo;
 use crate::messages::ingestion::{store_history_message, store_inbound_message};
 use crate::messages::revision::apply_revision;
@@ -53,7 +54,7 @@ async fn apply_event(
             change_identity(transaction, channel, &previous, &current).await
         }
         InboundEvent::ContactSync(contact) => {
-            apply_contact_name(transaction, channel, &contact).await
+            apply_contact_sync(transaction, channel, contact).await
         }
         InboundEvent::Referral { contact_id, occurred_at } => {
             match find_contact_conversation_id(transaction, channel, &contact_id).await? {

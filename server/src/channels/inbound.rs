@@ -138,34 +138,11 @@ impl InboundAttachment {
             source: Some(source),
         }
     }
+}
 
-    pub fn from_details(
-        kind: AttachmentKind,
-        title: Option<String>,
-        subtitle: Option<String>,
-        url: Option<String>,
-    ) -> Self {
-        Self {
-            attachment: Attachment {
-                kind,
-                title,
-                subtitle,
-                url: url.unwrap_or_default(),
-                ..Attachment::default()
-            },
-            source: None,
-        }
-    }
-
-    pub fn from_location(
-        latitude: f64,
-        longitude: f64,
-        name: Option<String>,
-        address: Option<String>,
-    ) -> Self {
-        let url = format!("https://www.google.com/maps/search/?api=1&query={latitude},{longitude}");
-        let subtitle = address.unwrap_or_else(|| format!("{latitude:.5}, {longitude:.5}"));
-        Self::from_details(AttachmentKind::Location, name, Some(subtitle), Some(url))
+impl From<Attachment> for InboundAttachment {
+    fn from(attachment: Attachment) -> Self {
+        Self { attachment, source: None }
     }
 }
 

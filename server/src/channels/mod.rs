@@ -4,6 +4,7 @@ pub mod account;
 mod authorization;
 pub mod config;
 mod connection;
+mod contact_sync;
 mod dispatch;
 mod errors;
 pub mod graph;
@@ -40,6 +41,7 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
+    registry.register_job::<contact_sync::RetryContactSync>();
     registry.register_job::<profile::FetchProfile>();
     registry.register_job::<token_check::CheckToken>();
     registry.schedule_task("0 */10 * * * *", token_check::enqueue_token_checks);

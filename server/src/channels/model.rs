@@ -24,6 +24,11 @@ impl Platform {
             Self::Messenger => "Messenger",
         }
     }
+
+    /// Instagram's API documents one reaction for a business: the red heart.
+    pub fn accepts_reaction(self, emoji: &str) -> bool {
+        self != Self::Instagram || emoji == "❤️"
+    }
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]

@@ -75,16 +75,17 @@ pub async fn change_identity(
     publish_customer_conversations(transaction, identity.customer_id).await
 }
 
-/// Names a known customer from the Business app's address book. Other entries are not imported.
+/// Gives `contact.name` to an unnamed customer. Returns false if `contact` is not a customer.
 pub async fn apply_contact_name(
     transaction: &mut Transaction<'_>,
     channel: &Channel,
     contact: &Contact,
-) -> sqlx::Result<()> {
-    if find_identity(transaction, channel, contact).await?.is_some() {
+) -> sqlx::Result<bool> {
+    let is_customer = find_identity(transaction, channel, contact).await?.is_some();
+    if is_customer {
         resolve_identity(transaction, channel, contact).await?;
     }
-    Ok(())
+    Ok(is_customer)
 }
 
 pub async fn save_profile(

@@ -64,7 +64,7 @@ pub async fn store_history_message(
         Direction::In => Author::Customer,
         Direction::Out => get_owner_author(transaction, channel).await?,
     };
-    insert_platform_message(
+    let inserted_id = insert_platform_message(
         transaction,
         channel,
         conversation_id,
@@ -72,8 +72,11 @@ pub async fn store_history_message(
         author,
         MessageOrigin::History,
     )
-    .await
-    .map(drop)
+    .await?;
+    if inserted_id.is_none() {
+        replace_placeholder(transaction, channel, &message).await?;
+    }
+    Ok(())
 }
 
 /// The platforms do not say who typed a message in their apps, so it is attributed to the owner.

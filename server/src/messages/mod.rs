@@ -3,6 +3,7 @@
 mod delivery;
 pub mod echo;
 pub mod ingestion;
+mod member_content;
 pub mod member_reply;
 pub mod model;
 mod notes;

@@ -6,6 +6,7 @@ use validator::Validate;
 use crate::assistant::model::ReplySource;
 use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
+use crate::error::{ApiError, ApiResult};
 use crate::http::validation::trim_string;
 use crate::templates::model::{TemplateMessage, TemplateValues};
 use crate::templates::starter::TemplateFallback;
@@ -218,13 +219,20 @@ pub struct SendMessageRequest {
     /// Chosen by the client. Repeating it returns the first message and sends nothing.
     #[validate(length(min = 1, max = 100))]
     pub client_id: String,
-    /// Required unless `fileId` or `template` is set. It is split at the platform's limit.
+    /// Required without an attachment or `template`. It is split at the platform's limit.
     #[serde(default, deserialize_with = "trim_string")]
     #[validate(length(max = 10_000))]
     pub text: String,
     /// The `file.id` of an attachment that was uploaded to this conversation.
     pub file_id: Option<Uuid>,
-    /// Replaces `text` and `fileId`.
+    /// Sent as an image on Messenger and Instagram.
+    pub sticker_id: Option<Uuid>,
+    /// Sent as text with a map link on Messenger and Instagram.
+    pub location_id: Option<Uuid>,
+    /// Sent as text on Messenger and Instagram.
+    #[validate(nested)]
+    pub contact: Option<ContactCard>,
+    /// Replaces `text` and the attachment.
     pub template: Option<TemplateSelection>,
     /// The message to quote.
     pub reply_to_id: Option<Uuid>,
@@ -237,6 +245,30 @@ pub struct SendMessageRequest {
     pub mentioned_user_ids: Vec<Uuid>,
 }
 
+impl SendMessageRequest {
+    pub fn require_single_attachment(&self) -> ApiResult<()> {
+        let id_count = [self.file_id, self.sticker_id, self.location_id].iter().flatten().count();
+        if id_count + usize::from(self.contact.is_some()) <= 1 {
+            return Ok(());
+        }
+        let description = "expected at most one of fileId, stickerId, locationId and contact";
+        Err(ApiError::invalid_field("fileId", "invalid", description))
+    }
+}
+
+#[derive(Deserialize, ToSchema, Validate)]
+pub struct ContactCard {
+    #[serde(deserialize_with = "trim_string")]
+    #[validate(length(min = 1, max = 200))]
+    pub name: String,
+    #[serde(default, deserialize_with = "trim_string")]
+    #[validate(length(max = 40))]
+    pub phone: String,
+    #[serde(default, deserialize_with = "trim_string")]
+    #[validate(length(max = 254))]
+    pub email: String,
+}
+
 #[derive(Deserialize, ToSchema)]
 pub struct TemplateSelection {
     pub id: Uuid,
@@ -246,7 +278,7 @@ pub struct TemplateSelection {
 
 #[derive(Deserialize, ToSchema, Validate)]
 pub struct ReactionRequest {
-    /// Null removes the reaction.
+    /// Null removes the reaction. Instagram accepts only a red heart.
     #[validate(length(min = 1, max = 16))]
     pub emoji: Option<String>,
 }

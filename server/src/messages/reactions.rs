@@ -33,6 +33,9 @@ pub async fn set_business_reaction(
     )
     .await?;
     check_send_allowed(&conversation)?;
+    if emoji.as_deref().is_some_and(|emoji| !conversation.platform.accepts_reaction(emoji)) {
+        return Err(ApiError::invalid_field("emoji", "invalid", "is not accepted by the platform"));
+    }
     let destination = find_destination(&mut connection, conversation.id).await?;
     drop(connection);
     let (destination, external_id) = destination

@@ -12,8 +12,7 @@ use crate::error::{ApiError, ApiResult};
 use crate::http::pagination::Page;
 use crate::http::validation::ValidJson;
 use crate::state::AppState;
-use crate::transaction::Transaction;
-use crate::workspaces::queries::lock_workspace;
+use crate::workspaces::shared_lists::{begin_list_edit, check_list_capacity};
 
 /// Lists the workspace's quick replies by shortcut.
 #[utoipa::path(tag = "quickReplies", responses((status = OK, body = Page<QuickReply>)))]
@@ -35,14 +34,10 @@ pub async fn create_quick_reply(
     member: Member,
     ValidJson(body): ValidJson<CreateQuickReplyRequest>,
 ) -> ApiResult<HttpResponse> {
-    let mut transaction = begin_edit(&state, &member).await?;
-    if queries::list_quick_replies(&mut transaction, member.workspace_id).await?.len()
-        >= MAX_QUICK_REPLY_COUNT
-    {
-        let message = format!("the limit of {MAX_QUICK_REPLY_COUNT} quick replies is reached");
-        return Err(ApiError::conflict("quick_reply_limit_reached", message)
-            .with_detail("limit", MAX_QUICK_REPLY_COUNT));
-    }
+    let mut transaction = begin_list_edit(&state, &member, "quickReplies").await?;
+    let reply_count =
+        queries::list_quick_replies(&mut transaction, member.workspace_id).await?.len();
+    check_list_capacity(reply_count, MAX_QUICK_REPLY_COUNT, "quick_reply_limit_reached")?;
     let reply = QuickReply {
         id: Uuid::now_v7(),
         workspace_id: member.workspace_id,
@@ -64,7 +59,7 @@ pub async fn update_quick_reply(
     id: Path<Uuid>,
     ValidJson(body): ValidJson<UpdateQuickReplyRequest>,
 ) -> ApiResult<Json<QuickReply>> {
-    let mut transaction = begin_edit(&state, &member).await?;
+    let mut transaction = begin_list_edit(&state, &member, "quickReplies").await?;
     let replies = queries::list_quick_replies(&mut transaction, member.workspace_id).await?;
     let mut reply = replies
         .into_iter()
@@ -85,18 +80,10 @@ pub async fn delete_quick_reply(
     member: Member,
     id: Path<Uuid>,
 ) -> ApiResult<HttpResponse> {
-    let mut transaction = begin_edit(&state, &member).await?;
+    let mut transaction = begin_list_edit(&state, &member, "quickReplies").await?;
     if !queries::delete_quick_reply(&mut transaction, member.workspace_id, *id).await? {
         return Err(ApiError::not_found("quick reply"));
     }
     transaction.commit().await?;
     Ok(HttpResponse::NoContent().finish())
-}
-
-async fn begin_edit<'a>(state: &'a AppState, member: &Member) -> ApiResult<Transaction<'a>> {
-    member.require_active_plan()?;
-    let mut transaction = Transaction::begin(state).await?;
-    lock_workspace(&mut transaction, member.workspace_id).await?;
-    transaction.publish_resource_change(member.workspace_id, "quickReplies");
-    Ok(transaction)
 }

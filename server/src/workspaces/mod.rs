@@ -6,6 +6,7 @@ pub mod model;
 mod profile_routes;
 pub mod queries;
 mod routes;
+pub mod shared_lists;
 pub mod tenant_tables;
 
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -86,6 +86,8 @@ async fn sends_push_when_ai_is_enabled() {
     let pushes = fixture.list_pushes(OWNER_DEVICE).await;
     assert_eq!(pushes.len(), 1);
     assert_eq!(pushes[0]["body"]["category"], "handoffs");
+    assert_eq!(pushes[0]["body"]["target"]["id"], fixture.studio.get_conversation().await["id"]);
+    assert!(fixture.studio.server.graph.list_sent_texts().await[0].contains("follow up"));
 }
 
 #[tokio::test]

@@ -1,6 +1,7 @@
 use futures_util::future::join_all;
 
-use crate::support::studio::{CUSTOMER_WHATSAPP_ID, build_whatsapp_webhook};
+use crate::support::studio::{CUSTOMER_WHATSAPP_ID, build_whatsapp_webhook, create_studio};
+use crate::support::vendors::start_server_with_vendors;
 use crate::support::*;
 
 #[tokio::test]
@@ -44,15 +45,22 @@ async fn stores_nothing_for_wrong_signature() {
 
 #[tokio::test]
 async fn stores_redelivered_message_once() {
-    let studio = start_studio().await;
+    let (server, vendors) = start_server_with_vendors().await;
+    let mut studio = create_studio(server).await;
+    studio.owner.post("/me/device", json!({ "token": "aa01" })).await.expect_success();
     let event = studio.build_text_event(CUSTOMER_WHATSAPP_ID, "How much is a haircut?");
     let webhook = build_whatsapp_webhook("messages", json!([event]));
 
-    let responses = join_all([&webhook; 3].map(|webhook| studio.post_webhook(webhook))).await;
-    studio.server.run_due_jobs().await;
+    let mut responses = join_all([&webhook; 2].map(|webhook| studio.post_webhook(webhook))).await;
+    studio.run_jobs_after(SignedDuration::from_secs(3)).await;
+    studio.server.restart_instance().await;
+    responses.push(studio.post_webhook(&webhook).await);
+    studio.run_jobs_after(SignedDuration::from_secs(3)).await;
 
     assert!(responses.iter().all(|response| response.status == StatusCode::OK));
+    assert_eq!(studio.server.count_rows("messages WHERE direction = 'in'").await, 1);
     assert_eq!(studio.get_conversation().await["unreadCount"], 1);
+    assert_eq!(vendors.list_requests("/3/device/aa01").await.len(), 1);
     assert_eq!(studio.server.graph.list_sends().await.len(), 1);
 }
 

@@ -26,6 +26,7 @@ export const addTagTypes = [
   'health',
   'imports',
   'account',
+  'locations',
   'pages',
   'devices',
   'notifications',
@@ -34,6 +35,7 @@ export const addTagTypes = [
   'quickReplies',
   'quotes',
   'reports',
+  'stickers',
   'billing',
   'webhooks',
   'workspaceExport',
@@ -780,6 +782,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ['team'],
       }),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>({
+        query: () => ({ url: `/locations` }),
+        providesTags: ['locations'],
+      }),
+      createLocation: build.mutation<CreateLocationApiResponse, CreateLocationApiArg>({
+        query: queryArg => ({
+          url: `/locations`,
+          method: 'POST',
+          body: queryArg.locationRequest,
+        }),
+        invalidatesTags: ['locations'],
+      }),
+      replaceLocation: build.mutation<ReplaceLocationApiResponse, ReplaceLocationApiArg>({
+        query: queryArg => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'PUT',
+          body: queryArg.locationRequest,
+        }),
+        invalidatesTags: ['locations'],
+      }),
+      deleteLocation: build.mutation<DeleteLocationApiResponse, DeleteLocationApiArg>({
+        query: queryArg => ({
+          url: `/locations/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['locations'],
+      }),
       getLogoImage: build.query<GetLogoImageApiResponse, GetLogoImageApiArg>({
         query: queryArg => ({
           url: `/logos/${encodeURIComponent(String(queryArg.id))}`,
@@ -1147,6 +1176,31 @@ const injectedRtkApi = api
           body: queryArg.updateStageRequest,
         }),
         invalidatesTags: ['deals'],
+      }),
+      listStickers: build.query<ListStickersApiResponse, ListStickersApiArg>({
+        query: () => ({ url: `/stickers` }),
+        providesTags: ['stickers'],
+      }),
+      createSticker: build.mutation<CreateStickerApiResponse, CreateStickerApiArg>({
+        query: queryArg => ({
+          url: `/stickers`,
+          method: 'POST',
+          body: queryArg.uploadForm,
+        }),
+        invalidatesTags: ['stickers'],
+      }),
+      downloadSticker: build.query<DownloadStickerApiResponse, DownloadStickerApiArg>({
+        query: queryArg => ({
+          url: `/stickers/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ['files'],
+      }),
+      deleteSticker: build.mutation<DeleteStickerApiResponse, DeleteStickerApiArg>({
+        query: queryArg => ({
+          url: `/stickers/${encodeURIComponent(String(queryArg.id))}`,
+          method: 'DELETE',
+        }),
+        invalidatesTags: ['stickers'],
       }),
       getSubscription: build.query<GetSubscriptionApiResponse, GetSubscriptionApiArg>({
         query: () => ({ url: `/subscription` }),
@@ -1781,6 +1835,21 @@ export type ResendInviteApiResponse = /** status 200 undefined */ Invite;
 export type ResendInviteApiArg = {
   id: string;
 };
+export type ListLocationsApiResponse = /** status 200 undefined */ PageSavedLocation;
+export type ListLocationsApiArg = void;
+export type CreateLocationApiResponse = /** status 201 undefined */ SavedLocation;
+export type CreateLocationApiArg = {
+  locationRequest: LocationRequest;
+};
+export type ReplaceLocationApiResponse = /** status 200 undefined */ SavedLocation;
+export type ReplaceLocationApiArg = {
+  id: string;
+  locationRequest: LocationRequest;
+};
+export type DeleteLocationApiResponse = unknown;
+export type DeleteLocationApiArg = {
+  id: string;
+};
 export type GetLogoImageApiResponse = /** status 200 undefined */ Blob;
 export type GetLogoImageApiArg = {
   id: string;
@@ -2013,6 +2082,20 @@ export type UpdateStageApiResponse = /** status 200 undefined */ Stage;
 export type UpdateStageApiArg = {
   id: string;
   updateStageRequest: UpdateStageRequest;
+};
+export type ListStickersApiResponse = /** status 200 undefined */ PageSticker;
+export type ListStickersApiArg = void;
+export type CreateStickerApiResponse = /** status 201 undefined */ Sticker;
+export type CreateStickerApiArg = {
+  uploadForm: UploadForm;
+};
+export type DownloadStickerApiResponse = /** status 200 undefined */ Blob;
+export type DownloadStickerApiArg = {
+  id: string;
+};
+export type DeleteStickerApiResponse = unknown;
+export type DeleteStickerApiArg = {
+  id: string;
 };
 export type GetSubscriptionApiResponse = /** status 200 undefined */ Subscription;
 export type GetSubscriptionApiArg = void;
@@ -2614,6 +2697,10 @@ export type ConversationCustomer = {
   name: string;
   phone?: string | null;
 };
+export type Coordinates = {
+  latitude: number;
+  longitude: number;
+};
 export type StoredFile = {
   durationMs?: number | null;
   height?: number | null;
@@ -2629,11 +2716,14 @@ export type StoredFile = {
 export type AttachmentKind =
   'image' | 'video' | 'audio' | 'document' | 'sticker' | 'location' | 'contact' | 'link';
 export type Attachment = {
+  coordinates?: Coordinates | null;
+  /** The email address of a contact. */
+  email?: string | null;
   file?: StoredFile | null;
   isDownloading?: boolean;
   /** An address, a phone number or a price. */
   subtitle?: string | null;
-  /** The name of the file, place, contact or page. */
+  /** The name of the file, location, contact or page. */
   title?: string | null;
   type: AttachmentKind;
   /** With `file`, an API path that needs the bearer token; otherwise an external URL or empty. */
@@ -2884,6 +2974,11 @@ export type Message = {
   /** Increases with each change. A client discards a copy with a lower version. */
   version: number;
 };
+export type ContactCard = {
+  email?: string;
+  name: string;
+  phone?: string;
+};
 export type TemplateValues = {
   body?: {
     [key: string]: string;
@@ -2899,16 +2994,21 @@ export type TemplateSelection = {
 export type SendMessageRequest = {
   /** Chosen by the client. Repeating it returns the first message and sends nothing. */
   clientId: string;
+  contact?: ContactCard | null;
   /** The `file.id` of an attachment that was uploaded to this conversation. */
   fileId?: string | null;
   /** Stores an internal note instead of sending. */
   isNote?: boolean;
+  /** Sent as text with a map link on Messenger and Instagram. */
+  locationId?: string | null;
   /** The members whom a note notifies. */
   mentionedUserIds?: string[];
   /** The message to quote. */
   replyToId?: string | null;
+  /** Sent as an image on Messenger and Instagram. */
+  stickerId?: string | null;
   template?: TemplateSelection | null;
-  /** Required unless `fileId` or `template` is set. It is split at the platform's limit. */
+  /** Required without an attachment or `template`. It is split at the platform's limit. */
   text?: string;
 };
 export type SuggestedReply = {
@@ -3315,6 +3415,31 @@ export type CreateInviteRequest = {
 export type AcceptInviteRequest = {
   code: string;
 };
+export type PageSavedLocation = {
+  items: {
+    address: string;
+    coordinates?: Coordinates | null;
+    id: string;
+    mapLink: string;
+    name: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type SavedLocation = {
+  address: string;
+  coordinates?: Coordinates | null;
+  id: string;
+  mapLink: string;
+  name: string;
+};
+export type LocationRequest = {
+  /** Required without `mapLink`. */
+  address?: string;
+  /** A link from a map app, or `latitude, longitude`. */
+  mapLink?: string;
+  name: string;
+};
 export type LostReasonList = {
   names: string[];
 };
@@ -3367,7 +3492,7 @@ export type VerifyEmailRequest = {
   code: string;
 };
 export type ReactionRequest = {
-  /** Null removes the reaction. */
+  /** Null removes the reaction. Instagram accepts only a red heart. */
   emoji?: string | null;
 };
 export type PaymentLinkStatus = 'created' | 'paid' | 'expired';
@@ -3717,6 +3842,20 @@ export type UpdateStageRequest = {
   order?: number | null;
   probabilityPct?: number | null;
 };
+export type PageSticker = {
+  items: {
+    id: string;
+    /** The API path of its PNG form; the request needs the bearer token. */
+    url: string;
+  }[];
+  /** The `cursor` of the next page; null on the last one. */
+  nextCursor?: string | null;
+};
+export type Sticker = {
+  id: string;
+  /** The API path of its PNG form; the request needs the bearer token. */
+  url: string;
+};
 export type BillingStore = 'app_store' | 'play_store';
 export type Subscription = {
   expiresAt?: Timestamp | null;
@@ -4053,6 +4192,11 @@ export const {
   useAcceptInviteMutation,
   useRevokeInviteMutation,
   useResendInviteMutation,
+  useListLocationsQuery,
+  useLazyListLocationsQuery,
+  useCreateLocationMutation,
+  useReplaceLocationMutation,
+  useDeleteLocationMutation,
   useGetLogoImageQuery,
   useLazyGetLogoImageQuery,
   useGetLostReasonsQuery,
@@ -4122,6 +4266,12 @@ export const {
   useCreateStageMutation,
   useDeleteStageMutation,
   useUpdateStageMutation,
+  useListStickersQuery,
+  useLazyListStickersQuery,
+  useCreateStickerMutation,
+  useDownloadStickerQuery,
+  useLazyDownloadStickerQuery,
+  useDeleteStickerMutation,
   useGetSubscriptionQuery,
   useLazyGetSubscriptionQuery,
   useUpdateDowngradeSelectionMutation,

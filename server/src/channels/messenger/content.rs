@@ -3,7 +3,7 @@
 use serde_json::Value;
 use url::Url;
 
-use crate::attachments::model::AttachmentKind;
+use crate::attachments::model::{Attachment, AttachmentKind, Coordinates};
 use crate::channels::inbound::{InboundAttachment, InboundContent};
 use crate::channels::media::MediaSource;
 use crate::channels::payload::{get_id, get_items, get_text, get_web_url};
@@ -42,13 +42,12 @@ fn parse_attachment(attachment: &Value) -> Option<InboundAttachment> {
         "audio" => AttachmentKind::Audio,
         "file" => AttachmentKind::Document,
         "location" => {
-            let coordinates = &payload["coordinates"];
-            return Some(InboundAttachment::from_location(
-                coordinates["lat"].as_f64()?,
-                coordinates["long"].as_f64()?,
-                get_text(&attachment["title"]),
-                None,
-            ));
+            let coordinates = Coordinates {
+                latitude: payload["coordinates"]["lat"].as_f64()?,
+                longitude: payload["coordinates"]["long"].as_f64()?,
+            };
+            let name = get_text(&attachment["title"]);
+            return Some(Attachment::from_location(coordinates, name, None).into());
         }
         "template" => {
             return parse_link(&payload["product"]["elements"][0])
@@ -71,12 +70,13 @@ fn get_file_name(url: &str) -> Option<String> {
 fn parse_link(link: &Value) -> Option<InboundAttachment> {
     let (title, url) = (get_text(&link["title"]), get_web_url(&link["url"]));
     (title.is_some() || url.is_some()).then(|| {
-        InboundAttachment::from_details(
-            AttachmentKind::Link,
+        InboundAttachment::from(Attachment {
+            kind: AttachmentKind::Link,
             title,
-            get_text(&link["subtitle"]),
-            url,
-        )
+            subtitle: get_text(&link["subtitle"]),
+            url: url.unwrap_or_default(),
+            ..Attachment::default()
+        })
     })
 }
 

@@ -39,7 +39,9 @@ pub fn build_reaction_body(
         build_action_body(destination, if emoji.is_some() { "react" } else { "unreact" });
     body["payload"] = json!({ "message_id": external_id });
     if let Some(emoji) = emoji {
-        body["payload"]["reaction"] = json!(emoji);
+        // `Platform::accepts_reaction` lets only a heart reach Instagram, which names it.
+        let is_instagram = destination.channel.platform == Platform::Instagram;
+        body["payload"]["reaction"] = json!(if is_instagram { "love" } else { emoji });
     }
     body
 }
@@ -54,7 +56,8 @@ fn build_content(OutboundRequest { message, file_url, .. }: &OutboundRequest) ->
     }
     if let Some((attachment, url)) = message.attachments.first().zip(file_url.as_ref()) {
         let attachment_type = match attachment.kind {
-            AttachmentKind::Image => "image",
+            // The sticker type takes only the stickers of Meta's own catalog.
+            AttachmentKind::Image | AttachmentKind::Sticker => "image",
             AttachmentKind::Video => "video",
             AttachmentKind::Audio => "audio",
             _ => "file",

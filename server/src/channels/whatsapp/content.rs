@@ -2,7 +2,7 @@
 
 use serde_json::Value;
 
-use crate::attachments::model::AttachmentKind;
+use crate::attachments::model::{Attachment, AttachmentKind, Coordinates};
 use crate::channels::inbound::{InboundAttachment, InboundContent};
 use crate::channels::media::MediaSource;
 use crate::channels::payload::{get_id, get_items, get_text, get_web_url};
@@ -40,12 +40,12 @@ fn parse_attachments(message_type: &str, body: &Value) -> Option<Vec<InboundAtta
         "sticker" => AttachmentKind::Sticker,
         "contacts" => return Some(get_items(body).iter().map(parse_contact_card).collect()),
         "location" => {
-            return Some(vec![InboundAttachment::from_location(
-                body["latitude"].as_f64()?,
-                body["longitude"].as_f64()?,
-                get_text(&body["name"]),
-                get_text(&body["address"]),
-            )]);
+            let coordinates = Coordinates {
+                latitude: body["latitude"].as_f64()?,
+                longitude: body["longitude"].as_f64()?,
+            };
+            let (name, address) = (get_text(&body["name"]), get_text(&body["address"]));
+            return Some(vec![Attachment::from_location(coordinates, name, address).into()]);
         }
         _ => return None,
     };
@@ -54,12 +54,13 @@ fn parse_attachments(message_type: &str, body: &Value) -> Option<Vec<InboundAtta
 }
 
 fn parse_contact_card(card: &Value) -> InboundAttachment {
-    InboundAttachment::from_details(
-        AttachmentKind::Contact,
-        get_text(&card["name"]["formatted_name"]),
-        get_text(&card["phones"][0]["phone"]),
-        None,
-    )
+    InboundAttachment::from(Attachment {
+        kind: AttachmentKind::Contact,
+        title: get_text(&card["name"]["formatted_name"]),
+        subtitle: get_text(&card["phones"][0]["phone"]),
+        email: get_text(&card["emails"][0]["email"]),
+        ..Attachment::default()
+    })
 }
 
 fn parse_context(message: &Value) -> Option<MessageContext> {

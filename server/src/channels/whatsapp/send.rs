@@ -2,11 +2,12 @@
 
 use serde_json::{Value, json};
 
-use crate::attachments::model::{Attachment, AttachmentKind};
+use crate::attachments::model::{Attachment, AttachmentKind, Coordinates};
 use crate::channels::outbound::OutboundRequest;
 use crate::channels::queries::Destination;
 use crate::channels::template_api::build_template_content;
 use crate::messages::model::Message;
+use crate::phone::normalize_phone;
 
 const MAX_INTERACTIVE_BODY_LENGTH: usize = 1024;
 
@@ -14,10 +15,14 @@ pub fn build_message_body(request: &OutboundRequest) -> Value {
     let message = request.message;
     let (message_type, content) = if let Some(template) = &message.template {
         ("template", build_template_content(template))
-    } else if let Some((attachment, url)) =
-        message.attachments.first().zip(request.file_url.as_ref())
-    {
-        build_media_content(attachment, url, &message.text)
+    } else if let Some(attachment) = message.attachments.first() {
+        match (&request.file_url, attachment.coordinates) {
+            (Some(url), _) => build_media_content(attachment, url, &message.text),
+            (None, Some(coordinates)) => {
+                ("location", build_location_content(attachment, coordinates))
+            }
+            (None, None) => ("contacts", json!([build_contact_card(attachment)])),
+        }
     } else {
         build_text_content(message)
     };
@@ -73,6 +78,32 @@ fn build_media_content(attachment: &Attachment, url: &str, caption: &str) -> (&'
         }
     };
     (message_type, content)
+}
+
+fn build_location_content(location: &Attachment, coordinates: Coordinates) -> Value {
+    json!({
+        "latitude": coordinates.latitude.to_string(),
+        "longitude": coordinates.longitude.to_string(),
+        "name": location.title,
+        "address": location.subtitle,
+    })
+}
+
+fn build_contact_card(contact: &Attachment) -> Value {
+    // Only the whole name is known, and the customer's address book stores the parts.
+    let mut card =
+        json!({ "name": { "formatted_name": contact.title, "first_name": contact.title } });
+    if let Some(phone) = &contact.subtitle {
+        card["phones"] = json!([{ "phone": phone }]);
+        // With `wa_id`, the card has a button that opens a chat.
+        if let Ok(e164) = normalize_phone(phone, None) {
+            card["phones"][0]["wa_id"] = json!(e164.trim_start_matches('+'));
+        }
+    }
+    if let Some(email) = &contact.email {
+        card["emails"] = json!([{ "email": email }]);
+    }
+    card
 }
 
 fn build_text_content(message: &Message) -> (&'static str, Value) {

@@ -1,6 +1,7 @@
 use anyhow::{Context, bail};
 use serde_json::Value;
 
+use super::coexistence::{parse_contact_sync, parse_history_media, parse_history_message};
 use super::content::parse_content;
 use crate::channels::errors::map_error_code;
 use crate::channels::inbound::{
@@ -10,9 +11,11 @@ use crate::channels::inbound::{
 use crate::channels::model::Platform;
 use crate::channels::payload::{get_id, get_items, get_text, require_id, require_integer};
 use crate::channels::template_api::parse_template_update;
+use crate::clock::Timestamp;
 use crate::messages::model::{Direction, MessageStatus};
 
-type ParseResult = anyhow::Result<Option<InboundEvent>>;
+pub(super) type ParseResult = anyhow::Result<Option<InboundEvent>>;
+type MessageParser = fn(&Value, &[Value], Direction) -> ParseResult;
 
 /// Fields that are not named here, `standby` among them, need no action.
 pub fn parse_entry(parsed: &mut ParsedWebhook, entry: &Value) {
@@ -22,8 +25,10 @@ pub fn parse_entry(parsed: &mut ParsedWebhook, entry: &Value) {
     for change in changes {
         let value = &change["value"];
         let result = match change["field"].as_str().unwrap_or_default() {
-            "messages" | "smb_message_echoes" | "history" | "smb_app_state_sync"
-            | "user_id_update" => parse_channel_events(parsed, value),
+            "messages" | "smb_message_echoes" | "smb_app_state_sync" | "user_id_update" => {
+                parse_channel_events(parsed, value, parse_message)
+            }
+            "history" => parse_channel_events(parsed, value, parse_history_media),
             "message_template_status_update" | "template_category_update" => {
                 parse_template_update(parsed, Platform::WhatsApp, entry, value)
             }
@@ -36,29 +41,37 @@ pub fn parse_entry(parsed: &mut ParsedWebhook, entry: &Value) {
     }
 }
 
-fn parse_channel_events(parsed: &mut ParsedWebhook, value: &Value) -> anyhow::Result<()> {
+fn parse_channel_events(
+    parsed: &mut ParsedWebhook,
+    value: &Value,
+    parse_message: MessageParser,
+) -> anyhow::Result<()> {
     let account_id = require_id(&value["metadata"], "phone_number_id")?;
     let contacts = get_items(&value["contacts"]);
-    let mut parse_each = |events: &Value, parse_event: &dyn Fn(&Value) -> ParseResult| {
+    let mut parse_events = |events: &Value, parse_event: &dyn Fn(&Value) -> ParseResult| {
         for event in get_items(events) {
             parsed.record_result(Platform::WhatsApp, &account_id, event, parse_event(event));
         }
     };
-    parse_each(&value["messages"], &|message| parse_message(message, contacts, Direction::In));
-    parse_each(&value["message_echoes"], &|echo| parse_message(echo, contacts, Direction::Out));
-    parse_each(&value["statuses"], &parse_status);
-    parse_each(&value["user_id_update"], &parse_user_id_update);
-    parse_each(&value["state_sync"], &parse_contact_sync);
+    parse_events(&value["messages"], &|message| parse_message(message, contacts, Direction::In));
+    parse_events(&value["message_echoes"], &|echo| parse_message(echo, contacts, Direction::Out));
+    parse_events(&value["statuses"], &parse_status);
+    parse_events(&value["user_id_update"], &parse_user_id_update);
+    parse_events(&value["state_sync"], &parse_contact_sync);
     for thread in get_items(&value["history"]).iter().flat_map(|chunk| get_items(&chunk["threads"]))
     {
-        parse_each(&thread["messages"], &|message| parse_history_message(thread, message));
+        parse_events(&thread["messages"], &|message| parse_history_message(thread, message));
     }
     Ok(())
 }
 
-fn parse_message(message: &Value, contacts: &[Value], direction: Direction) -> ParseResult {
+pub(super) fn parse_message(
+    message: &Value,
+    contacts: &[Value],
+    direction: Direction,
+) -> ParseResult {
     let external_id = require_id(message, "id")?;
-    let sent_at = jiff::Timestamp::from_second(require_integer(message, "timestamp")?)?.into();
+    let sent_at = parse_timestamp(message)?;
     // A conversation has one customer, and a reply to it would not reach the group.
     if message["group_id"].is_string() {
         return Ok(None);
@@ -109,7 +122,7 @@ fn parse_change(message: &Value, direction: Direction) -> Option<(String, Messag
     Some((get_id(&body[target_key])?, change))
 }
 
-fn parse_contact(user_id: &Value, whatsapp_id: &Value) -> Option<Contact> {
+pub(super) fn parse_contact(user_id: &Value, whatsapp_id: &Value) -> Option<Contact> {
     let whatsapp_id = get_id(whatsapp_id).map(|id| id.trim_start_matches('+').to_owned());
     Some(Contact {
         external_id: get_id(user_id).or(whatsapp_id.clone())?,
@@ -129,9 +142,16 @@ fn add_profile(contact: Contact, contacts: &[Value]) -> Contact {
         external_id: get_id(&entry["user_id"]).unwrap_or(contact.external_id),
         whatsapp_id: contact.whatsapp_id.or(get_id(&entry["wa_id"])),
         name: get_text(&entry["profile"]["name"]),
-        handle: get_id(&entry["profile"]["username"])
-            .map(|name| name.trim_start_matches('@').to_owned()),
+        handle: parse_username(&entry["profile"]["username"]),
     }
+}
+
+pub(super) fn parse_username(username: &Value) -> Option<String> {
+    get_id(username).map(|username| username.trim_start_matches('@').to_owned())
+}
+
+pub(super) fn parse_timestamp(message: &Value) -> anyhow::Result<Timestamp> {
+    Ok(jiff::Timestamp::from_second(require_integer(message, "timestamp")?)?.into())
 }
 
 /// A notice without a new id, such as a changed security code, needs no action.
@@ -153,29 +173,6 @@ fn parse_user_id_update(update: &Value) -> ParseResult {
         current: parse_contact(&user_id["current"], &update["wa_id"])
             .context("user_id.current is missing")?,
     }))
-}
-
-fn parse_contact_sync(item: &Value) -> ParseResult {
-    let contact = parse_contact(&item["contact"]["user_id"], &item["contact"]["phone_number"]);
-    let name = get_text(&item["contact"]["full_name"]);
-    Ok(contact
-        .filter(|_| item["action"] != "remove")
-        .map(|contact| InboundEvent::ContactSync(Contact { name, ..contact })))
-}
-
-fn parse_history_message(thread: &Value, message: &Value) -> ParseResult {
-    if matches!(message["type"].as_str(), Some("reaction" | "edit" | "revoke" | "system")) {
-        return Ok(None);
-    }
-    let direction = if message["from"] == thread["id"] { Direction::In } else { Direction::Out };
-    let message = InboundMessage {
-        external_id: require_id(message, "id")?,
-        contact: parse_contact(&thread["context"]["user_id"], &thread["id"])
-            .context("the thread has no id")?,
-        sent_at: jiff::Timestamp::from_second(require_integer(message, "timestamp")?)?.into(),
-        content: parse_content(message),
-    };
-    Ok(Some(InboundEvent::History(message, direction)))
 }
 
 fn parse_status(payload: &Value) -> ParseResult {

@@ -14,6 +14,7 @@ const RECORDS: &[(&str, &str, &str)] = &[
     ("department", "/departments", r#"{"name":"Hair"}"#),
     ("invite", "/invites", r#"{"email":"nora@example.com"}"#),
     ("quickReply", "/quick-replies", r#"{"shortcut":"parking","text":{"en":"At the back"}}"#),
+    ("location", "/locations", r#"{"name":"Studio","address":"Lindenhof 12"}"#),
     ("otherCustomer", "/customers", r#"{"name":"Amira"}"#),
     ("note", "/customers/{customer}/notes", r#"{"text":"Prefers mornings"}"#),
     ("stage", "/stages", r#"{"name":"Trial"}"#),
@@ -88,6 +89,7 @@ pub async fn create_records(studio: &Studio) -> Placeholders {
     for (name, path, pointer) in [
         ("attachment", "/conversations/{conversation}/attachments", "/file/id"),
         ("logo", "/business-logo", "/url"),
+        ("sticker", "/stickers", "/id"),
     ] {
         let record = upload_image(owner, &placeholders.substitute(path)).await.expect_success();
         placeholders.insert(name, record.pointer(pointer).expect(name));

@@ -1,22 +1,13 @@
-use std::io::Cursor;
-
-use image::{ImageFormat, RgbImage};
 use opus_pure::{Application, MAX_PACKET_BYTES, OggOpusWriter, OpusEncoder, OpusHead};
-use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder};
 use wiremock::{MockServer, ResponseTemplate};
 
 use crate::support::client::{ApiClient, ApiResponse, send_request};
 use crate::support::graph::build_json_response;
+use crate::support::images::encode_png;
 use crate::support::messaging::*;
 use crate::support::studio::Studio;
 use crate::support::*;
-
-fn encode_png(width: u32, height: u32) -> Vec<u8> {
-    let mut png = Cursor::new(Vec::new());
-    RgbImage::new(width, height).write_to(&mut png, ImageFormat::Png).unwrap();
-    png.into_inner()
-}
 
 /// Returns one second of a tone as Ogg Opus.
 pub fn encode_voice_note() -> Vec<u8> {
@@ -66,13 +57,9 @@ fn request_file(client: &ApiClient, url: &Value) -> RequestBuilder {
 }
 
 async fn upload_file(mime_type: &str, bytes: Vec<u8>) -> (Studio, ApiResponse) {
-    let studio = start_studio_without_ai().await;
-    studio.receive_text("Hello").await;
-    let form = Form::new()
-        .part("file", Part::bytes(bytes).file_name("Price list.pdf").mime_str(mime_type).unwrap());
+    let studio = start_conversation_on("whatsapp").await;
     let path = format!("{}/attachments", studio.get_conversation_path().await);
-    let response =
-        send_request(studio.owner.build_request(Method::POST, &path).multipart(form)).await;
+    let response = studio.owner.upload_file(&path, "Price list.pdf", mime_type, bytes).await;
     (studio, response)
 }
 

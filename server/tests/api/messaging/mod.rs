@@ -1,9 +1,14 @@
 pub mod attachments;
 mod authorization;
+mod coexistence;
+mod contact_cards;
 mod echoes;
 mod identity;
+mod locations;
 mod messenger_events;
+mod reactions;
 mod search;
+mod stickers;
 mod teamwork;
 mod templates;
 mod whatsapp_events;

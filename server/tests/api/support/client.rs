@@ -1,3 +1,4 @@
+use reqwest::multipart::{Form, Part};
 use reqwest::{Method, RequestBuilder, StatusCode};
 use serde_json::Value;
 
@@ -40,6 +41,22 @@ impl ApiClient {
 
     pub async fn patch(&self, path: &str, body: Value) -> ApiResponse {
         send_request(self.build_request(Method::PATCH, path).json(&body)).await
+    }
+
+    pub async fn put(&self, path: &str, body: Value) -> ApiResponse {
+        send_request(self.build_request(Method::PUT, path).json(&body)).await
+    }
+
+    pub async fn upload_file(
+        &self,
+        path: &str,
+        file_name: &'static str,
+        mime_type: &str,
+        bytes: Vec<u8>,
+    ) -> ApiResponse {
+        let file = Part::bytes(bytes).file_name(file_name).mime_str(mime_type).unwrap();
+        let form = Form::new().part("file", file);
+        send_request(self.build_request(Method::POST, path).multipart(form)).await
     }
 
     pub async fn delete(&self, path: &str) -> ApiResponse {

@@ -35,6 +35,19 @@ pub async fn start_studio_on(platform: &str) -> Studio {
     studio
 }
 
+/// Starts a studio whose AI is off and whose customer has just written on `platform`.
+pub async fn start_conversation_on(platform: &str) -> Studio {
+    if platform == "whatsapp" {
+        let studio = start_studio_without_ai().await;
+        studio.receive_text("Hello").await;
+        return studio;
+    }
+    let studio = start_studio_on(platform).await;
+    studio.disable_ai().await;
+    studio.receive_message_on(platform, json!({ "text": "Hello" })).await;
+    studio
+}
+
 pub fn merge_objects(mut base: Value, fields: Value) -> Value {
     base.as_object_mut().unwrap().extend(fields.as_object().unwrap().clone());
     base
@@ -94,6 +107,13 @@ impl Studio {
     pub async fn queue_message(&self, fields: Value) -> ApiResponse {
         let path = format!("{}/messages", self.get_conversation_path().await);
         self.owner.post(&path, merge_objects(json!({ "clientId": Uuid::new_v4() }), fields)).await
+    }
+
+    /// Queues and delivers a message with `fields`, and returns the platform's send requests.
+    pub async fn send_message(&self, fields: Value) -> Vec<Value> {
+        self.queue_message(fields).await.expect_success();
+        self.server.run_due_jobs().await;
+        self.server.graph.list_sends().await
     }
 
     /// Stores the starter templates as approved on each WhatsApp and Messenger channel.

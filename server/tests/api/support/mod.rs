@@ -1,6 +1,7 @@
 pub mod client;
 mod database;
 pub mod graph;
+pub mod images;
 pub mod mail;
 pub mod messaging;
 pub mod server;

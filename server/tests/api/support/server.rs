@@ -43,6 +43,7 @@ pub struct TestServer {
     /// The environment variables of this server.
     pub variables: HashMap<String, String>,
     clock: Arc<TestClock>,
+    listener: TcpListener,
     handle: ServerHandle,
     _storage_directory: TempDir,
     _database: TestDatabase,
@@ -63,7 +64,7 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
         ("SECRET_KEY", "ab".repeat(32).as_str()),
         ("DATABASE_URL", &database.url()),
         ("PUBLIC_URL", &base_url),
-        ("STORAGE_URL", &format!("file://{}", storage_directory.path().display())),
+        ("STORAGE_URL", &build_storage_url(&storage_directory)),
         ("META_APP_ID", APP_ID),
         ("META_APP_SECRET", APP_SECRET),
         ("META_VERIFY_TOKEN", "verify-token"),
@@ -75,14 +76,7 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
     .collect();
 
     let clock = Arc::new(TestClock(Mutex::new(parse_timestamp(INITIAL_TIME))));
-    let pool = PgPoolOptions::new().max_connections(5).connect(&database.url()).await.unwrap();
-    let state =
-        AppState::new(Config::from_variables(variables.clone()).unwrap(), pool, clock.clone())
-            .unwrap();
-    start_relay(state.clone()).await.unwrap();
-    let http_server = create_http_server(state.clone(), listener).unwrap();
-    let handle = http_server.handle();
-    tokio::spawn(http_server);
+    let (state, handle) = start_instance(&variables, clock.clone(), &listener).await;
 
     let anonymous = ApiClient {
         http_client: reqwest::Client::new(),
@@ -96,10 +90,35 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
         anonymous,
         variables,
         clock,
+        listener,
         handle,
         _storage_directory: storage_directory,
         _database: database,
     }
+}
+
+/// With `TEST_STORAGE_URL`, each server gets its own prefix in that S3 bucket.
+fn build_storage_url(storage_directory: &TempDir) -> String {
+    match std::env::var("TEST_STORAGE_URL") {
+        Ok(bucket_url) => format!("{bucket_url}/{}", uuid::Uuid::new_v4()),
+        Err(_) => format!("file://{}", storage_directory.path().display()),
+    }
+}
+
+async fn start_instance(
+    variables: &HashMap<String, String>,
+    clock: Arc<TestClock>,
+    listener: &TcpListener,
+) -> (Data<AppState>, ServerHandle) {
+    let pool =
+        PgPoolOptions::new().max_connections(5).connect(&variables["DATABASE_URL"]).await.unwrap();
+    let config = Config::from_variables(variables.clone()).unwrap();
+    let state = AppState::new(config, pool, clock).unwrap();
+    start_relay(state.clone()).await.unwrap();
+    let http_server = create_http_server(state.clone(), listener.try_clone().unwrap()).unwrap();
+    let handle = http_server.handle();
+    tokio::spawn(http_server);
+    (state, handle)
 }
 
 pub fn parse_timestamp(text: &str) -> Timestamp {
@@ -107,6 +126,13 @@ pub fn parse_timestamp(text: &str) -> Timestamp {
 }
 
 impl TestServer {
+    /// Replaces the server and all of its in-memory state. The address and the data remain.
+    pub async fn restart_instance(&mut self) {
+        self.handle.stop(true).await;
+        (self.state, self.handle) =
+            start_instance(&self.variables, self.clock.clone(), &self.listener).await;
+    }
+
     pub fn advance_time(&self, duration: SignedDuration) {
         let mut now = self.clock.0.lock().unwrap();
         *now = *now + duration;
