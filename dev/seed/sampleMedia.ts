@@ -1,11 +1,10 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import type { CustomerMessage } from '../mock-server/meta/types';
-
-/** The picture is drawn and the voice note synthesized; neither is a recording. */
+/** The picture and the video are drawn and the voice note is synthesized; none is a recording. */
 const SAMPLE_MEDIA = {
   photo: { type: 'image', fileName: 'shades.png', mimeType: 'image/png' },
+  video: { type: 'video', fileName: 'shades.mp4', mimeType: 'video/mp4' },
   voiceNote: { type: 'audio', fileName: 'voice-note.ogg', mimeType: 'audio/ogg; codecs=opus' },
   document: { type: 'document', fileName: 'Invoice-0117.txt', mimeType: 'text/plain' },
 } as const;
@@ -17,10 +16,7 @@ export function getSampleMediaPath(name: SampleMediaName): string {
 }
 
 /** Uploads a sample file to the mock server, for a customer to send. */
-export async function uploadSampleMedia(
-  mockServerUrl: string,
-  name: SampleMediaName,
-): Promise<CustomerMessage['media']> {
+export async function uploadSampleMedia(mockServerUrl: string, name: SampleMediaName) {
   const { type, fileName, mimeType } = SAMPLE_MEDIA[name];
   const response = await fetch(`${mockServerUrl}/customer/media`, {
     method: 'POST',

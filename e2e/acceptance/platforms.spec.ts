@@ -1,4 +1,5 @@
 import { buildAccessToken } from '../../dev/mock-server/meta/credentials';
+import { PAIR_RATE_LIMIT } from '../../dev/mock-server/meta/MetaSimulator';
 import {
   getBubble,
   getButton,
@@ -94,4 +95,29 @@ test('a reply typed in the WhatsApp Business app is labelled with that app', asy
   await customer.receiveFromPlatformApp('On my way');
 
   await expect(getBubble(page, 'On my way')).toContainText('WhatsApp Business app');
+});
+
+test('a burst above WhatsApp’s rate limit arrives complete and in order', async ({
+  owner,
+  customer,
+}) => {
+  await disableAi(owner);
+  await customer.sendText('Hello');
+  const { items } = await owner.api.get<{ items: [{ id: string }] }>('/conversations');
+  // Replies from the Business app count toward the limit, and fill it faster than the server can.
+  const earlierTexts = Array<string>(PAIR_RATE_LIMIT.MESSAGE_COUNT).fill('Earlier');
+  await Promise.all(earlierTexts.map(text => customer.receiveFromPlatformApp(text)));
+  const texts = ['First', 'Second', 'Third'];
+
+  for (const text of texts) {
+    await owner.api.post(`/conversations/${items[0].id}/messages`, { clientId: text, text });
+  }
+
+  await expect
+    .poll(() => customer.listReceivedTexts(), { timeout: 30_000 })
+    .toEqual([...earlierTexts, ...texts]);
+  const sendTimes = (await customer.listReceivedMessages()).map(message => message.sentAt);
+  expect(Math.max(...sendTimes) - Math.min(...sendTimes)).toBeGreaterThanOrEqual(
+    PAIR_RATE_LIMIT.PERIOD_MS,
+  );
 });

@@ -44,11 +44,18 @@ export class MockCustomer {
     });
   }
 
-  async listReceivedTexts() {
-    const messages = await mockServer.get<SimulatedMessage[]>(
+  listMessages() {
+    return mockServer.get<SimulatedMessage[]>(
       `/customer/threads/${this.accountId}/${this.customerId}`,
     );
-    return messages.filter(message => message.sender === 'business').map(message => message.text);
+  }
+
+  async listReceivedMessages() {
+    return (await this.listMessages()).filter(message => message.sender === 'business');
+  }
+
+  async listReceivedTexts() {
+    return (await this.listReceivedMessages()).map(message => message.text);
   }
 
   async markThreadRead() {

@@ -44,6 +44,13 @@ export async function chooseFile(page: Page, file: Parameters<Locator['setInputF
   await (await fileChooser).setFiles(file);
 }
 
+/** Adds a sticker in the open sticker sheet. */
+export async function addSticker(page: Page, picturePath: string) {
+  const fileChooser = page.waitForEvent('filechooser');
+  await getButton(page, 'Add a sticker').click();
+  await (await fileChooser).setFiles(picturePath);
+}
+
 export async function swipeRow(page: Page, customerName: string, distance: number) {
   const bounds = await page.getByRole('button', { name: customerName }).boundingBox();
   const y = (bounds?.y ?? 0) + 30;

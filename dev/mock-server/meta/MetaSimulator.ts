@@ -19,7 +19,7 @@ import { buildStatusWebhook, whatsAppFormat } from './whatsAppWebhooks';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const WINDOW_DURATIONS_MS = { standard: DAY_MS, humanAgent: 7 * DAY_MS, template: Infinity };
 /** WhatsApp allows one customer a burst of 45 messages, then one every 6 s. */
-const PAIR_RATE_LIMIT = { MESSAGE_COUNT: 45, PERIOD_MS: 6000 };
+export const PAIR_RATE_LIMIT = { MESSAGE_COUNT: 45, PERIOD_MS: 6000 };
 
 function selectFormat({ accountId }: ThreadKey): WebhookFormat {
   return getAccountPlatform(accountId) === 'whatsapp' ? whatsAppFormat : messengerFormat;

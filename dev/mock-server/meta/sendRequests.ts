@@ -2,14 +2,10 @@
 import { getAccountPlatform } from './credentials';
 import type { MetaSimulator } from './MetaSimulator';
 import type { TemplateSend } from './TemplateStore';
-import { GraphError } from './types';
-import type { BusinessMessage } from './types';
+import { GraphError, MEDIA_TYPES } from './types';
+import type { BusinessMessage, MediaType } from './types';
 
-const MEDIA_TYPES = ['image', 'video', 'audio', 'document'] as const;
-
-type WhatsAppBody = Partial<
-  Record<(typeof MEDIA_TYPES)[number], { link: string; caption?: string }>
-> & {
+type WhatsAppBody = Partial<Record<MediaType, { link: string; caption?: string }>> & {
   to?: string;
   recipient?: string;
   /** Set in a read receipt. */
@@ -19,6 +15,12 @@ type WhatsAppBody = Partial<
     body: { text: string };
     action: { buttons: { reply: { id: string; title: string } }[] };
   };
+  location?: { latitude: string; longitude: string; name?: string; address?: string };
+  contacts?: {
+    name: { formatted_name: string };
+    phones?: { phone: string }[];
+    emails?: { email: string }[];
+  }[];
   template?: TemplateSend;
   reaction?: { message_id: string; emoji: string };
   biz_opaque_callback_data?: string;
@@ -31,7 +33,7 @@ interface MessengerBody {
   payload?: { message_id: string; reaction?: string };
   message?: {
     text?: string;
-    attachment?: { payload: { url: string } };
+    attachment?: { type: string; payload: { url: string } };
     quick_replies?: { title: string; payload: string }[];
     template?: TemplateSend;
     metadata?: string;
@@ -41,6 +43,7 @@ interface MessengerBody {
 const TEXT_LIMITS = { whatsapp: 4096, messenger: 2000, instagram: 1000 };
 const BUTTON_LIMITS = { whatsapp: 3, messenger: 13, instagram: 13 };
 const MAX_BUTTON_TITLE_LENGTH = 20;
+const MAX_STICKER_BYTES = { STATIC: 100_000, ANIMATED: 500_000 };
 
 function validateMessage({
   accountId,
@@ -48,10 +51,16 @@ function validateMessage({
   text,
   buttons,
   mediaUrl,
+  location,
+  contact,
 }: BusinessMessage): void {
   const platform = getAccountPlatform(accountId);
   const textLength = platform === 'instagram' ? Buffer.byteLength(text) : [...text].length;
-  if (!customerId || (!text && !mediaUrl) || textLength > TEXT_LIMITS[platform]) {
+  if (
+    !customerId ||
+    !(text || mediaUrl || location || contact) ||
+    textLength > TEXT_LIMITS[platform]
+  ) {
     throw new GraphError(100, 'The recipient or the text is invalid');
   }
   if (
@@ -62,18 +71,41 @@ function validateMessage({
   }
 }
 
+function validateMedia(type: string, mimeType: string, bytes: Buffer): void {
+  const { ANIMATED, STATIC } = MAX_STICKER_BYTES;
+  const isSticker =
+    mimeType === 'image/webp' && bytes.length <= (bytes.includes('ANIM') ? ANIMATED : STATIC);
+  const isImage = ['image/jpeg', 'image/png'].includes(mimeType);
+  if ((type === 'sticker' && !isSticker) || (type === 'image' && !isImage)) {
+    throw new GraphError(
+      100,
+      `${bytes.length} bytes of ${mimeType} are not a valid ${type}`,
+      2018047,
+    );
+  }
+}
+
 /** Downloads an outbound file from its signed URL, as Meta does. */
-async function copyMedia(meta: MetaSimulator, link: string): Promise<string> {
+async function copyMedia(meta: MetaSimulator, mediaType: string, link: string) {
   const response = await fetch(link);
   if (!response.ok) {
     throw new GraphError(100, `The file URL returned ${response.status}`, 2018008);
   }
-  return meta.buildMediaUrl(
-    meta.storeMedia(
-      response.headers.get('Content-Type') ?? '',
-      Buffer.from(await response.arrayBuffer()),
-    ),
-  );
+  const mimeType = response.headers.get('Content-Type') ?? '';
+  const bytes = Buffer.from(await response.arrayBuffer());
+  validateMedia(mediaType, mimeType, bytes);
+  return { mediaType, mediaUrl: meta.buildMediaUrl(meta.storeMedia(mimeType, bytes)) };
+}
+
+/** Instagram accepts one reaction, by name. */
+function parseReaction(accountId: string, reaction: string | undefined): string | undefined {
+  if (reaction === undefined || getAccountPlatform(accountId) !== 'instagram') {
+    return reaction;
+  }
+  if (reaction !== 'love') {
+    throw new GraphError(100, 'payload.reaction must be love');
+  }
+  return '❤️';
 }
 
 export async function executeWhatsAppRequest(
@@ -89,13 +121,26 @@ export async function executeWhatsAppRequest(
     meta.getMessage(body.reaction.message_id).reaction = body.reaction.emoji;
     return { messaging_product: 'whatsapp' };
   }
-  const media = MEDIA_TYPES.map(type => body[type]).find(Boolean);
+  const mediaType = MEDIA_TYPES.find(type => type in body);
+  const media = mediaType && body[mediaType];
+  const { location } = body;
+  const card = body.contacts?.[0];
   const message: BusinessMessage = {
     accountId,
     customerId: body.to?.replace('+', '') ?? body.recipient ?? '',
     text: body.text?.body ?? body.interactive?.body.text ?? media?.caption ?? '',
     buttons: body.interactive?.action.buttons.map(button => button.reply) ?? [],
-    mediaUrl: media && (await copyMedia(meta, media.link)),
+    location: location && {
+      ...location,
+      latitude: Number(location.latitude),
+      longitude: Number(location.longitude),
+    },
+    contact: card && {
+      name: card.name.formatted_name,
+      phone: card.phones?.[0]?.phone,
+      email: card.emails?.[0]?.email,
+    },
+    ...(media && (await copyMedia(meta, mediaType, media.link))),
     callbackData: body.biz_opaque_callback_data,
     ...(body.template && meta.templates.renderTemplate(accountId, body.template)),
   };
@@ -125,7 +170,8 @@ export async function executeMessengerRequest(
     customerId: recipient.id,
     text: content.text ?? '',
     buttons: content.quick_replies?.map(reply => ({ id: reply.payload, title: reply.title })) ?? [],
-    mediaUrl: content.attachment && (await copyMedia(meta, content.attachment.payload.url)),
+    ...(content.attachment &&
+      (await copyMedia(meta, content.attachment.type, content.attachment.payload.url))),
     exemption: tag ? 'humanAgent' : undefined,
     callbackData: content.metadata,
     ...(content.template && meta.templates.renderTemplate(accountId, content.template)),

@@ -5,20 +5,22 @@ export interface ThreadKey {
   customerId: string;
 }
 
-export interface CustomerMessage extends ThreadKey {
-  customerName: string;
+export const MEDIA_TYPES = ['image', 'video', 'audio', 'document', 'sticker'] as const;
+export type MediaType = (typeof MEDIA_TYPES)[number];
+
+interface MessageContent extends ThreadKey {
   text: string;
+  location?: { latitude: number; longitude: number; name?: string; address?: string };
+  /** WhatsApp only. */
+  contact?: { name: string; phone?: string; email?: string };
+}
+
+export interface CustomerMessage extends MessageContent {
+  customerName: string;
   /** Set when the customer taps a button; `text` is then its title. */
   buttonPayload?: string;
   /** `id` comes from `POST /customer/media`. */
-  media?: {
-    type: 'image' | 'video' | 'audio' | 'document' | 'sticker';
-    id: string;
-    fileName?: string;
-  };
-  location?: { latitude: number; longitude: number; name?: string; address?: string };
-  /** WhatsApp only. */
-  contact?: { name: string; phone: string };
+  media?: { type: MediaType; id: string; fileName?: string };
   /** Instagram only. */
   story?: 'reply' | 'mention';
   adTitle?: string;
@@ -28,10 +30,10 @@ export interface CustomerMessage extends ThreadKey {
   sentAt?: number;
 }
 
-export interface BusinessMessage extends ThreadKey {
-  text: string;
+export interface BusinessMessage extends MessageContent {
   buttons: { id: string; title: string }[];
   mediaUrl?: string;
+  mediaType?: string;
   /** A template passes a closed window, and the `HUMAN_AGENT` tag extends it. */
   exemption?: 'template' | 'humanAgent';
   callbackData?: string;

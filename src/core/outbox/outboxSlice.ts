@@ -10,7 +10,7 @@ import { sessionStarted } from '../session/sessionActions';
 /** A message that the server has not stored yet. */
 export interface OutboxEntry {
   command: SendMessageCommand;
-  /** The uploaded file that `command.fileId` names. */
+  /** The command's file, sticker, location or contact, as the thread shows it until it is stored. */
   attachment?: Attachment;
   createdAt: string;
   /** Set when the server refused the message; it then waits for the user's retry. */

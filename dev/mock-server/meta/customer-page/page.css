@@ -70,6 +70,9 @@ li.business {
   align-self: flex-start;
   background: white;
 }
+li img {
+  display: block;
+}
 li button {
   display: block;
   margin-top: 8px;

@@ -39,7 +39,10 @@ function sendMessage(content) {
 
 async function sendFile(file) {
   const { id } = await (await fetch('/customer/media', { method: 'POST', body: file })).json();
-  const type = ['image', 'video', 'audio'].find(prefix => file.type.startsWith(prefix));
+  const type =
+    file.type === 'image/webp'
+      ? 'sticker'
+      : ['image', 'video', 'audio'].find(prefix => file.type.startsWith(prefix));
   await sendMessage({
     text: '',
     media: type ? { id, type } : { id, type: 'document', fileName: file.name },
@@ -50,18 +53,29 @@ function createElement(tagName, properties) {
   return Object.assign(document.createElement(tagName), properties);
 }
 
-function createBubble({ id, sender, text, buttons = [], media, mediaUrl, reaction }) {
-  const bubble = createElement('li', {
-    className: sender,
-    textContent: text || `(${media?.type ?? 'no text'})`,
-  });
+function describeContent({ text, location, contact, media, mediaType = media?.type }) {
+  const lines = [
+    text,
+    ...(location
+      ? [`📍 ${location.latitude}, ${location.longitude}`, location.name, location.address]
+      : []),
+    ...(contact ? [`👤 ${contact.name}`, contact.phone, contact.email] : []),
+  ];
+  return lines.filter(Boolean).join('\n') || `(${mediaType ?? 'no text'})`;
+}
+
+function createBubble(message) {
+  const { id, sender, text, buttons = [], mediaType, mediaUrl, reaction } = message;
+  const bubble = createElement('li', { className: sender, textContent: describeContent(message) });
   const createAction = (textContent, buildRevision) =>
     createElement('button', {
       textContent,
       className: 'action',
       onclick: () => postJson(`/messages/${id}/revisions`, buildRevision()),
     });
-  if (mediaUrl) {
+  if (mediaType === 'image' || mediaType === 'sticker') {
+    bubble.prepend(createElement('img', { src: mediaUrl, alt: mediaType, width: 160 }));
+  } else if (mediaUrl) {
     bubble.append(
       ' ',
       createElement('a', { href: mediaUrl, target: '_blank', textContent: 'Open file' }),

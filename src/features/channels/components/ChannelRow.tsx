@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDisconnectChannelMutation } from '@core/api';
 import type { Channel } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
-import { BottomSheet, Button, ListItem, Row, Tag } from '@shared/components';
+import { BottomSheet, Button, ListItem, Row, SheetScrollView, Tag } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useColors, useConfirmation, useToast } from '@shared/hooks';
 
@@ -70,19 +70,21 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
         title={channel.displayName}
         subtitle={t('connectedOn', { date: formatDate(channel.connectedAt) })}
         onClose={() => setIsSheetVisible(false)}>
-        <Button
-          variant={hasError ? 'filled' : 'tonal'}
-          label={t('reconnect')}
-          onPress={handleReconnect}
-        />
-        {channel.platform !== 'instagram' && (
-          <Button variant="tonal" label={t('templates.title')} onPress={handleTemplatesPress} />
-        )}
-        <Button
-          variant="destructiveText"
-          label={t('disconnect.confirm')}
-          onPress={handleDisconnect}
-        />
+        <SheetScrollView>
+          <Button
+            variant={hasError ? 'filled' : 'tonal'}
+            label={t('reconnect')}
+            onPress={handleReconnect}
+          />
+          {channel.platform !== 'instagram' && (
+            <Button variant="tonal" label={t('templates.title')} onPress={handleTemplatesPress} />
+          )}
+          <Button
+            variant="destructiveText"
+            label={t('disconnect.confirm')}
+            onPress={handleDisconnect}
+          />
+        </SheetScrollView>
       </BottomSheet>
     </>
   );

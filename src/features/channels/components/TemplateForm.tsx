@@ -1,11 +1,12 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { ConversationCustomer, TemplateSelection } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { Button, TextField } from '@shared/components';
+import { Button, SheetScrollView, TextField } from '@shared/components';
 import { SPACING } from '@shared/constants';
+import { useSheetDiscardGuard } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
 
 import { useTemplateLabels } from '../hooks/useTemplateLabels';
@@ -44,10 +45,12 @@ export const TemplateForm: React.FC<TemplateFormProps> = ({
   const { getParameterLabel } = useTemplateLabels();
   const [language, setLanguage] = useState(customer.language);
   const [selectedName, setSelectedName] = useState<string>();
-  const [values, setValues] = useState<ParameterValues>({
+  const [initialValues] = useState<ParameterValues>({
     header: {},
     body: { name: getFirstName(customer.name) },
   });
+  const [values, setValues] = useState(initialValues);
+  useSheetDiscardGuard(values !== initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const options = selectTranslations(templates, [language, defaultLang]);
   const selectedTemplate = options
@@ -70,47 +73,46 @@ export const TemplateForm: React.FC<TemplateFormProps> = ({
 
   return (
     <>
-      <ScrollView
-        role="radiogroup"
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.options}>
-        {header}
-        {options.map(template => (
-          <TemplateOption
-            key={template.name}
-            template={template}
-            isSelected={template === selectedTemplate}
-            onSelect={() => {
-              setSelectedName(template.name);
-              setIsSubmitted(false);
-            }}>
-            <TemplatePreview template={template} values={values} />
-            {parameters.map(({ component, name }) => (
-              <TextField
-                key={`${component}.${name}`}
-                label={getParameterLabel(name)}
-                value={values[component][name] ?? ''}
-                maxLength={200}
-                errorMessage={
-                  isSubmitted && !values[component][name]?.trim()
-                    ? t('common:rules.required')
-                    : undefined
-                }
-                onChangeText={text =>
-                  setValues({ ...values, [component]: { ...values[component], [name]: text } })
-                }
+      <SheetScrollView>
+        <View role="radiogroup" style={styles.options}>
+          {header}
+          {options.map(template => (
+            <TemplateOption
+              key={template.name}
+              template={template}
+              isSelected={template === selectedTemplate}
+              onSelect={() => {
+                setSelectedName(template.name);
+                setIsSubmitted(false);
+              }}>
+              <TemplatePreview template={template} values={values} />
+              {parameters.map(({ component, name }) => (
+                <TextField
+                  key={`${component}.${name}`}
+                  label={getParameterLabel(name)}
+                  value={values[component][name] ?? ''}
+                  maxLength={200}
+                  errorMessage={
+                    isSubmitted && !values[component][name]?.trim()
+                      ? t('common:rules.required')
+                      : undefined
+                  }
+                  onChangeText={text =>
+                    setValues({ ...values, [component]: { ...values[component], [name]: text } })
+                  }
+                />
+              ))}
+              <TemplateLanguageChip
+                templates={templates.filter(
+                  other => other.name === template.name && isSendable(other),
+                )}
+                value={getTemplateLanguage(template)}
+                onChange={setLanguage}
               />
-            ))}
-            <TemplateLanguageChip
-              templates={templates.filter(
-                other => other.name === template.name && isSendable(other),
-              )}
-              value={getTemplateLanguage(template)}
-              onChange={setLanguage}
-            />
-          </TemplateOption>
-        ))}
-      </ScrollView>
+            </TemplateOption>
+          ))}
+        </View>
+      </SheetScrollView>
       <Button label={t('templates.send')} isDisabled={!selectedTemplate} onPress={handleSubmit} />
     </>
   );

@@ -6,14 +6,27 @@ import { StyleSheet, View } from 'react-native';
 import type { Conversation } from '@core/api';
 import { useServices } from '@core/services/ServicesContext';
 import type { PickedFile } from '@core/services/types';
-import { BottomSheet, IconTile, OptionSheet, PressableSurface, Text } from '@shared/components';
+import {
+  BottomSheet,
+  IconTile,
+  OptionSheet,
+  PressableSurface,
+  SheetScrollView,
+  Text,
+} from '@shared/components';
 import type { IconName } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import type { Tone } from '@shared/constants';
 import { useSheetState, useToast } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
-interface AddSheetProps extends SheetProps {
+import { ATTACHMENT_ICONS } from '../hooks/useAttachmentLabels';
+import type { SendSheetProps } from '../hooks/useSendMessage';
+import { ContactSheet } from './ContactSheet';
+import { LocationSheet } from './LocationSheet';
+import { StickerSheet } from './StickerSheet';
+
+interface AddSheetProps extends SheetProps, Pick<SendSheetProps, 'onSend'> {
   conversation: Conversation;
   isWindowOpen: boolean;
   onQuickReply(): void;
@@ -27,12 +40,19 @@ const FILE_SOURCES = [
   { value: 'pickDocument', icon: 'file-outline' },
 ] as const;
 
+const SEND_SHEETS = [
+  { kind: 'location', tone: 'success', Sheet: LocationSheet },
+  { kind: 'contact', tone: 'primary', Sheet: ContactSheet },
+  { kind: 'sticker', tone: 'accent', Sheet: StickerSheet },
+] as const;
+
 export const AddSheet: React.FC<AddSheetProps> = ({
   conversation,
   isWindowOpen,
   onQuickReply,
   onNote,
   onFile,
+  onSend,
   ...sheetProps
 }) => {
   const { t } = useTranslation('conversation');
@@ -40,6 +60,8 @@ export const AddSheet: React.FC<AddSheetProps> = ({
   const { files } = useServices();
   const { showFailure } = useToast();
   const sourceSheet = useSheetState();
+  const sendSheet = useSheetState<React.FC<SendSheetProps>>();
+  const SendSheet = sendSheet.subject;
   const target = { customerId: conversation.customerId, conversationId: conversation.id };
 
   const handleSourceSelect = (source: (typeof FILE_SOURCES)[number]['value']) =>
@@ -50,6 +72,7 @@ export const AddSheet: React.FC<AddSheetProps> = ({
 
   const renderAction = (label: string, icon: IconName, tone: Tone, onPress: () => void) => (
     <PressableSurface
+      key={label}
       onPress={() => {
         sheetProps.onClose();
         onPress();
@@ -65,24 +88,40 @@ export const AddSheet: React.FC<AddSheetProps> = ({
   return (
     <>
       <BottomSheet {...sheetProps} title={t('add.title')}>
-        <View style={styles.grid}>
-          {renderAction(t('add.quote'), 'file-document-outline', 'primary', () =>
-            navigation.navigate('QuoteEditor', target),
-          )}
-          {isWindowOpen &&
-            renderAction(t('add.paymentLink'), 'credit-card-outline', 'success', () =>
-              navigation.navigate('PaymentLinkEditor', target),
+        <SheetScrollView>
+          <View style={styles.grid}>
+            {renderAction(t('add.quote'), 'file-document-outline', 'primary', () =>
+              navigation.navigate('QuoteEditor', target),
             )}
-          {renderAction(t('add.appointment'), 'calendar-plus', 'accent', () =>
-            navigation.navigate('AppointmentEditor', target),
-          )}
-          {isWindowOpen &&
-            renderAction(t('add.quickReply'), 'lightning-bolt-outline', 'hot', onQuickReply)}
-          {isWindowOpen &&
-            renderAction(t('add.file'), 'image-outline', 'cold', sourceSheet.openSheet)}
-          {renderAction(t('add.note'), 'lock-outline', 'warning', onNote)}
-        </View>
+            {isWindowOpen &&
+              renderAction(t('add.paymentLink'), 'credit-card-outline', 'success', () =>
+                navigation.navigate('PaymentLinkEditor', target),
+              )}
+            {renderAction(t('add.appointment'), 'calendar-plus', 'accent', () =>
+              navigation.navigate('AppointmentEditor', target),
+            )}
+            {isWindowOpen &&
+              renderAction(t('add.quickReply'), 'lightning-bolt-outline', 'hot', onQuickReply)}
+            {isWindowOpen &&
+              renderAction(t('add.file'), 'image-outline', 'cold', sourceSheet.openSheet)}
+            {renderAction(t('add.note'), 'lock-outline', 'warning', onNote)}
+            {isWindowOpen &&
+              SEND_SHEETS.map(({ kind, tone, Sheet }) =>
+                renderAction(t(`attachments.${kind}`), ATTACHMENT_ICONS[kind], tone, () =>
+                  sendSheet.openSheet(Sheet),
+                ),
+              )}
+          </View>
+        </SheetScrollView>
       </BottomSheet>
+      {SendSheet && (
+        <SendSheet
+          key={sendSheet.key}
+          {...sendSheet.sheetProps}
+          platform={conversation.platform}
+          onSend={onSend}
+        />
+      )}
       <OptionSheet
         {...sourceSheet.sheetProps}
         title={t('add.file')}

@@ -20,13 +20,13 @@ interface AttachmentTileProps {
   onLongPress?(): void;
 }
 
+const KINDS_WITHOUT_FILE: AttachmentKind[] = ['contact', 'link', 'location'];
 const TONES_BY_KIND: Partial<Record<AttachmentKind, Tone>> = {
   location: 'success',
-  contact: 'cold',
   video: 'accent',
 };
 
-/** A document, video, place, contact or link, or any file that has not been downloaded. */
+/** A document, video, location, contact or link, or any file that has not been downloaded. */
 export const AttachmentTile: React.FC<AttachmentTileProps> = ({ attachment, onLongPress }) => {
   const { t } = useTranslation('conversation');
   const colors = useColors();
@@ -34,9 +34,10 @@ export const AttachmentTile: React.FC<AttachmentTileProps> = ({ attachment, onLo
   const { openLink } = useLinkActions();
   const { shareFile, isSharing } = useShareFile();
   const { describeAttachment, formatFileSize } = useAttachmentLabels();
-  const { type, url, title, subtitle, file, isDownloading } = attachment;
+  const { type, url, title, subtitle, email, file, isDownloading } = attachment;
 
-  let detail = subtitle ?? (url ? t('attachments.openLink') : undefined);
+  let detail =
+    [subtitle, email].filter(Boolean).join('\n') || (url ? t('attachments.openLink') : undefined);
   let handlePress: (() => void) | undefined;
   if (file) {
     detail = formatFileSize(file.sizeBytes);
@@ -48,7 +49,9 @@ export const AttachmentTile: React.FC<AttachmentTileProps> = ({ attachment, onLo
     handlePress = () => openLink(url);
   } else if (type === 'contact' && subtitle) {
     handlePress = () => openLink(`tel:${subtitle.replace(/[^+\d]/g, '')}`);
-  } else if (type !== 'link' && type !== 'contact') {
+  } else if (email) {
+    handlePress = () => openLink(`mailto:${encodeURIComponent(email)}`);
+  } else if (!KINDS_WITHOUT_FILE.includes(type)) {
     detail = isDownloading ? t('attachments.downloading') : t('attachments.unavailable');
   }
 

@@ -13,6 +13,7 @@ import { useColors } from '@shared/hooks';
 import { AttachmentTile } from './AttachmentTile';
 import { AudioPlayer } from './AudioPlayer';
 import { BubbleInset } from './BubbleInset';
+import { StickerImage } from './StickerImage';
 
 interface AttachmentViewProps {
   attachment: Attachment;
@@ -20,6 +21,7 @@ interface AttachmentViewProps {
   onLongPress?(): void;
 }
 
+const STICKER_SIZE = 128;
 const IMAGE_LAYOUT = {
   WIDTH_FRACTION: 0.66,
   MAX_WIDTH: 300,
@@ -45,15 +47,8 @@ export const AttachmentView: React.FC<AttachmentViewProps> = ({
   if (file && type === 'audio') {
     return <AudioPlayer file={file} url={url} isOnPrimary={isOnPrimary} />;
   }
-  if (file && type === 'sticker') {
-    return (
-      <Image
-        source={source}
-        accessibilityLabel={t('attachments.sticker')}
-        contentFit="contain"
-        style={styles.sticker}
-      />
-    );
+  if (url && type === 'sticker') {
+    return <StickerImage url={url} size={STICKER_SIZE} />;
   }
   if (file && type === 'image') {
     const aspectRatio = Math.min(
@@ -89,6 +84,5 @@ export const AttachmentView: React.FC<AttachmentViewProps> = ({
 };
 
 const styles = StyleSheet.create({
-  sticker: { width: 120, height: 120 },
   image: { borderRadius: RADII.field },
 });

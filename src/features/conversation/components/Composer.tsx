@@ -180,6 +180,7 @@ export const Composer: React.FC<ComposerProps> = ({
         }}
         onNote={() => updateDraft({ isNote: true })}
         onFile={startUpload}
+        onSend={onSend}
       />
     </>
   );

@@ -31,13 +31,14 @@ interface MessageBubbleProps extends React.PropsWithChildren {
 }
 
 const BUBBLE_COLORS: Record<
-  BubbleVariant | 'failed',
+  BubbleVariant | 'failed' | 'sticker',
   { fill: ColorToken; text: ColorToken; metadata: ColorToken }
 > = {
   inbound: { fill: 'surfaceRaised', text: 'textPrimary', metadata: 'textTertiary' },
   outbound: { fill: 'primary', text: 'onPrimary', metadata: 'onPrimary' },
   ai: { fill: 'aiContainer', text: 'textPrimary', metadata: 'textSecondary' },
   failed: { fill: 'errorContainer', text: 'textPrimary', metadata: 'textSecondary' },
+  sticker: { fill: 'background', text: 'textPrimary', metadata: 'textTertiary' },
 };
 
 export const MessageBubble: React.FC<MessageBubbleProps> = ({
@@ -57,9 +58,15 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
   const colors = useColors();
   const { formatTime } = useFormatters();
   const isFailed = status === 'failed';
-  const tokens = BUBBLE_COLORS[isFailed ? 'failed' : variant];
+  const isStickerOnly =
+    !text &&
+    attachments.length === 1 &&
+    attachments.every(({ type, url }) => type === 'sticker' && url);
+  const appearance = isStickerOnly ? 'sticker' : variant;
+  const tokens = BUBBLE_COLORS[isFailed ? 'failed' : appearance];
+  const isOnPrimary = tokens.fill === 'primary';
   // On the primary fill an icon's color cannot distinguish "read", so a word does.
-  const hasStatusLabel = status === 'read' && variant === 'outbound';
+  const hasStatusLabel = status === 'read' && isOnPrimary;
   const isAudioOnly =
     !text &&
     attachments.length === 1 &&
@@ -69,7 +76,7 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
     <AttachmentView
       key={index}
       attachment={attachment}
-      isOnPrimary={tokens.fill === 'primary'}
+      isOnPrimary={isOnPrimary}
       onLongPress={onLongPress}
     />
   ));
@@ -86,10 +93,7 @@ export const MessageBubble: React.FC<MessageBubbleProps> = ({
         {hasStatusLabel && ` · ${t('status.read')}`}
       </Text>
       {variant !== 'inbound' && !isFailed && (
-        <MessageStatusIcon
-          status={status}
-          color={variant === 'outbound' ? 'onPrimary' : undefined}
-        />
+        <MessageStatusIcon status={status} color={isOnPrimary ? 'onPrimary' : undefined} />
       )}
     </Row>
   );

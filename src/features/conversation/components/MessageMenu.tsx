@@ -3,24 +3,35 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useReactToMessageMutation } from '@core/api';
-import type { Message } from '@core/api';
+import type { Message, Platform } from '@core/api';
 import { useLinkActions } from '@core/services/useLinkActions';
-import { ActionItem, BottomSheet, PressableSurface, Row, Text } from '@shared/components';
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
+import {
+  ActionItem,
+  BottomSheet,
+  HelperText,
+  PressableSurface,
+  Row,
+  SheetScrollView,
+  Text,
+} from '@shared/components';
+import { MIN_TOUCH_TARGET, PLATFORMS, RADII, SPACING } from '@shared/constants';
 import { useColors, useToast } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
 interface MessageMenuProps extends SheetProps {
   message: Message;
+  platform: Platform;
   canReply: boolean;
   canReact: boolean;
   onReply(): void;
 }
 
 const EMOJIS = ['👍', '❤️', '😂', '😮', '😢', '🙏'];
+const INSTAGRAM_EMOJIS = ['❤️'];
 
 export const MessageMenu: React.FC<MessageMenuProps> = ({
   message,
+  platform,
   canReply,
   canReact,
   onReply,
@@ -52,35 +63,40 @@ export const MessageMenu: React.FC<MessageMenuProps> = ({
 
   return (
     <BottomSheet {...sheetProps} title={t('menu.title')}>
-      {canReact && message.direction === 'in' && (
-        <Row gap="xs" style={styles.emojis}>
-          {EMOJIS.map(emoji => (
-            <PressableSurface
-              key={emoji}
-              aria-selected={emoji === message.businessReaction}
-              onPress={() => handleReact(emoji)}
-              style={[
-                styles.emoji,
-                {
-                  backgroundColor:
-                    emoji === message.businessReaction ? colors.primary : colors.surfaceVariant,
-                },
-              ]}>
-              <Text variant="titleLarge" maxFontSizeMultiplier={1.2}>
-                {emoji}
-              </Text>
-            </PressableSurface>
-          ))}
-        </Row>
-      )}
-      <View style={styles.actions}>
-        {canReply && message.externalId ? (
-          <ActionItem icon="reply-outline" title={t('menu.reply')} onPress={handleReply} />
+      <SheetScrollView>
+        {canReact && message.direction === 'in' && (
+          <Row gap="xs" style={styles.emojis}>
+            {(platform === 'instagram' ? INSTAGRAM_EMOJIS : EMOJIS).map(emoji => (
+              <PressableSurface
+                key={emoji}
+                aria-selected={emoji === message.businessReaction}
+                onPress={() => handleReact(emoji)}
+                style={[
+                  styles.emoji,
+                  {
+                    backgroundColor:
+                      emoji === message.businessReaction ? colors.primary : colors.surfaceVariant,
+                  },
+                ]}>
+                <Text variant="titleLarge" maxFontSizeMultiplier={1.2}>
+                  {emoji}
+                </Text>
+              </PressableSurface>
+            ))}
+          </Row>
+        )}
+        <View style={styles.actions}>
+          {canReply && message.externalId ? (
+            <ActionItem icon="reply-outline" title={t('menu.reply')} onPress={handleReply} />
+          ) : null}
+          {message.text ? (
+            <ActionItem icon="content-copy" title={t('menu.copy')} onPress={handleCopy} />
+          ) : null}
+        </View>
+        {message.direction === 'out' && message.externalId ? (
+          <HelperText>{t('menu.cannotRevise', { platform: PLATFORMS[platform].name })}</HelperText>
         ) : null}
-        {message.text ? (
-          <ActionItem icon="content-copy" title={t('menu.copy')} onPress={handleCopy} />
-        ) : null}
-      </View>
+      </SheetScrollView>
     </BottomSheet>
   );
 };

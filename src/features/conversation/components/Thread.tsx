@@ -79,6 +79,7 @@ export const Thread: React.FC<ThreadProps> = ({ conversation, initialMessageId }
       {menu && (
         <MessageMenu
           {...menu}
+          platform={conversation.platform}
           canReply={canReply}
           canReact={canReply && !replyWindow.isExtended}
           onReply={() => setQuotedMessage(menu.message)}

@@ -1,14 +1,21 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useTranslation } from 'react-i18next';
 
-import type { SendMessageRequest } from '@core/api';
+import type { Platform, SendMessageRequest } from '@core/api';
 import { entryQueued, isOutboxFull } from '@core/outbox/outboxSlice';
 import type { OutboxEntry } from '@core/outbox/outboxSlice';
 import { useAppDispatch, useAppSelector } from '@core/storeHooks';
 import { useHaptics, useToast } from '@shared/hooks';
+import type { SheetProps } from '@shared/hooks';
 
 export type OutgoingContent = Omit<SendMessageRequest, 'clientId' | 'fileId'> &
   Pick<OutboxEntry, 'attachment'>;
+
+export interface SendSheetProps extends SheetProps {
+  platform: Platform;
+  /** Returns whether the outbox accepted the message. */
+  onSend(content: OutgoingContent): boolean;
+}
 
 export function useSendMessage(conversationId: string) {
   const { t } = useTranslation('conversation');

@@ -51,7 +51,7 @@ export function useQuickReplyForm(reply: QuickReply | undefined) {
     if (
       await requestConfirmation({
         title: t('quickReplies.deleteTitle', { shortcut }),
-        message: t('quickReplies.deleteMessage'),
+        message: t('deletedForTeam'),
         confirmLabel: t('common:delete'),
         isDestructive: true,
       })
