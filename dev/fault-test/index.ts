@@ -25,7 +25,7 @@ async function waitUntilIdle(stack: FaultStack): Promise<void> {
     async () => {
       await sleep(POLL_INTERVAL_MS);
       const query =
-        "SELECT FROM jobs WHERE kind IN ('reply_to_customer', 'deliver_message') LIMIT 1";
+        "SELECT FROM jobs WHERE kind IN ('reply_to_customers', 'deliver_message') LIMIT 1";
       return (
         stack.clients.every(({ outbox }) => outbox.length === 0) &&
         (await runQuery(stack.cluster.url, query)).length === 0

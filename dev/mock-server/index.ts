@@ -1,5 +1,6 @@
 /** Stands in for the outside services, so that development runs the server's production code. */
 import { createServer } from 'node:http';
+import type { RequestListener } from 'node:http';
 
 import express from 'express';
 
@@ -24,7 +25,10 @@ export function buildMockEnvironment(config: StackConfig): Record<string, string
   };
 }
 
-export async function startMockServer(config: StackConfig): Promise<StopFunction> {
+export async function startMockServer(
+  config: StackConfig,
+  wrapListener = (listener: RequestListener) => listener,
+): Promise<StopFunction> {
   const mailSink = await startMailSink(config);
   const app = express();
   app.use(express.json());
@@ -35,7 +39,7 @@ export async function startMockServer(config: StackConfig): Promise<StopFunction
   });
   app.use(createApnsRouter(), createGoogleRouter(), createStoreRouter(config), mailSink.router);
   const stopHttpServer = await startHttpServer(
-    createServer(app),
+    createServer(wrapListener(app)),
     config.ports.mockServer,
     config.host,
   );

@@ -246,7 +246,7 @@ export async function seedConversations(config: StackConfig, team: SampleTeam): 
   await waitUntil(
     'the assistant is idle',
     async () =>
-      (await runQuery(config.databaseUrl, "SELECT FROM jobs WHERE kind = 'reply_to_customer'"))
+      (await runQuery(config.databaseUrl, "SELECT FROM jobs WHERE kind = 'reply_to_customers'"))
         .length === 0,
   );
   for (const { id, ageMinutes } of conversations) {

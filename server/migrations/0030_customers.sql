@@ -17,7 +17,7 @@ CREATE TABLE customers (
     tags text[] NOT NULL DEFAULT '{}',
     created_at timestamptz NOT NULL,
     UNIQUE (workspace_id, id)
-);
+) WITH (fillfactor = 85);
 CREATE INDEX ON customers (workspace_id, phone);
 
 -- A customer's accounts on the platforms; the source of `Customer.handles`.

@@ -48,3 +48,11 @@ pub async fn acquire_advisory_lock(connection: &mut PgConnection, key: &str) -> 
 pub fn violates_constraint(error: &sqlx::Error, constraint_name: &str) -> bool {
     error.as_database_error().and_then(|error| error.constraint()) == Some(constraint_name)
 }
+
+/// Collects one value of each of `rows`, as an array parameter for `unnest`.
+pub fn collect_column<'a, Row, Value>(
+    rows: &'a [Row],
+    get_value: impl Fn(&'a Row) -> Value,
+) -> Vec<Value> {
+    rows.iter().map(get_value).collect()
+}

@@ -29,34 +29,35 @@ use crate::state::AppState;
 /// How long a shutdown waits for requests in progress.
 const SHUTDOWN_TIMEOUT_SECONDS: u64 = 10;
 
-fn configure_routes(config: &mut ServiceConfig) {
-    crate::accounts::configure_routes(config);
-    crate::appointments::configure_routes(config);
-    crate::assistant::configure_routes(config);
-    crate::availability::configure_routes(config);
-    crate::billing::configure_routes(config);
-    crate::attachments::configure_routes(config);
-    crate::catalog::configure_routes(config);
-    crate::channels::configure_routes(config);
-    crate::conversations::configure_routes(config);
-    crate::customers::configure_routes(config);
-    crate::deals::configure_routes(config);
-    crate::documents::configure_routes(config);
-    crate::http::configure_routes(config);
-    crate::locations::configure_routes(config);
-    crate::messages::configure_routes(config);
-    crate::notifications::configure_routes(config);
-    crate::payments::configure_routes(config);
-    crate::quotes::configure_routes(config);
-    crate::quick_replies::configure_routes(config);
-    crate::realtime::configure_routes(config);
-    crate::reports::configure_routes(config);
-    crate::spreadsheets::configure_routes(config);
-    crate::stickers::configure_routes(config);
-    crate::team::configure_routes(config);
-    crate::templates::configure_routes(config);
-    crate::workspaces::configure_routes(config);
-}
+/// The router tries routes in order, so the busiest domains come first.
+const DOMAIN_ROUTES: &[fn(&mut ServiceConfig)] = &[
+    crate::channels::configure_routes,
+    crate::conversations::configure_routes,
+    crate::messages::configure_routes,
+    crate::accounts::configure_routes,
+    crate::appointments::configure_routes,
+    crate::assistant::configure_routes,
+    crate::attachments::configure_routes,
+    crate::availability::configure_routes,
+    crate::billing::configure_routes,
+    crate::catalog::configure_routes,
+    crate::customers::configure_routes,
+    crate::deals::configure_routes,
+    crate::documents::configure_routes,
+    crate::http::configure_routes,
+    crate::locations::configure_routes,
+    crate::notifications::configure_routes,
+    crate::payments::configure_routes,
+    crate::quick_replies::configure_routes,
+    crate::quotes::configure_routes,
+    crate::realtime::configure_routes,
+    crate::reports::configure_routes,
+    crate::spreadsheets::configure_routes,
+    crate::stickers::configure_routes,
+    crate::team::configure_routes,
+    crate::templates::configure_routes,
+    crate::workspaces::configure_routes,
+];
 
 pub fn build_job_registry() -> JobRegistry {
     let mut registry = JobRegistry::default();
@@ -78,16 +79,24 @@ pub fn build_job_registry() -> JobRegistry {
 }
 
 pub fn build_openapi() -> OpenApi {
+    let configure_routes =
+        |config: &mut ServiceConfig| DOMAIN_ROUTES.iter().for_each(|configure| configure(config));
     let (_, openapi) = App::new().into_utoipa_app().configure(configure_routes).split_for_parts();
     complete_openapi(openapi)
+}
+
+/// A `ServiceConfig` collects its routes' OpenAPI schemas. One for all domains would take 11 MB in
+/// each worker, which the allocator would keep.
+fn register_routes(config: &mut web::ServiceConfig) {
+    for configure_domain in DOMAIN_ROUTES {
+        configure_domain(&mut ServiceConfig::new(config));
+    }
 }
 
 pub fn create_http_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
     let server = HttpServer::new(move || {
         App::new()
-            .into_utoipa_app()
-            .configure(configure_routes)
-            .into_app()
+            .configure(register_routes)
             .app_data(state.clone())
             .app_data(
                 PathConfig::default().error_handler(|_, _| ApiError::not_found("resource").into()),

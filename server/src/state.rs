@@ -15,6 +15,7 @@ use crate::documents::pdf::PdfRenderer;
 use crate::http::rate_limit::RateLimits;
 use crate::jobs::JobQueue;
 use crate::mail::Mailer;
+use crate::messages::group_commit::GroupCommitQueue;
 use crate::metrics::Metrics;
 use crate::notifications::apns::ApnsClient;
 use crate::realtime::hub::RealtimeHub;
@@ -38,6 +39,7 @@ pub struct AppState {
     pub apns: Option<ApnsClient>,
     pub stores: StoreClients,
     pub jobs: JobQueue,
+    pub group_commit_queue: GroupCommitQueue,
     pub realtime: RealtimeHub,
     pub rate_limits: RateLimits,
     pub metrics: Metrics,
@@ -57,6 +59,7 @@ impl AppState {
             apns: config.apns.clone().map(|apns| ApnsClient::new(apns, &http_client)),
             stores: StoreClients::new(config.stores.clone(), &http_client),
             jobs: JobQueue::new(build_job_registry()),
+            group_commit_queue: GroupCommitQueue::default(),
             realtime: RealtimeHub::default(),
             rate_limits: RateLimits::default(),
             metrics: Metrics::new()?,

@@ -1,4 +1,5 @@
 use sqlx::PgConnection;
+use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::model::{Account, Permissions, Role, User};
@@ -6,7 +7,7 @@ use crate::clock::Timestamp;
 use crate::realtime::change::Change;
 use crate::transaction::Transaction;
 use crate::workspaces::model::WorkspaceId;
-use crate::workspaces::queries::get_workspace;
+use crate::workspaces::queries::{WorkspaceRow, build_workspace};
 
 pub struct Credentials {
     pub user_id: Uuid,
@@ -80,6 +81,8 @@ pub async fn find_session_account(
                   users.email, users.role, users.active, users.is_deleted, users.push_enabled,
                   users.email_verified, users.password_hash IS NOT NULL AS "has_password!",
                   membership.*,
+                  (SELECT to_json(workspaces) FROM workspaces WHERE id = users.workspace_id)
+                      AS "workspace: Json<WorkspaceRow>",
                   ARRAY(SELECT department_id FROM visible_departments WHERE user_id = users.id
                         ORDER BY department_id) AS "visible_department_ids!"
            FROM sessions
@@ -96,14 +99,11 @@ pub async fn find_session_account(
            WHERE sessions.id = $1 AND users.active"#,
         session_id,
     )
-    .fetch_optional(&mut *connection)
+    .fetch_optional(connection)
     .await?;
     let Some(row) = row else { return Ok(None) };
 
-    let workspace = match row.workspace_id {
-        Some(workspace_id) => Some(get_workspace(connection, workspace_id, now).await?),
-        None => None,
-    };
+    let workspace = row.workspace.map(|Json(row)| build_workspace(row, now));
     let is_granted = |flag: Option<bool>| row.role == Role::Owner || flag == Some(true);
     let permissions = Permissions {
         view_all_conversations: is_granted(row.view_all_conversations),

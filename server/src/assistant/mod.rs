@@ -24,6 +24,7 @@ pub mod settings;
 pub mod simulation;
 mod suggested_reply;
 mod turn;
+mod turn_commit;
 mod unanswered_questions;
 
 use utoipa_actix_web::service_config::ServiceConfig;
@@ -47,6 +48,6 @@ pub fn configure_routes(config: &mut ServiceConfig) {
 }
 
 pub fn register_jobs(registry: &mut JobRegistry) {
-    registry.register_job::<reply_job::ReplyToCustomer>();
+    registry.register_job::<reply_job::ReplyToCustomers>();
     registry.schedule_task("0 * * * * *", pause::resume_due_conversations);
 }

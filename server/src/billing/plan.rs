@@ -1,5 +1,5 @@
 use actix_web::http::StatusCode;
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::clock::Timestamp;
@@ -7,7 +7,7 @@ use crate::error::{ApiError, ApiResult};
 
 pub const PLAN_SEAT_COUNTS: [i32; 4] = [1, 3, 5, 10];
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "plan_status", rename_all = "lowercase")]
 pub enum PlanStatus {

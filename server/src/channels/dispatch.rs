@@ -4,20 +4,30 @@ use super::contact_sync::apply_contact_sync;
 use super::inbound::{AccountEvent, AddressedEvent, InboundEvent, ParsedWebhook, UnparsedEvent};
 use super::model::Channel;
 use super::queries::{find_receiving_channel, list_account_channels, mark_token_rejected};
+use crate::conversations::contact_lookup::lock_contact_conversation;
 use crate::conversations::queries::find_contact_conversation_id;
 use crate::conversations::updates::record_interaction;
 use crate::customers::identity::change_identity;
 use crate::messages::echo::apply_echo;
-use crate::messages::ingestion::{store_history_message, store_inbound_message};
+use crate::messages::group_commit::try_store_in_batch;
+use crate::messages::ingestion::{store_history_message, store_inbound_messages};
 use crate::messages::revision::apply_revision;
 use crate::messages::status::{apply_status_update, apply_watermark};
 use crate::state::AppState;
 use crate::templates::sync::apply_template_update;
 use crate::transaction::Transaction;
 
-/// Each event has its own transaction, so that concurrent batches cannot deadlock on conversations.
+/// Events are committed one after another, so that concurrent webhooks cannot deadlock on
+/// conversations.
 pub async fn apply_webhook(state: &AppState, webhook: ParsedWebhook) -> sqlx::Result<()> {
     for AddressedEvent { platform, account_id, event } in webhook.events {
+        if let InboundEvent::Message(message) = &event {
+            let message =
+                AddressedEvent { platform, account_id: account_id.clone(), event: message.clone() };
+            if try_store_in_batch(state, message).await {
+                continue;
+            }
+        }
         let mut transaction = Transaction::begin(state).await?;
         if let Some(channel) =
             find_receiving_channel(&mut transaction, platform, &account_id).await?
@@ -42,7 +52,8 @@ async fn apply_event(
 ) -> sqlx::Result<()> {
     match event {
         InboundEvent::Message(message) => {
-            store_inbound_message(transaction, channel, message).await
+            let key = lock_contact_conversation(transaction, channel, &message.contact).await?;
+            store_inbound_messages(transaction, &[(key, &message)]).await
         }
         InboundEvent::Echo(echo) => apply_echo(transaction, channel, echo).await,
         InboundEvent::History(message, direction) => {

@@ -93,7 +93,7 @@ pub struct TemplateUpdate {
     pub category: Option<String>,
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Clone, Serialize, Deserialize)]
 pub struct InboundMessage {
     pub external_id: String,
     /// The customer, who is the recipient of an echo.
@@ -102,7 +102,7 @@ pub struct InboundMessage {
     pub content: InboundContent,
 }
 
-#[derive(Default, Serialize, Deserialize)]
+#[derive(Clone, Default, Serialize, Deserialize)]
 pub struct InboundContent {
     pub text: String,
     pub attachments: Vec<InboundAttachment>,
@@ -125,7 +125,7 @@ impl InboundContent {
     }
 }
 
-#[derive(Serialize, Deserialize)]
+#[derive(Clone, Serialize, Deserialize)]
 pub struct InboundAttachment {
     pub attachment: Attachment,
     pub source: Option<MediaSource>,
@@ -147,7 +147,7 @@ impl From<Attachment> for InboundAttachment {
 }
 
 /// A customer as one platform identifies them.
-#[derive(Default, Serialize, Deserialize)]
+#[derive(Clone, Default, Serialize, Deserialize)]
 pub struct Contact {
     /// On WhatsApp, the business-scoped user id or, in a payload without one, `whatsapp_id`.
     pub external_id: String,

@@ -1,5 +1,6 @@
 //! The inbox: one conversation per customer identity and channel.
 
+pub mod contact_lookup;
 pub mod inbox;
 pub mod model;
 pub mod opening;

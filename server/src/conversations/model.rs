@@ -67,6 +67,8 @@ pub struct Conversation {
     pub plan_status: PlanStatus,
     #[serde(skip)]
     pub channel_status: ChannelStatus,
+    #[serde(skip)]
+    pub last_human_reply_at: Option<Timestamp>,
 }
 
 #[derive(Serialize, ToSchema)]

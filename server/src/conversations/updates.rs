@@ -125,10 +125,18 @@ pub async fn publish_customer_conversations(
     transaction: &mut Transaction<'_>,
     customer_id: Uuid,
 ) -> sqlx::Result<()> {
+    publish_conversations_of_customers(transaction, &[customer_id]).await
+}
+
+pub async fn publish_conversations_of_customers(
+    transaction: &mut Transaction<'_>,
+    customer_ids: &[Uuid],
+) -> sqlx::Result<()> {
     let conversations = sqlx::query!(
-        "UPDATE conversations SET version = version + 1 WHERE customer_id = $1
+        "UPDATE conversations SET version = version + 1
+         WHERE customer_id = ANY((SELECT $1::uuid[])::uuid[])
          RETURNING id, workspace_id",
-        customer_id,
+        customer_ids,
     )
     .fetch_all(&mut **transaction)
     .await?;

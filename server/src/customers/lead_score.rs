@@ -6,7 +6,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::clock::Timestamp;
-use crate::conversations::updates::publish_customer_conversations;
+use crate::conversations::updates::publish_conversations_of_customers;
+use crate::database::collect_column;
 use crate::state::AppState;
 use crate::transaction::Transaction;
 
@@ -23,34 +24,45 @@ pub enum LeadScore {
 
 /// What the assistant concluded from a customer's latest messages.
 pub struct CustomerActivity<'a> {
+    pub customer_id: Uuid,
     pub occurred_at: Timestamp,
     /// The customer asked about a price, a booking or a payment.
     pub has_buying_intent: bool,
     pub detected_language: Option<&'a str>,
 }
 
-pub async fn record_customer_activity(
+/// Locks the customers in id order, and updates their scores and languages.
+pub async fn record_customer_activities(
     transaction: &mut Transaction<'_>,
-    customer_id: Uuid,
-    activity: CustomerActivity<'_>,
+    activities: &[CustomerActivity<'_>],
 ) -> sqlx::Result<()> {
-    let is_score_stale = sqlx::query_scalar!(
+    let customers = sqlx::query!(
         r#"UPDATE customers
-         SET last_inbound_at = greatest(last_inbound_at, $2),
-             last_buying_intent_at = greatest(last_buying_intent_at, $3),
-             language = coalesce($4, language)
-         WHERE id = $1
-         RETURNING lead_score <> compute_lead_score(customers, $5) AS "is_score_stale!""#,
-        customer_id,
-        activity.occurred_at,
-        activity.has_buying_intent.then_some(activity.occurred_at),
-        activity.detected_language,
+           SET last_inbound_at = greatest(last_inbound_at, inbound_at),
+               last_buying_intent_at = greatest(last_buying_intent_at, buying_intent_at),
+               language = coalesce(detected_language, language)
+           FROM (SELECT customer_id, max(occurred_at) AS inbound_at,
+                        max(occurred_at) FILTER (WHERE has_buying_intent) AS buying_intent_at,
+                        max(detected_language) AS detected_language
+                 FROM unnest($1::uuid[], $2::timestamptz[], $3::boolean[], $4::text[])
+                     AS activity (customer_id, occurred_at, has_buying_intent, detected_language)
+                 GROUP BY customer_id) AS activity
+           WHERE id = customer_id AND id = ANY(ARRAY(
+               SELECT id FROM customers WHERE id = ANY((SELECT $1)::uuid[])
+               ORDER BY id FOR NO KEY UPDATE))
+           RETURNING id, lead_score <> compute_lead_score(customers, $5) AS "is_score_stale!""#,
+        &collect_column(activities, |activity| activity.customer_id),
+        collect_column(activities, |activity| activity.occurred_at) as _,
+        &collect_column(activities, |activity| activity.has_buying_intent),
+        collect_column(activities, |activity| activity.detected_language) as _,
         transaction.now,
     )
-    .fetch_optional(&mut **transaction)
+    .fetch_all(&mut **transaction)
     .await?;
-    if is_score_stale == Some(true) {
-        refresh_lead_scores(transaction, &[customer_id]).await?;
+    let stale_ids: Vec<_> =
+        customers.iter().filter(|row| row.is_score_stale).map(|row| row.id).collect();
+    if !stale_ids.is_empty() {
+        refresh_lead_scores(transaction, &stale_ids).await?;
     }
     Ok(())
 }
@@ -70,11 +82,11 @@ pub async fn refresh_lead_scores(
     )
     .fetch_all(&mut **transaction)
     .await?;
-    for customer in changed_customers {
-        publish_customer_conversations(transaction, customer.id).await?;
+    for customer in &changed_customers {
         transaction.publish_resource_change(customer.workspace_id.into(), "customers");
     }
-    Ok(())
+    let changed_ids = collect_column(&changed_customers, |customer| customer.id);
+    publish_conversations_of_customers(transaction, &changed_ids).await
 }
 
 pub async fn decay_lead_scores(state: Data<AppState>) -> anyhow::Result<()> {

@@ -4,6 +4,7 @@ use actix_web::http::header::{HeaderName, HeaderValue};
 use actix_web::middleware::Next;
 use actix_web::{Error, HttpMessage};
 use tracing::Span;
+use tracing::field::Empty;
 use tracing_actix_web::{RequestId, RootSpanBuilder};
 
 /// Middleware that returns the `request_id` of the logs in the `X-Request-Id` header.
@@ -24,12 +25,12 @@ pub struct RequestSpan;
 impl RootSpanBuilder for RequestSpan {
     fn on_request_start(request: &ServiceRequest) -> Span {
         let request_id = request.extensions().get::<RequestId>().map(ToString::to_string);
-        let route = request.match_pattern();
-        tracing::error_span!("request", request_id, method = %request.method(), route)
+        tracing::error_span!("request", request_id, method = %request.method(), route = Empty)
     }
 
     fn on_request_end<B: MessageBody>(span: Span, outcome: &Result<ServiceResponse<B>, Error>) {
         if let Ok(response) = outcome {
+            span.record("route", response.request().match_pattern());
             let status = response.status().as_u16();
             match response.response().error() {
                 Some(error) if status >= 500 => tracing::error!(parent: &span, status, "{error:?}"),

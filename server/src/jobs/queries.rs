@@ -124,9 +124,15 @@ pub async fn defer_job(pool: &PgPool, job_id: i64, run_at: Timestamp) -> sqlx::R
     Ok(())
 }
 
-pub async fn delete_job(pool: &PgPool, job: &ClaimedJob) -> sqlx::Result<()> {
-    sqlx::query!("SELECT FROM delete_job($1, $2)", job.id, job.ordering_key).execute(pool).await?;
-    Ok(())
+/// Returns whether another job with the same ordering key can now be claimed.
+pub async fn delete_job(pool: &PgPool, job: &ClaimedJob) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT delete_job($1, $2) AS "has_successor!""#,
+        job.id,
+        job.ordering_key
+    )
+    .fetch_one(pool)
+    .await
 }
 
 pub async fn insert_failed_job(

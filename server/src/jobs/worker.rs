@@ -49,7 +49,7 @@ pub async fn run_worker(state: Data<AppState>, shutdown: CancellationToken) {
         let has_capacity = running_jobs.len() < SHARED_SLOT_COUNT;
         tokio::select! {
             () = state.jobs.wake_signal.notified(), if has_capacity => {}
-            Some(_) = tasks.join_next() => {}
+            Some(_) = tasks.join_next(), if !has_capacity => {}
             () = tokio::time::sleep(POLL_INTERVAL) => {}
         }
     }
@@ -71,19 +71,24 @@ pub async fn run_job(state: &Data<AppState>, job: &ClaimedJob) -> anyhow::Result
     state.metrics.record_job(&job.kind, outcome_label, started_at.elapsed());
 
     let now = state.clock.now();
-    match &outcome {
+    let may_have_due_job = match &outcome {
         Ok(JobOutcome::Completed) => queries::delete_job(&state.pool, job).await?,
         Ok(JobOutcome::DeferredUntil(run_at)) => {
-            queries::defer_job(&state.pool, job.id, *run_at).await?
+            queries::defer_job(&state.pool, job.id, *run_at).await?;
+            *run_at <= now
         }
         Err(_) if job.attempt_count < MAX_ATTEMPT_COUNT => {
             queries::set_run_time(&state.pool, job.id, now + compute_backoff(job.attempt_count))
                 .await?;
+            false
         }
         Err(error) => {
             queries::insert_failed_job(&state.pool, job, &format!("{error:#}"), now).await?;
-            queries::delete_job(&state.pool, job).await?;
+            queries::delete_job(&state.pool, job).await?
         }
+    };
+    if may_have_due_job {
+        state.jobs.wake_worker();
     }
     outcome.map(drop)
 }

@@ -3,7 +3,7 @@
 use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
 
-use super::ingestion::{get_owner_author, insert_platform_message, lock_contact_conversation};
+use super::ingestion::{get_owner_author, insert_platform_messages};
 use super::model::MessageOrigin;
 use super::queries::find_message_key;
 use super::status::{MessageKey, lock_external_id, record_accepted_send};
@@ -11,6 +11,7 @@ use crate::assistant::pause::record_human_reply;
 use crate::channels::inbound::InboundMessage;
 use crate::channels::model::{Channel, Platform};
 use crate::channels::queries::find_receiving_channel;
+use crate::conversations::contact_lookup::lock_contact_conversation;
 use crate::conversations::response_time::record_response;
 use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::transaction::Transaction;
@@ -51,7 +52,8 @@ pub async fn apply_echo(
     if find_message_key(transaction, channel.id, &echo.external_id).await?.is_some() {
         return Ok(());
     }
-    let conversation_id = lock_contact_conversation(transaction, channel, &echo.contact).await?;
+    let conversation_key = lock_contact_conversation(transaction, channel, &echo.contact).await?;
+    let conversation_id = conversation_key.conversation_id;
     // WhatsApp echoes only what was typed in its Business app.
     if channel.platform != Platform::WhatsApp {
         let unconfirmed_sends = sqlx::query!(
@@ -86,16 +88,14 @@ pub async fn apply_echo(
         }
     }
     let author = get_owner_author(transaction, channel).await?;
-    if let Some(message_id) = insert_platform_message(
+    let message_ids = insert_platform_messages(
         transaction,
-        channel,
-        conversation_id,
-        &echo,
+        &[(conversation_key, &echo)],
         author,
         MessageOrigin::PlatformApp,
     )
-    .await?
-    {
+    .await?;
+    if let Some(message_id) = message_ids[0] {
         record_human_reply(transaction, conversation_id).await?;
         record_response(transaction, message_id).await?;
     }

@@ -2,7 +2,9 @@
 
 mod delivery;
 pub mod echo;
+pub mod group_commit;
 pub mod ingestion;
+mod insertion;
 mod member_content;
 pub mod member_reply;
 pub mod model;

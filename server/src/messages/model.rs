@@ -19,7 +19,8 @@ pub enum Direction {
     Out,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type)]
+#[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "author_kind", rename_all = "lowercase")]
 pub enum AuthorKind {
     Customer,

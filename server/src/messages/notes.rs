@@ -2,8 +2,8 @@
 
 use uuid::Uuid;
 
+use super::insertion::{NewMessage, insert_message};
 use super::model::{Author, MessageContent, MessageOrigin, MessageStatus, SendMessageRequest};
-use super::queries::{NewMessage, insert_message};
 use crate::accounts::access::Member;
 use crate::conversations::model::Conversation;
 use crate::error::ApiResult;

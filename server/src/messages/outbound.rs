@@ -5,8 +5,8 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::delivery::DeliverMessage;
+use super::insertion::{NewMessage, insert_message};
 use super::model::{Author, FailureCode, MessageContent, MessageOrigin, MessageStatus};
-use super::queries::{NewMessage, insert_message};
 use super::splitting::split_content;
 use crate::assistant::pause::record_human_reply;
 use crate::billing::plan::PlanStatus;

@@ -4,115 +4,22 @@ use sqlx::types::Json;
 use uuid::Uuid;
 
 use super::model::{
-    Author, Direction, FailureCode, Message, MessageCard, MessageContent, MessageContext,
-    MessageOrigin, MessageStatus, QuotedMessage, ReplyButton,
+    Author, FailureCode, Message, MessageCard, MessageContext, QuotedMessage, ReplyButton,
 };
 use super::status::MessageKey;
 use crate::assistant::model::ReplySource;
 use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
-use crate::realtime::change::Change;
-use crate::search::build_search_tokens;
 use crate::templates::model::TemplateMessage;
-use crate::transaction::Transaction;
 use crate::workspaces::model::WorkspaceId;
 
 pub(super) const PREVIEW_LENGTH: i32 = 200;
-
-pub struct NewMessage {
-    pub workspace_id: WorkspaceId,
-    pub conversation_id: Uuid,
-    pub channel_id: Uuid,
-    pub author: Author,
-    pub origin: MessageOrigin,
-    pub content: MessageContent,
-    pub external_id: Option<String>,
-    pub client_id: Option<String>,
-    pub status: MessageStatus,
-    pub created_at: Timestamp,
-}
 
 #[derive(Clone, Serialize, Deserialize)]
 pub struct MessageSortKey {
     pub created_at: Timestamp,
     pub sequence: i64,
     pub id: Uuid,
-}
-
-/// Inserts the message, updates its conversation and publishes both. Returns `None` if the channel
-/// already has `external_id`. The caller holds the conversation's lock.
-///
-/// WhatsApp's timestamps have whole seconds and ours have milliseconds, so a `created_at` without
-/// a fraction sorts after the messages already stored within that second.
-pub async fn insert_message(
-    transaction: &mut Transaction<'_>,
-    message: NewMessage,
-) -> sqlx::Result<Option<Uuid>> {
-    let (author_kind, author_id) = message.author.to_columns();
-    let direction = if message.author == Author::Customer { Direction::In } else { Direction::Out };
-    let message_id = sqlx::query_scalar!(
-        "WITH inserted AS (
-             INSERT INTO messages (id, workspace_id, conversation_id, channel_id, direction,
-                                   author_kind, author_id, origin, text, buttons, button_payload,
-                                   card, sources, is_unsupported, external_id, client_id, status,
-                                   received_at, attachments, template, context, reply_to_id,
-                                   search_vector, created_at)
-             VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17,
-                     $19, $21, $22, $23, $24, array_to_tsvector($25::text[]),
-                     (SELECT coalesce(max(created_at), $18) FROM messages
-                      WHERE conversation_id = $3 AND $18 = date_trunc('second', $18::timestamptz)
-                        AND created_at >= $18 AND created_at < $18 + interval '1 second'))
-             ON CONFLICT (channel_id, external_id) DO NOTHING
-             RETURNING id, origin, created_at,
-                       CASE WHEN origin = 'platform' THEN created_at END AS inbound_at
-         ), conversation AS (
-             UPDATE conversations
-             SET (last_message_id, last_message_at, last_message_text) = (
-                     SELECT $1, created_at, left($9, $20)
-                     WHERE last_message_id IS NULL OR last_message_at <= created_at
-                     UNION ALL
-                     SELECT last_message_id, last_message_at, last_message_text
-                     WHERE last_message_id IS NOT NULL AND last_message_at > created_at),
-                 status = CASE WHEN inbound_at IS NULL THEN status ELSE 'open' END,
-                 unread_count = unread_count + (inbound_at IS NOT NULL)::integer,
-                 is_opted_out = is_opted_out AND inbound_at IS NULL,
-                 first_inbound_at = least(first_inbound_at, inbound_at),
-                 last_inbound_at = greatest(last_inbound_at, inbound_at)
-             FROM inserted WHERE conversations.id = $3 AND origin <> 'note'
-         )
-         SELECT id FROM inserted",
-        Uuid::now_v7(),
-        message.workspace_id.as_uuid(),
-        message.conversation_id,
-        message.channel_id,
-        direction,
-        author_kind,
-        author_id,
-        message.origin,
-        message.content.text,
-        Json(&message.content.buttons) as _,
-        message.content.button_payload,
-        message.content.card.map(Json) as _,
-        Json(&message.content.sources) as _,
-        message.content.is_unsupported,
-        message.external_id,
-        message.client_id,
-        message.status,
-        message.created_at,
-        transaction.now,
-        PREVIEW_LENGTH,
-        Json(&message.content.attachments) as _,
-        message.content.template.as_ref().map(Json) as _,
-        message.content.context.as_ref().map(Json) as _,
-        message.content.reply_to_id,
-        &build_search_tokens(&message.content.text, &message.content.attachments),
-    )
-    .fetch_optional(&mut **transaction)
-    .await?;
-    if let Some(message_id) = message_id {
-        transaction.publish_change(message.workspace_id, Change::MessageCreated(message_id));
-    }
-    Ok(message_id)
 }
 
 /// Loads the messages that exist among `message_ids`, oldest first. The subquery around `$2` lets

@@ -1,7 +1,7 @@
 use super::escalation::schedule_escalation;
-use super::model::{NewNotification, NotificationKind, NotificationTarget};
+use super::model::{NewNotification, NotificationKind, NotificationTarget, Recipients};
 use super::push::enqueue_pushes;
-use super::queries::{load_body_context, upsert_notifications};
+use super::queries::{NotificationDraft, load_body_context, upsert_notifications};
 use crate::date_format::{DateStyle, format_datetime};
 use crate::localization::translate;
 use crate::realtime::change::Change;
@@ -17,19 +17,41 @@ pub async fn notify(
     transaction: &mut Transaction<'_>,
     notification: NewNotification<'_>,
 ) -> sqlx::Result<()> {
-    let NewNotification { workspace_id, kind, target, .. } = notification;
-    let body = render_body(transaction, &notification).await?;
-    let collapse_key = build_collapse_key(kind, target);
-    let notification_ids =
-        upsert_notifications(transaction, &notification, &collapse_key, &body).await?;
-    for id in &notification_ids {
-        transaction.publish_change(workspace_id, Change::NotificationCreated(*id));
+    notify_all(transaction, &[notification]).await
+}
+
+/// Like [`notify`], for `notifications` that have different targets.
+pub async fn notify_all(
+    transaction: &mut Transaction<'_>,
+    notifications: &[NewNotification<'_>],
+) -> sqlx::Result<()> {
+    let mut drafts = Vec::new();
+    for notification in notifications {
+        let NewNotification { workspace_id, kind, target, actor_id, .. } = *notification;
+        let (user_ids, recipient_conversation_id) = match &notification.recipients {
+            Recipients::Users(user_ids) => (user_ids.clone(), None),
+            Recipients::Conversation(id) => (Vec::new(), Some(*id)),
+        };
+        drafts.push(NotificationDraft {
+            workspace_id,
+            target,
+            user_ids,
+            recipient_conversation_id,
+            actor_id,
+            collapse_key: build_collapse_key(kind, target),
+            category: kind.category(),
+            body: render_body(transaction, notification).await?,
+        });
+        if let (NotificationKind::Handoff, NotificationTarget::Conversation(id)) = (kind, target) {
+            schedule_escalation(transaction, id).await?;
+        }
     }
-    enqueue_pushes(transaction, &notification_ids, kind).await?;
-    if let (NotificationKind::Handoff, NotificationTarget::Conversation(id)) = (kind, target) {
-        schedule_escalation(transaction, id).await?;
+    let mut notification_ids = Vec::new();
+    for (workspace_id, id) in upsert_notifications(transaction, &drafts).await? {
+        transaction.publish_change(workspace_id, Change::NotificationCreated(id));
+        notification_ids.push(id);
     }
-    Ok(())
+    enqueue_pushes(transaction, &notification_ids).await
 }
 
 fn build_collapse_key(kind: NotificationKind, target: NotificationTarget) -> String {

@@ -8,7 +8,7 @@ mod push;
 pub mod queries;
 mod routes;
 
-pub use dispatch::notify;
+pub use dispatch::{notify, notify_all};
 pub use model::{NewNotification, NotificationKind, NotificationTarget, Recipients};
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::apns::PushOutcome;
-use super::model::{Notification, NotificationKind};
+use super::model::Notification;
 use super::queries::load_notifications;
 use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::state::AppState;
@@ -16,28 +16,24 @@ const NEW_MESSAGE_DELAY: SignedDuration = SignedDuration::from_secs(3);
 pub async fn enqueue_pushes(
     transaction: &mut Transaction<'_>,
     notification_ids: &[Uuid],
-    kind: NotificationKind,
 ) -> sqlx::Result<()> {
     if transaction.state.apns.is_none() {
         return Ok(());
     }
-    let jobs = sqlx::query_as!(
-        SendPush,
-        "SELECT notifications.id AS notification_id, session_id
-         FROM notifications
-         JOIN sessions USING (user_id)
-         JOIN device_tokens ON session_id = sessions.id
-         WHERE notifications.id = ANY($1)",
+    let pushes = sqlx::query!(
+        r#"SELECT notifications.id, session_id, category = 'messages' AS "is_new_message!"
+           FROM notifications
+           JOIN sessions USING (user_id)
+           JOIN device_tokens ON session_id = sessions.id
+           WHERE notifications.id = ANY((SELECT $1::uuid[])::uuid[])"#,
         notification_ids,
     )
     .fetch_all(&mut **transaction)
     .await?;
-    let run_at = match kind {
-        NotificationKind::NewMessage => transaction.now + NEW_MESSAGE_DELAY,
-        _ => transaction.now,
-    };
-    for job in jobs {
-        transaction.enqueue_job_at(job, run_at).await?;
+    for push in pushes {
+        let delay = if push.is_new_message { NEW_MESSAGE_DELAY } else { SignedDuration::ZERO };
+        let job = SendPush { notification_id: push.id, session_id: push.session_id };
+        transaction.enqueue_job_at(job, transaction.now + delay).await?;
     }
     Ok(())
 }

@@ -27,7 +27,7 @@ async fn sends_each_reply_once_with_two_workers() {
     for index in 0..40 {
         studio.post_customer_text(&build_whatsapp_id(index), "How much is a haircut?").await;
     }
-    let reply_jobs = "jobs WHERE kind IN ('reply_to_customer', 'deliver_message')";
+    let reply_jobs = "jobs WHERE kind IN ('reply_to_customers', 'deliver_message')";
     wait_until("all replies are sent", async || server.count_rows(reply_jobs).await == 0).await;
 
     assert_eq!(server.graph.list_sends().await.len(), 40);

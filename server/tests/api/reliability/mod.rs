@@ -1,3 +1,4 @@
+mod batches;
 mod failed_jobs;
 mod fairness;
 mod instances;
