@@ -3,6 +3,7 @@ const createProject = platform => ({
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   testMatch: ['**/*.test.{ts,tsx}'],
+  testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
   resolver: 'react-native-reanimated/jest/resolver',
   haste: { defaultPlatform: platform, platforms: ['android', 'ios', 'native'] },
   transform: {
