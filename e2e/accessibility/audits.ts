@@ -68,8 +68,8 @@ export function listControlViolations(page: Page) {
   }, MIN_TOUCH_TARGET);
 }
 
-/** Lists the texts that extend sideways past the screen or their card, or have no width left. */
-export function listClippedTexts(page: Page) {
+/** Lists the texts and controls that extend sideways past their container, or have no width left. */
+export function listClippedElements(page: Page) {
   return page.evaluate(() => {
     const isClipped = (element: Element) => {
       const { left, right, width } = element.getBoundingClientRect();
@@ -87,8 +87,8 @@ export function listClippedTexts(page: Page) {
       return isOutside || isCollapsed;
     };
 
-    return Array.from(document.querySelectorAll('[dir=auto]:not([role=img])'))
-      .filter(element => element.textContent && element.checkVisibility() && isClipped(element))
-      .map(element => `Clipped text: ${element.textContent}`);
+    return Array.from(document.querySelectorAll('[dir=auto]:not([role=img]), [tabindex="0"]'))
+      .filter(element => element.checkVisibility() && isClipped(element))
+      .map(element => `Clipped: ${element.ariaLabel ?? element.textContent}`);
   });
 }

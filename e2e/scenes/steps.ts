@@ -5,6 +5,12 @@ export const EMPTY = { user: 'emptyOwner' } as const;
 export const NO_PERMISSION = { user: 'agent' } as const;
 export const WITHOUT_PARAMS = { getParams: () => ({}) };
 
+/** `deskbell` holds the stand-ins. The app checks the permission when it becomes visible. */
+export const denyNotifications: Step = page =>
+  page.evaluate(
+    "deskbell.notifications.isPermissionGranted = false; document.dispatchEvent(new Event('visibilitychange'))",
+  );
+
 export function fillField(label: string, text: string): Step {
   return page => getField(page, label).fill(text);
 }

@@ -14,6 +14,8 @@ export interface Scene<Params = object | undefined> {
   user?: keyof SceneData['sessions'] | 'signedOut';
   getParams?(records: SceneData['records']): Params;
   steps?: Step[];
+  /** Matches the accessibility violations that are intended. */
+  allowedViolations?: RegExp;
 }
 
 export interface ScreenEntry<Params = object | undefined> extends Scene<Params> {

@@ -18,11 +18,15 @@ const TAB_ICONS = {
   Settings: { active: 'cog', inactive: 'cog-outline' },
 } as const satisfies Record<string, Record<string, IconName>>;
 
+const MIN_REGULAR_WIDTH = 360;
+
 export const TabBar: React.FC<BottomTabBarProps> = ({ state, descriptors, navigation, insets }) => {
   const { t } = useTranslation();
   const colors = useColors();
   const haptics = useHaptics();
-  const tabWidth = (useWindowDimensions().width - 2 * SPACING.md) / state.routes.length;
+  const { width } = useWindowDimensions();
+  const paddingHorizontal = width < MIN_REGULAR_WIDTH ? SPACING.xs : SPACING.md;
+  const tabWidth = (width - 2 * paddingHorizontal) / state.routes.length;
 
   const handleTabPress = (route: { key: string; name: string }) => {
     haptics.playSelection();
@@ -38,10 +42,14 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, descriptors, naviga
         {
           backgroundColor: colors.surface,
           borderTopColor: colors.outlineVariant,
+          paddingHorizontal,
           paddingBottom: Math.max(insets.bottom, SPACING.xs),
         },
       ]}>
-      <TabIndicator centerX={SPACING.md + tabWidth * (state.index + 0.5)} tabWidth={tabWidth} />
+      <TabIndicator
+        centerX={paddingHorizontal + tabWidth * (state.index + 0.5)}
+        tabWidth={tabWidth}
+      />
       {state.routes.map((route, index) => {
         const name = route.name as keyof typeof TAB_ICONS;
         const isActive = index === state.index;
@@ -78,7 +86,7 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, descriptors, naviga
 };
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', paddingHorizontal: SPACING.md, borderTopWidth: 1 },
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, height: 60, alignItems: 'center', gap: 1, paddingTop: 10 },
   badge: { position: 'absolute', top: -7, left: 16, width: 48, alignItems: 'flex-start' },
 });

@@ -20,7 +20,7 @@ interface TabIndicatorProps {
 const WIDTH = 96;
 const HEIGHT = 76;
 /** On narrower tabs the bell is compressed, so that it does not cover its neighbours. */
-const FULL_SIZE_TAB_WIDTH = 70;
+const FULL_SIZE_TAB_WIDTH = 73;
 const SPRING = { stiffness: 260, damping: 26, mass: 1 };
 const PLUNGER_DELAY_MS = 250;
 const PLUNGER_STROKE = { duration: 60 };

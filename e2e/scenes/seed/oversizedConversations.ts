@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 
 import type { SeededMember } from '../../../dev/seed/accounts';
+import { getSampleMediaPath } from '../../../dev/seed/sampleMedia';
 import { waitUntil } from '../../../dev/stack/processes';
-import type { Conversation, Message } from '../../../src/core/api/generated';
+import type { Conversation, Message, Workspace } from '../../../src/core/api/generated';
 import { createCustomerOn } from '../../support/messaging';
 import { MockCustomer } from '../../support/MockCustomer';
 import type { OversizedTeam } from './oversizedTeam';
@@ -61,6 +63,24 @@ async function seedMedia(owner: SeededMember, accountId: string) {
   return { mediaConversationId: id, photoUrl: photo.url };
 }
 
+async function seedLocationAndSticker({ api }: SeededMember) {
+  const { name, address } = await api.get<Workspace>('/workspace');
+  await api.post('/locations', { name, address, mapLink: '48.2016, 16.3487' });
+  const body = new FormData();
+  body.append(
+    'file',
+    new File([await readFile(getSampleMediaPath('photo'))], 'sticker.png', { type: 'image/png' }),
+  );
+  const response = await fetch(`${api.baseUrl}/stickers`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${api.token}` },
+    body,
+  });
+  if (!response.ok) {
+    throw new Error(`POST /stickers returned ${response.status}`);
+  }
+}
+
 export async function seedOversizedConversations({ owner, manager, department }: OversizedTeam) {
   const customer = await createCustomerOn(
     owner,
@@ -86,6 +106,7 @@ export async function seedOversizedConversations({ owner, manager, department }:
     await createCustomerOn(owner, 'messenger', 'Jonas Berger'),
     'Do you have parking?',
   );
+  await seedLocationAndSticker(owner);
   return {
     conversationId: id,
     customerId,

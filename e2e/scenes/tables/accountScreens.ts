@@ -1,5 +1,12 @@
 import type { AccountRoutes } from '../../../src/shared/types/accountRoutes';
-import { EMPTY, fillField, NO_PERMISSION, scrollToText, WITHOUT_PARAMS } from '../steps';
+import {
+  denyNotifications,
+  EMPTY,
+  fillField,
+  NO_PERMISSION,
+  scrollToText,
+  WITHOUT_PARAMS,
+} from '../steps';
 import type { ScreenTable } from '../types';
 
 const email = 'maximiliane.hohenberg@hohenberg-waldenstein.example';
@@ -27,6 +34,7 @@ export const ACCOUNT_SCREENS: ScreenTable<'Settings' | keyof AccountRoutes> = {
       sample: { user: 'sampleOwner' },
       agent: { user: 'agent' },
       end: { steps: [scrollToText('Delete account')] },
+      notificationsDenied: { steps: [denyNotifications, /^Notifications/] },
       languageSheet: { steps: [/^Language/] },
       signOutDialog: { steps: ['Sign out'] },
       discardDialog: { steps: [/^Your profile/, fillField('Your name', 'Maxi'), 'Back'] },
@@ -72,16 +80,5 @@ export const ACCOUNT_SCREENS: ScreenTable<'Settings' | keyof AccountRoutes> = {
     scenes: { agent: { user: 'agent' }, deleteDialog: { user: 'agent', steps: [/^Delete/] } },
   },
   DeleteWorkspace: { isStatic: true },
-  NotificationSettings: {
-    scenes: {
-      noPermission: {
-        steps: [
-          page =>
-            page.evaluate(
-              "deskbell.notifications.isPermissionGranted = false; document.dispatchEvent(new Event('visibilitychange'))",
-            ),
-        ],
-      },
-    },
-  },
+  NotificationSettings: {},
 };

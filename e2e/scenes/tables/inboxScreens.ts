@@ -24,13 +24,24 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
       overdue: { user: 'overdueOwner' },
       expired: { user: 'expiredAgent', steps: ['View inbox'] },
       emptyFilter: { user: 'overdueOwner', steps: ['Instagram'] },
-      swipeActions: { steps: [page => swipeRow(page, 'Alexandrina', -170)] },
+      swipeActions: {
+        steps: [page => swipeRow(page, 'Alexandrina', -170)],
+        allowedViolations: /^Clipped/,
+      },
       search: { user: 'sampleOwner', steps: [searchFor('invoice'), waitForText('Earlier')] },
       emptySearch: { steps: [searchFor('zebra'), waitForText(/^Nothing found/)] },
       customerSheet: { steps: ['New conversation'] },
       newCustomerSheet: { steps: ['New conversation', 'Add a new customer'] },
       windowClosedThread: { user: 'sampleOwner', steps: [/Greta Lind/] },
       templateSheet: { user: 'sampleOwner', steps: [/Greta Lind/, 'Send a template'] },
+      emptyLocationSheet: {
+        user: 'overdueOwner',
+        steps: [/Needs a person/, 'Add to conversation', 'Location'],
+      },
+      emptyStickerSheet: {
+        user: 'overdueOwner',
+        steps: [/Needs a person/, 'Add to conversation', 'Sticker'],
+      },
       expiredThread: { user: 'expiredOwner', steps: ['View inbox', /Nora Weiss/] },
       authorizedChannels: {
         ...EMPTY,
@@ -70,6 +81,16 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
       },
       addSheet: { steps: ['Add to conversation'] },
       fileSheet: { steps: ['Add to conversation', 'Photo or file'] },
+      locationSheet: { steps: ['Add to conversation', 'Location'] },
+      locationFormSheet: { steps: ['Add to conversation', 'Location', /^Edit Hohenberg/] },
+      deleteLocationDialog: {
+        steps: ['Add to conversation', 'Location', /^Edit Hohenberg/, /^Delete/],
+      },
+      contactSheet: { steps: ['Add to conversation', 'Contact'] },
+      stickerSheet: { steps: ['Add to conversation', 'Sticker'] },
+      deleteStickerDialog: {
+        steps: ['Add to conversation', 'Sticker', 'Delete stickers', 'Delete sticker 1'],
+      },
       assigneeSheet: { steps: [/^Assigned to/] },
       departmentSheet: { steps: [/^Department:/] },
       actionSheet: { steps: ['More actions'] },

@@ -6,6 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/ServicesContext';
 import { useWorkspace } from '../session/sessionHooks';
 
+const MIN_ROUNDED_AMOUNT = 100_000;
+
 /** Formats times in the workspace's time zone, whatever the phone's, and money in its currency. */
 export function useFormatters() {
   const { t } = useTranslation();
@@ -38,10 +40,10 @@ export function useFormatters() {
     const formatTimeOrDate = (time: MomentInput) =>
       countDaysAgo(time) === 0 ? formatTime(time) : formatDate(time);
 
-    /** `isCompact` omits the decimals of a whole amount. */
+    /** `isCompact` omits the decimals of a whole or very large amount. */
     const formatMoney = (amount: string | number, { isCompact = false } = {}) => {
       const digits =
-        isCompact && Number.isInteger(Number(amount))
+        isCompact && (Number.isInteger(Number(amount)) || Number(amount) >= MIN_ROUNDED_AMOUNT)
           ? { minimumFractionDigits: 0, maximumFractionDigits: 0 }
           : {};
       return Number(amount).toLocaleString(locale.languageTag, {

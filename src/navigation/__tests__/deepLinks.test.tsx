@@ -3,23 +3,26 @@ import { Linking } from 'react-native';
 
 import { nativeLinks } from '@core/services/nativeLinks';
 
+import { buildConversation } from '../../../dev/testing/builders';
 import { createTestServices } from '../../../dev/testing/createTestServices';
 import { startFakeBackend } from '../../../dev/testing/fakeBackend';
 import { pressByRole, renderApp } from '../../../dev/testing/renderApp';
 
 const ID = '0195b2c4-7e1a-7c3d-9f20-5a6b7c8d9e0f';
 
-beforeEach(() => { jest.mocked(Linking.addEventListener).mockClear(); });
+beforeEach(() => {
+  jest.mocked(Linking.addEventListener).mockClear();
+});
 
 async function renderAppWithNativeLinks() {
-  const backend = await startFakeBackend();
+  const backend = await startFakeBackend({ conversations: [buildConversation({ id: ID })] });
   await renderApp(backend, { ...createTestServices(backend.url), links: nativeLinks });
   return backend;
 }
 
 async function openLink(url: string) {
   const { calls } = jest.mocked(Linking.addEventListener).mock;
-await act(() => calls.forEach(([, listener]) => listener({ url })));
+  await act(() => calls.forEach(([, listener]) => listener({ url })));
 }
 
 it.each([

@@ -1,7 +1,7 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '../constants';
+import { MIN_TOUCH_TARGET, SPACING } from '../constants';
 import { BackButton } from './BackButton';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -13,30 +13,40 @@ interface AppBarProps {
 }
 
 /** The header of a pushed screen. */
-export const AppBar: React.FC<AppBarProps> = ({ title, leading = <BackButton />, trailing }) => (
-  <Row style={styles.bar}>
-    <Row style={styles.side}>{leading}</Row>
-    {typeof title === 'string' ? (
-      <Text
-        role="heading"
-        variant="title"
-        numberOfLines={1}
-        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}
-        style={styles.title}>
-        {title}
-      </Text>
-    ) : (
-      title
-    )}
-    <Row gap="xs" style={[styles.side, styles.trailingSide]}>
-      {trailing}
+export const AppBar: React.FC<AppBarProps> = ({ title, leading = <BackButton />, trailing }) => {
+  const [trailingWidth, setTrailingWidth] = useState(MIN_TOUCH_TARGET);
+  return (
+    <Row style={styles.bar}>
+      <Row style={[styles.leadingSide, { flexBasis: trailingWidth }]}>{leading}</Row>
+      {typeof title === 'string' ? (
+        <Text
+          role="heading"
+          variant="title"
+          numberOfLines={1}
+
+          style={styles.title}>
+          {title}
+        </Text>
+      ) : (
+        title
+      )}
+      <Row style={styles.trailingSide}>
+        <Row
+          gap="xs"
+          onLayout={({ nativeEvent }) => setTrailingWidth(nativeEvent.layout.width)}
+          style={styles.actions}>
+          {trailing}
+        </Row>
+      </Row>
     </Row>
-  </Row>
-);
+  );
+};
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, paddingHorizontal: SPACING.xs },
-  side: { flex: 1, minWidth: 2 * MIN_TOUCH_TARGET - SPACING.lg },
-  trailingSide: { justifyContent: 'flex-end' },
+  // It mirrors the trailing side to center the title, and shrinks before a long title does.
+  leadingSide: { flexGrow: 1, flexShrink: 1000, minWidth: MIN_TOUCH_TARGET },
+  trailingSide: { flexGrow: 1, justifyContent: 'flex-end' },
+  actions: { minWidth: MIN_TOUCH_TARGET },
   title: { flexShrink: 1 },
 });

@@ -1,10 +1,11 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADII, SPACING, TONES } from '../constants';
 import type { Tone } from '../constants';
 import { useColors } from '../hooks';
 import { Button } from './Button';
+import { FlexibleColumn } from './FlexibleColumn';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Row } from './Row';
@@ -32,17 +33,19 @@ export const Banner: React.FC<BannerProps> = ({ tone, icon, title, message, acti
         { backgroundColor: colors[container], borderColor: `${colors[content]}33` },
       ]}>
       <Icon name={icon} color={content} />
-      <View style={styles.texts}>
-        <Text variant="bodySmall" weight="600" color={content}>
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="label" color="textSecondary">
-            {message}
+      <Row style={styles.body}>
+        <FlexibleColumn minWidth={110}>
+          <Text variant="bodySmall" weight="600" color={content}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {action && <Button isCompact {...action} />}
+          {message ? (
+            <Text variant="label" color="textSecondary">
+              {message}
+            </Text>
+          ) : null}
+        </FlexibleColumn>
+        {action && <Button isCompact {...action} />}
+      </Row>
     </Row>
   );
 };
@@ -55,5 +58,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.banner,
     borderWidth: 1,
   },
-  texts: { flex: 1 },
+  body: { flex: 1, flexWrap: 'wrap' },
 });

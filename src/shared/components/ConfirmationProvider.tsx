@@ -1,6 +1,6 @@
 import React, { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, Portal } from 'react-native-paper';
 
 import { RADII, SPACING } from '../constants';
@@ -38,12 +38,14 @@ export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ childr
             onDismiss={() => handleAnswer(false)}
             style={[styles.dialog, { backgroundColor: colors.surfaceRaised }]}>
             <View role="alertdialog" style={styles.content}>
-              <Text role="heading" variant="titleLarge">
-                {pendingConfirmation.title}
-              </Text>
-              <Text color="textSecondary" style={styles.message}>
-                {pendingConfirmation.message}
-              </Text>
+              <ScrollView alwaysBounceVertical={false}>
+                <Text role="heading" variant="titleLarge">
+                  {pendingConfirmation.title}
+                </Text>
+                <Text color="textSecondary" style={styles.message}>
+                  {pendingConfirmation.message}
+                </Text>
+              </ScrollView>
               <Button
                 label={pendingConfirmation.confirmLabel}
                 variant={pendingConfirmation.isDestructive ? 'destructive' : 'filled'}
@@ -63,7 +65,12 @@ export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ childr
 };
 
 const styles = StyleSheet.create({
-  dialog: { borderRadius: RADII.sheet },
-  content: { gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.md },
-  message: { marginBottom: SPACING.md },
+  dialog: { maxHeight: '94%', borderRadius: RADII.sheet },
+  content: {
+    flexShrink: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.xl,
+    paddingBottom: SPACING.md,
+  },
+  message: { marginTop: SPACING.sm, marginBottom: SPACING.md },
 });

@@ -1,9 +1,9 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { FONT_SCALE, RADII, SPACING, TONES } from '../constants';
+import { RADII, SPACING, TONES } from '../constants';
 import type { Tone } from '../constants';
-import { useColors } from '../hooks';
+import { useColors, useIsShortWindow } from '../hooks';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
@@ -27,16 +27,21 @@ export const ContentPlaceholder: React.FC<ContentPlaceholderProps> = ({
 }) => {
   const colors = useColors();
   const { content } = TONES[tone];
-  const circleStyle = [styles.circle, { backgroundColor: `${colors[content]}12` }];
+  const isShortWindow = useIsShortWindow();
+  const circleStyle = [
+    styles.circle,
+    isShortWindow && styles.smallCircle,
+    { backgroundColor: `${colors[content]}12` },
+  ];
   return (
     <ScrollView
       alwaysBounceVertical={false}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.placeholder}>
+      contentContainerStyle={[styles.placeholder, isShortWindow && styles.shortPlaceholder]}>
       {typeof illustration === 'string' ? (
         <View style={circleStyle}>
           <View style={circleStyle}>
-            <Icon name={illustration} size={44} color={content} />
+            <Icon name={illustration} size={isShortWindow ? 32 : 44} color={content} />
           </View>
         </View>
       ) : (
@@ -45,7 +50,7 @@ export const ContentPlaceholder: React.FC<ContentPlaceholderProps> = ({
       <Text
         role="heading"
         variant="titleLarge"
-        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}
+
         align="center"
         style={styles.title}>
         {title}
@@ -66,7 +71,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
+  shortPlaceholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   circle: { padding: 18, borderRadius: RADII.full },
-  title: { maxWidth: 250, marginTop: SPACING.sm },
+  smallCircle: { padding: 10 },
+  title: { maxWidth: 280, marginTop: SPACING.sm },
   action: { marginTop: SPACING.sm },
 });

@@ -2,31 +2,26 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../constants';
-import { useIsLargeText } from '../hooks';
+import { FlexibleColumn } from './FlexibleColumn';
 
 interface FieldRowProps extends React.PropsWithChildren {
-  /** The relative width of each child. They are equal by default. */
-  weights?: number[];
+  /** The minimum width of each child at the default text size. */
+  minWidths?: number[];
 }
 
-/** Fields side by side, or stacked at a large text size. */
-export const FieldRow: React.FC<FieldRowProps> = ({ weights = [], children }) => {
-  const isLargeText = useIsLargeText();
-  return (
-    <View style={isLargeText ? styles.column : styles.row}>
-      {React.Children.toArray(children).map((child, index) => {
-        const flex = weights[index] ?? 1;
-        return (
-          <View key={index} style={!isLargeText && { flex }}>
-            {child}
-          </View>
-        );
-      })}
-    </View>
-  );
-};
+const DEFAULT_MIN_WIDTH = 144;
+
+/** Fields side by side, or stacked where they do not fit. */
+export const FieldRow: React.FC<FieldRowProps> = ({ minWidths = [], children }) => (
+  <View style={styles.row}>
+    {React.Children.toArray(children).map((child, index) => (
+      <FlexibleColumn key={index} minWidth={minWidths[index] ?? DEFAULT_MIN_WIDTH}>
+        {child}
+      </FlexibleColumn>
+    ))}
+  </View>
+);
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  column: { gap: SPACING.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm, rowGap: SPACING.md },
 });

@@ -26,7 +26,8 @@ export const LargeHeader: React.FC<LargeHeaderProps> = ({
         role="heading"
         variant={isCollapsed ? 'title' : 'headline'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}>
+        adjustsFontSizeToFit
+        minimumFontScale={0.7}>
         {title}
       </Text>
       {!isCollapsed && subtitle}

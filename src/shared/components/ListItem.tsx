@@ -4,6 +4,8 @@ import { TouchableRipple } from 'react-native-paper';
 
 import { SPACING } from '../constants';
 import type { ColorToken } from '../constants';
+import { useIsLargeText } from '../hooks';
+import { FlexibleColumn } from './FlexibleColumn';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Text } from './Text';
@@ -21,6 +23,8 @@ interface ListItemProps {
   hasChevron?: boolean;
 }
 
+const MIN_TITLE_WIDTH = 100;
+
 export const ListItem: React.FC<ListItemProps> = ({
   title,
   titleColor,
@@ -31,25 +35,30 @@ export const ListItem: React.FC<ListItemProps> = ({
   onPress,
   hasChevron = onPress !== undefined,
 }) => {
+  const isLargeText = useIsLargeText();
   const content = (
     <Row gap="md" style={styles.row}>
       {leading}
-      <View style={styles.titles}>
-        <Text variant="titleSmall" weight="500" color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="label" color="textTertiary" numberOfLines={3}>
-            {subtitle}
+      <Row style={styles.body}>
+        <FlexibleColumn
+          minWidth={MIN_TITLE_WIDTH}
+          style={[styles.titles, Boolean(value) && !subtitle && styles.singleTitle]}>
+          <Text
+            variant="titleSmall"
+            weight="500"
+            color={titleColor}
+            numberOfLines={isLargeText ? 4 : 2}>
+            {title}
           </Text>
-        ) : null}
-      </View>
-      {value ? (
-        <Text color="textTertiary" numberOfLines={1} style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
-      {trailing}
+          {subtitle ? (
+            <Text variant="label" color="textTertiary" numberOfLines={isLargeText ? 6 : 3}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </FlexibleColumn>
+        {value ? <Text color="textTertiary">{value}</Text> : null}
+        {trailing}
+      </Row>
       {hasChevron && (
         <View style={styles.chevron}>
           <Icon name="chevron-right" color="outline" />
@@ -68,7 +77,9 @@ export const ListItem: React.FC<ListItemProps> = ({
 
 const styles = StyleSheet.create({
   row: { minHeight: 48, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-  titles: { flex: 1, gap: 1 },
-  value: { maxWidth: '50%' },
+  body: { flex: 1, flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.xs },
+  titles: { gap: 1 },
+  // The value moves below a title that it would otherwise wrap.
+  singleTitle: { flexBasis: 'auto' },
   chevron: { marginLeft: -SPACING.sm, marginRight: -SPACING.xs },
 });

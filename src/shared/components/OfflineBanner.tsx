@@ -2,36 +2,38 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RADII, SPACING } from '../constants';
+import { FONT_SCALE, RADII, SPACING } from '../constants';
 import { useColors, useConnection } from '../hooks';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Row } from './Row';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 export const OfflineBanner: React.FC = () => {
   const { t } = useTranslation();
   const colors = useColors();
   const { queuedMessageCount, reconnect } = useConnection();
   return (
-    <Row role="alert" gap="md" style={[styles.banner, { backgroundColor: colors.textPrimary }]}>
-      <Icon name="wifi-off" color="surface" />
-      <View style={styles.texts}>
-        <Text variant="bodySmall" weight="600" color="surface">
-          {t('offline.title')}
-        </Text>
-        <Text variant="label" color="surface">
-          {queuedMessageCount > 0
-            ? t('offline.queued', { count: queuedMessageCount })
-            : t('offline.cached')}
-        </Text>
-      </View>
-      <PressableSurface hitSlop={14} onPress={reconnect}>
-        <Text variant="bodySmall" weight="600" color="surface" style={styles.action}>
-          {t('retry')}
-        </Text>
-      </PressableSurface>
-    </Row>
+    <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>
+      <Row role="alert" gap="md" style={[styles.banner, { backgroundColor: colors.textPrimary }]}>
+        <Icon name="wifi-off" color="surface" />
+        <View style={styles.texts}>
+          <Text variant="bodySmall" weight="600" color="surface">
+            {t('offline.title')}
+          </Text>
+          <Text variant="label" color="surface">
+            {queuedMessageCount > 0
+              ? t('offline.queued', { count: queuedMessageCount })
+              : t('offline.cached')}
+          </Text>
+        </View>
+        <PressableSurface hitSlop={14} onPress={reconnect}>
+          <Text variant="bodySmall" weight="600" color="surface" style={styles.action}>
+            {t('retry')}
+          </Text>
+        </PressableSurface>
+      </Row>
+    </MaxFontScaleContext>
   );
 };
 

@@ -98,5 +98,5 @@ export function QueryBoundary<Data>({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
 });

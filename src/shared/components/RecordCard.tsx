@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MIN_TOUCH_TARGET, RADII, SPACING } from '../constants';
+import { FONT_SCALE, MIN_TOUCH_TARGET, RADII, SPACING } from '../constants';
 import { useColors } from '../hooks';
 import { Divider } from './Divider';
 import { PressableSurface } from './PressableSurface';
@@ -33,7 +33,9 @@ export const RecordCard: React.FC<RecordCardProps> = ({
       {leading}
       <View style={styles.titles}>
         <Row gap="xs" style={styles.titleRow}>
-          <Text variant="title">{title}</Text>
+          <Text variant="title" maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
+            {title}
+          </Text>
           {tag}
         </Row>
         <Text variant="label" color="textSecondary" numberOfLines={1}>

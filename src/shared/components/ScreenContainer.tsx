@@ -2,8 +2,10 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FONT_SCALE } from '../constants';
 import { useColors } from '../hooks';
 import { Divider } from './Divider';
+import { MaxFontScaleContext } from './Text';
 
 interface ScreenContainerProps extends React.PropsWithChildren {
   /** Usually an `AppBar` or a `LargeHeader`, and any controls that stay below it. */
@@ -24,7 +26,7 @@ export const ScreenContainer: React.FC<ScreenContainerProps> = ({ header, childr
         },
       ]}>
       <View style={{ backgroundColor: colors.surface, paddingTop: insets.top }}>
-        {header}
+        <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>{header}</MaxFontScaleContext>
         <Divider />
       </View>
       {children}

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../constants';
+import { FONT_SCALE, SPACING } from '../constants';
 import { useColors } from '../hooks';
 import { Divider } from './Divider';
+import { MaxFontScaleContext } from './Text';
 
 /** Holds a screen's primary action above the home indicator or the keyboard. */
 export const ScreenFooter: React.FC<React.PropsWithChildren> = ({ children }) => {
@@ -15,7 +16,7 @@ export const ScreenFooter: React.FC<React.PropsWithChildren> = ({ children }) =>
     <KeyboardStickyView offset={{ opened: paddingBottom - SPACING.md }}>
       <Divider />
       <View style={[styles.footer, { backgroundColor: colors.surface, paddingBottom }]}>
-        {children}
+        <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>{children}</MaxFontScaleContext>
       </View>
     </KeyboardStickyView>
   );

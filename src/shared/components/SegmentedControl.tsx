@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { RADII, SHADOWS, SPACING } from '../constants';
+import { FONT_SCALE, RADII, SHADOWS, SPACING } from '../constants';
 import { useColors, useHaptics } from '../hooks';
 import { PressableSurface } from './PressableSurface';
 import { Text } from './Text';
@@ -51,7 +51,8 @@ export function SegmentedControl<Value extends string>({
               variant="bodySmall"
               weight="600"
               color={isSelected ? 'textPrimary' : 'textSecondary'}
-              numberOfLines={1}>
+              numberOfLines={1}
+              maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
               {segment.label}
             </Text>
           </PressableSurface>

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADII, SPACING, TONES } from '../constants';
+import { FONT_SCALE, RADII, SPACING, TONES } from '../constants';
 import type { Tone } from '../constants';
 import { useColors } from '../hooks';
 import { Icon } from './Icon';
@@ -21,7 +21,11 @@ export const Tag: React.FC<TagProps> = ({ label, tone = 'neutral', icon }) => {
   return (
     <Row style={[styles.tag, { backgroundColor: colors[container] }]}>
       {icon && <Icon name={icon} size={13} color={content} />}
-      <Text variant="micro" color={content} numberOfLines={1}>
+      <Text
+        variant="micro"
+        color={content}
+        numberOfLines={1}
+        maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
         {label}
       </Text>
     </Row>

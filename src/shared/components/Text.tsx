@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { createContext, useContext } from 'react';
 import type { TextProps as NativeTextProps, TextStyle } from 'react-native';
 import { Text as PaperText } from 'react-native-paper';
 
@@ -13,6 +13,16 @@ interface TextProps extends NativeTextProps {
   align?: TextStyle['textAlign'];
 }
 
+/** Headings are large already, so they grow less than body text. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TYPOGRAPHY, number>> = {
+  display: 1.3,
+  headline: 1.4,
+  titleLarge: 1.6,
+};
+
+/** Lowers the largest font scale inside a bar or another area that does not scroll. */
+export const MaxFontScaleContext = createContext<number>(FONT_SCALE.MAX);
+
 export const Text: React.FC<TextProps> = ({
   variant = 'body',
   color = 'textPrimary',
@@ -23,9 +33,13 @@ export const Text: React.FC<TextProps> = ({
   ...textProps
 }) => {
   const colors = useColors();
+  const maxFontScale = Math.min(
+    useContext(MaxFontScaleContext),
+    MAX_FONT_SCALES[variant] ?? FONT_SCALE.MAX,
+  );
   return (
     <PaperText
-      maxFontSizeMultiplier={FONT_SCALE.MAX}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         TYPOGRAPHY[variant],

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetBusinessProfileQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 
 import { BusinessProfileForm } from '../components/BusinessProfileForm';
 
@@ -11,7 +11,7 @@ export const BusinessProfileScreen: React.FC = () => {
   const profileQuery = useGetBusinessProfileQuery(undefined, { refetchOnMountOrArgChange: true });
   return (
     <ScreenContainer header={<AppBar title={t('business.title')} />}>
-      <QueryBoundary query={profileQuery}>
+      <QueryBoundary query={profileQuery} skeleton={<FormSkeleton />}>
         {profile => <BusinessProfileForm profile={profile} />}
       </QueryBoundary>
     </ScreenContainer>

@@ -101,5 +101,5 @@ const styles = StyleSheet.create({
     minHeight: MIN_TOUCH_TARGET,
   },
   title: { flexShrink: 1, textTransform: 'capitalize' },
-  members: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  members: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: 6 },
 });

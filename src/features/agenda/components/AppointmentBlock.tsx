@@ -42,11 +42,12 @@ export const AppointmentBlock: React.FC<AppointmentBlockProps> = ({
         ? selectToneForId(appointment.catalogItemId ?? '')
         : 'neutral'
     ];
+  const blockHeight = Math.max(MIN_HEIGHT, height - 2);
   const frame = [
     styles.block,
     {
       top: top + 1,
-      height: Math.max(MIN_HEIGHT, height - 2),
+      height: blockHeight,
       marginLeft: indentLevel * INDENT_WIDTH,
       backgroundColor: colors[container],
       borderLeftColor: colors[content],
@@ -68,7 +69,7 @@ export const AppointmentBlock: React.FC<AppointmentBlockProps> = ({
       </View>
     );
   }
-  const verticalSlop = Math.max(0, (MIN_TOUCH_TARGET - height) / 2);
+  const verticalSlop = Math.max(0, (MIN_TOUCH_TARGET - blockHeight) / 2);
   return (
     <PressableSurface
       aria-label={[customerName, serviceName, timeRange, t(`status.${status}`)].join(', ')}

@@ -96,7 +96,7 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
               />
             )}
           />
-          <FieldRow weights={[5, 3]}>
+          <FieldRow minWidths={[150, 80]}>
             <Controller
               control={control}
               name="ownerId"
@@ -124,7 +124,7 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
         </Card>
         <SectionHeader title={t('editor.when')} />
         <Card isPadded>
-          <FieldRow weights={[5, 3]}>
+          <FieldRow minWidths={[150, 80]}>
             <Controller
               control={control}
               name="date"

@@ -1,10 +1,10 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useMembers } from '@core/session/sessionHooks';
 import { MemberAvatar, Row, Text } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import { FONT_SCALE, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
 
@@ -15,10 +15,14 @@ interface OwnerHeadingsProps {
   columns: GridColumn[];
 }
 
+const MIN_WIDTH_FOR_AVATAR = 100;
+
 export const OwnerHeadings: React.FC<OwnerHeadingsProps> = ({ columns }) => {
   const { t } = useTranslation('agenda');
   const colors = useColors();
   const members = useMembers();
+  const { width, fontScale } = useWindowDimensions();
+  const hasAvatars = (width - GUTTER_WIDTH) / columns.length / fontScale >= MIN_WIDTH_FOR_AVATAR;
   return (
     <View
       style={[
@@ -29,12 +33,21 @@ export const OwnerHeadings: React.FC<OwnerHeadingsProps> = ({ columns }) => {
         const member = members.find(({ id }) => id === ownerId);
         return (
           <Row key={ownerId} style={styles.heading}>
-            <MemberAvatar member={member} size={28} />
+            {hasAvatars && <MemberAvatar member={member} size={28} />}
             <View style={styles.labels}>
-              <Text variant="label" weight="600" numberOfLines={1}>
+              <Text
+                variant="label"
+                weight="600"
+                numberOfLines={1}
+                maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
                 {getFirstName(member?.name ?? '')}
               </Text>
-              <Text variant="micro" weight="400" color="textTertiary" numberOfLines={1}>
+              <Text
+                variant="micro"
+                weight="400"
+                color="textTertiary"
+                numberOfLines={1}
+                maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
                 {blocks.length + openRanges.length === 0
                   ? t('notWorking')
                   : t('bookingCount', { count: blocks.length })}

@@ -6,7 +6,7 @@ import { useFormatters } from '@core/i18n/useFormatters';
 import { DATE_FORMAT } from '@core/services/dateTimePicker';
 import { useServices } from '@core/services/ServicesContext';
 import { Text } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import { MIN_TOUCH_TARGET, SPACING } from '@shared/constants';
 import { useColors, useCurrentTime } from '@shared/hooks';
 
 import type { AgendaView } from '../hooks/useAgenda';
@@ -25,7 +25,8 @@ interface TimeGridProps {
 }
 
 export const GUTTER_WIDTH = 48;
-const HOUR_HEIGHTS = { day: 77, week: 53 };
+/** In the day view, each half hour is a touch target. */
+const HOUR_HEIGHTS = { day: 2 * MIN_TOUCH_TARGET, week: 53 };
 const SWIPE_DISTANCE = 60;
 /** How much of the past stays visible above the current time when the grid opens. */
 const INITIAL_LOOKBACK_MINUTES = 120;

@@ -3,7 +3,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetAppointmentQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { AppointmentForm } from '../components/AppointmentForm';
@@ -21,7 +21,7 @@ export const AppointmentEditorScreen: React.FC<ScreenProps<'AppointmentEditor'>>
         <AppBar title={params.appointmentId ? t('editor.editTitle') : t('editor.newTitle')} />
       }>
       {params.appointmentId ? (
-        <QueryBoundary query={appointmentQuery}>
+        <QueryBoundary query={appointmentQuery} skeleton={<FormSkeleton />}>
           {appointment => <AppointmentForm appointment={appointment} params={params} />}
         </QueryBoundary>
       ) : (

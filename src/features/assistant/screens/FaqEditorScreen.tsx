@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListFaqEntriesQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { FaqForm, MAX_QUESTION_LENGTH } from '../components/FaqForm';
@@ -14,7 +14,7 @@ export const FaqEditorScreen: React.FC<ScreenProps<'FaqEditor'>> = ({ route }) =
   const newEntry = { question: question?.slice(0, MAX_QUESTION_LENGTH) };
   return (
     <ScreenContainer header={<AppBar title={entryId ? t('faq.editTitle') : t('faq.newTitle')} />}>
-      <QueryBoundary query={entriesQuery}>
+      <QueryBoundary query={entriesQuery} skeleton={<FormSkeleton />}>
         {({ items }) => <FaqForm entry={items.find(({ id }) => id === entryId) ?? newEntry} />}
       </QueryBoundary>
     </ScreenContainer>

@@ -52,7 +52,7 @@ export const OnboardingLayout: React.FC<OnboardingLayoutProps> = ({
     }>
     <ScreenScrollView>
       <View style={styles.heading}>
-        <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+        <Text role="heading" variant="display">
           {title}
         </Text>
         {introduction ? <Text color="textSecondary">{introduction}</Text> : null}

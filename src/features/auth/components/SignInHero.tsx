@@ -5,12 +5,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AiLabel, BellMark, PlatformIcon, Row, Text } from '@shared/components';
 import { RADII, SHADOWS, SPACING } from '@shared/constants';
-import { useColors } from '@shared/hooks';
+import { useColors, useIsShortWindow } from '@shared/hooks';
 
 export const SignInHero: React.FC = () => {
   const { t } = useTranslation('auth');
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isShortWindow = useIsShortWindow();
   return (
     <View
       style={[
@@ -23,16 +24,16 @@ export const SignInHero: React.FC = () => {
         </View>
         <Text variant="headline">{t('appName')}</Text>
       </Row>
-      <Text role="heading" variant="display" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="display">
         <Trans
           t={t}
           i18nKey="hero.headline"
           components={{
-            em: <Text variant="display" color="primaryText" maxFontSizeMultiplier={1.3} />,
+            em: <Text variant="display" color="primaryText" />,
           }}
         />
       </Text>
-      <View style={styles.dialogue}>
+      <View style={[styles.dialogue, isShortWindow && styles.hidden]}>
         <Row>
           <PlatformIcon platform="whatsapp" size={28} />
           <View style={[styles.bubble, styles.question, { backgroundColor: colors.surface }]}>
@@ -59,6 +60,7 @@ const styles = StyleSheet.create({
   hero: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingBottom: SPACING.xl + RADII.sheet },
   logo: { borderRadius: RADII.field, boxShadow: SHADOWS.button },
   dialogue: { gap: 6 },
+  hidden: { display: 'none' },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: SPACING.md,

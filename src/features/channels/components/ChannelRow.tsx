@@ -8,7 +8,7 @@ import type { Channel } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { BottomSheet, Button, ListItem, Row, SheetScrollView, Tag } from '@shared/components';
 import { SPACING } from '@shared/constants';
-import { useColors, useConfirmation, useToast } from '@shared/hooks';
+import { useColors, useConfirmation, useIsLargeText, useToast } from '@shared/hooks';
 
 interface ChannelRowProps {
   channel: Channel;
@@ -23,6 +23,7 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
   const { formatDate, formatTimeOrDate } = useFormatters();
   const [disconnectChannel] = useDisconnectChannelMutation();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
+  const isLargeText = useIsLargeText();
   const hasError = channel.status === 'error';
 
   const handleReconnect = () => {
@@ -63,7 +64,9 @@ export const ChannelRow: React.FC<ChannelRowProps> = ({ channel }) => {
             trailing={!hasError && <Tag tone="success" icon="check" label={t('connected')} />}
           />
         </View>
-        {hasError && <Button isCompact label={t('reconnect')} onPress={handleReconnect} />}
+        {hasError && !isLargeText && (
+          <Button isCompact label={t('reconnect')} onPress={handleReconnect} />
+        )}
       </Row>
       <BottomSheet
         isVisible={isSheetVisible}

@@ -45,7 +45,7 @@ export const PlatformCard: React.FC<PlatformCardProps> = ({ platform, channels }
             <ProgressSegments
               filledCount={usedChannels.length}
               totalCount={planSeats}
-              style={{ width: Math.min(18 * planSeats, 80) }}
+              style={{ width: Math.min(18 * planSeats, 64) }}
             />
             <Text variant="label" color="textSecondary">
               {t('usage', { used: usedChannels.length, limit: planSeats })}
@@ -86,6 +86,13 @@ export const PlatformCard: React.FC<PlatformCardProps> = ({ platform, channels }
 };
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: SPACING.lg },
-  name: { flex: 1 },
+  header: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: SPACING.sm,
+    minHeight: 60,
+    paddingHorizontal: SPACING.lg,
+  },
+  name: { flexGrow: 1 },
 });

@@ -79,7 +79,7 @@ export const AddSheet: React.FC<AddSheetProps> = ({
       }}
       style={styles.action}>
       <IconTile icon={icon} tone={tone} size={56} />
-      <Text variant="label" weight="600" align="center">
+      <Text variant="label" weight="600" align="center" maxFontSizeMultiplier={1.3}>
         {label}
       </Text>
     </PressableSurface>

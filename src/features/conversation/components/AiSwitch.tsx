@@ -41,6 +41,6 @@ export const AiSwitch: React.FC<AiSwitchProps> = ({ conversation: { id, aiEnable
 };
 
 const styles = StyleSheet.create({
-  control: { flexShrink: 1, marginLeft: 'auto' },
+  control: { maxWidth: '55%', marginLeft: 'auto' },
   label: { flexShrink: 1, marginRight: 2 },
 });

@@ -1,6 +1,6 @@
 import React, { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 
 import { MAX_MESSAGE_LENGTH } from '@core/outbox/outboxSlice';
 import { Icon, PressableSurface } from '@shared/components';
@@ -16,6 +16,7 @@ interface ComposerInputProps {
 }
 
 const BORDER_WIDTH = 2;
+const LINE_HEIGHT = 21;
 const INNER_HEIGHT = MIN_TOUCH_TARGET - 2 * BORDER_WIDTH;
 
 export const ComposerInput: React.FC<ComposerInputProps> = ({
@@ -27,7 +28,9 @@ export const ComposerInput: React.FC<ComposerInputProps> = ({
 }) => {
   const { t } = useTranslation('conversation');
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const [isFocused, setIsFocused] = useState(false);
+  const singleLineHeight = MIN_TOUCH_TARGET + LINE_HEIGHT * (fontScale - 1);
   const replyPlaceholder = isAiOn ? t('composer.takeOver') : t('composer.label');
   const replyColors = isFocused
     ? { backgroundColor: colors.surface, borderColor: colors.primary }
@@ -52,7 +55,11 @@ export const ComposerInput: React.FC<ComposerInputProps> = ({
         onChangeText={onChangeText}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        style={[styles.input, text === '' && styles.emptyInput, { color: colors.textPrimary }]}
+        style={[
+          styles.input,
+          text === '' && { maxHeight: singleLineHeight },
+          { color: colors.textPrimary },
+        ]}
       />
       {!isNote && (
         <PressableSurface
@@ -78,15 +85,16 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: INNER_HEIGHT,
+    minHeight: MIN_TOUCH_TARGET,
+    marginVertical: -BORDER_WIDTH,
     maxHeight: 130,
     paddingLeft: SPACING.md,
-    paddingVertical: 9,
+    paddingVertical: 11,
     fontSize: 16,
-    lineHeight: 21,
+    lineHeight: LINE_HEIGHT,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  emptyInput: { maxHeight: INNER_HEIGHT },
+
   quickReplies: { width: 36, height: INNER_HEIGHT, alignItems: 'center', justifyContent: 'center' },
 });

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  heading: { paddingLeft: SPACING.md },
+  heading: { minHeight: MIN_TOUCH_TARGET, paddingLeft: SPACING.md },
   reply: {
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,

@@ -7,7 +7,7 @@ import { useFormatters } from '@core/i18n/useFormatters';
 import { useLinkActions } from '@core/services/useLinkActions';
 import { Icon, PressableSurface, Row, Text } from '@shared/components';
 import type { IconName } from '@shared/components';
-import { CUSTOMER_LANGUAGES, PLATFORMS, SPACING } from '@shared/constants';
+import { CUSTOMER_LANGUAGES, FONT_SCALE, PLATFORMS } from '@shared/constants';
 import type { ColorToken } from '@shared/constants';
 
 import { CustomerAvatar } from './CustomerAvatar';
@@ -15,6 +15,8 @@ import { CustomerAvatar } from './CustomerAvatar';
 interface CustomerProfileProps {
   customer: Customer;
 }
+
+const MAX_HEADLINE_LENGTH = 24;
 
 export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) => {
   const { t } = useTranslation('customers');
@@ -42,7 +44,11 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
     <Row gap="md">
       <CustomerAvatar hidesPlatform customer={customer} size={68} />
       <View style={styles.titles}>
-        <Text role="heading" variant="headline" numberOfLines={3} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant={customer.name.length > MAX_HEADLINE_LENGTH ? 'titleLarge' : 'headline'}
+          numberOfLines={4}
+          maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
           {customer.name}
         </Text>
         <Row style={styles.contacts}>
@@ -50,7 +56,7 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
             <PressableSurface
               role="link"
               aria-label={t('call', { phone: formattedPhone })}
-              hitSlop={SPACING.md}
+              hitSlop={13}
               onPress={() => openLink(`tel:${customer.phone}`)}>
               {renderContact(
                 formattedPhone,
@@ -64,7 +70,7 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
           {email && (
             <PressableSurface
               role="link"
-              hitSlop={{ bottom: SPACING.xl }}
+              hitSlop={{ bottom: 26 }}
               onPress={() => openLink(`mailto:${email}`)}
               style={styles.shrinking}>
               {renderContact(email, { icon: 'email-outline' })}

@@ -5,8 +5,9 @@ import { TouchableRipple } from 'react-native-paper';
 
 import type { Customer } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
-import { LeadScoreChip, Row, Text } from '@shared/components';
+import { FlexibleColumn, LeadScoreChip, Row, Text } from '@shared/components';
 import { SPACING } from '@shared/constants';
+import { useIsLargeText } from '@shared/hooks';
 
 import { CustomerAvatar } from './CustomerAvatar';
 
@@ -19,6 +20,7 @@ export const CustomerRow: React.FC<CustomerRowProps> = ({ customer, onPress }) =
   const { t } = useTranslation('customers');
   const { formatDate, formatMoney, formatTime } = useFormatters();
   const { nextAppointmentAt, openQuoteTotal, openDealTitle, lastVisitAt } = customer;
+  const isLargeText = useIsLargeText();
   const activity = [
     nextAppointmentAt &&
       t('activity.booked', {
@@ -36,27 +38,29 @@ export const CustomerRow: React.FC<CustomerRowProps> = ({ customer, onPress }) =
     <TouchableRipple role="button" onPress={onPress}>
       <Row gap="md" style={styles.row}>
         <CustomerAvatar customer={customer} />
-        <View style={styles.titles}>
-          <Row gap="xs">
-            <Text variant="titleSmall" numberOfLines={1} style={styles.name}>
-              {customer.name}
+        <Row style={styles.body}>
+          <FlexibleColumn minWidth={140} style={styles.titles}>
+            <Row gap="xs">
+              <Text variant="titleSmall" numberOfLines={1} style={styles.name}>
+                {customer.name}
+              </Text>
+              <LeadScoreChip score={customer.leadScore} />
+            </Row>
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+              {activity}
             </Text>
-            <LeadScoreChip score={customer.leadScore} />
-          </Row>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
-            {activity}
-          </Text>
-        </View>
-        {Number(customer.totalSpent) > 0 && (
-          <View>
-            <Text weight="700" align="right">
-              {formatMoney(customer.totalSpent, { isCompact: true })}
-            </Text>
-            <Text variant="caption" color="textTertiary" align="right">
-              {t('spent')}
-            </Text>
-          </View>
-        )}
+          </FlexibleColumn>
+          {Number(customer.totalSpent) > 0 && (
+            <View style={isLargeText && styles.inlineAmount}>
+              <Text weight="700" align="right">
+                {formatMoney(customer.totalSpent, { isCompact: true })}
+              </Text>
+              <Text variant="caption" color="textTertiary" align="right">
+                {t('spent')}
+              </Text>
+            </View>
+          )}
+        </Row>
       </Row>
     </TouchableRipple>
   );
@@ -64,6 +68,8 @@ export const CustomerRow: React.FC<CustomerRowProps> = ({ customer, onPress }) =
 
 const styles = StyleSheet.create({
   row: { minHeight: 68, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  titles: { flex: 1, gap: 2 },
+  body: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
+  titles: { gap: 2 },
+  inlineAmount: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   name: { flexShrink: 1 },
 });

@@ -3,7 +3,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetCustomerQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { CustomerForm } from '../components/CustomerForm';
@@ -15,7 +15,7 @@ export const CustomerEditorScreen: React.FC<ScreenProps<'CustomerEditor'>> = ({ 
   return (
     <ScreenContainer header={<AppBar title={customerId ? t('editCustomer') : t('newCustomer')} />}>
       {customerId ? (
-        <QueryBoundary query={customerQuery}>
+        <QueryBoundary query={customerQuery} skeleton={<FormSkeleton />}>
           {customer => <CustomerForm customer={customer} />}
         </QueryBoundary>
       ) : (

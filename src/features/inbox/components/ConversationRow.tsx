@@ -12,7 +12,7 @@ import { useAppSelector } from '@core/storeHooks';
 import type { ConversationAction } from '@features/conversation';
 import { Avatar, Badge, LeadScoreChip, MemberAvatar, Row, Text } from '@shared/components';
 import { SPACING } from '@shared/constants';
-import { useColors } from '@shared/hooks';
+import { useColors, useIsLargeText } from '@shared/hooks';
 
 import { ConversationPreview } from './ConversationPreview';
 import { HandoffLabel } from './HandoffLabel';
@@ -32,6 +32,7 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
   const { t } = useTranslation('inbox');
   const colors = useColors();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const { formatTimeOrDate } = useFormatters();
   const { id: conversationId, customer, isUrgent, handoffAt, unreadCount } = conversation;
   const imageSource = useMediaSource(customer.avatarUrl);
@@ -61,12 +62,12 @@ export const ConversationRow: React.FC<ConversationRowProps> = ({
         />
         <View style={styles.lines}>
           {isUrgent && handoffAt ? <HandoffLabel handoffAt={handoffAt} /> : null}
-          <Row style={styles.line}>
+          <Row style={[styles.line, isLargeText && styles.wrappingLine]}>
             <Text
               variant="titleSmall"
               weight={unreadCount > 0 ? '700' : '600'}
               numberOfLines={1}
-              style={styles.name}>
+              style={isLargeText ? styles.fullWidthName : styles.name}>
               {customer.name}
             </Text>
             <LeadScoreChip score={customer.leadScore} />
@@ -95,6 +96,8 @@ const styles = StyleSheet.create({
   row: { minHeight: 68, paddingHorizontal: SPACING.md, paddingVertical: 10 },
   lines: { flex: 1, gap: 3 },
   line: { gap: 6 },
+  wrappingLine: { flexWrap: 'wrap', rowGap: 0 },
   name: { flexShrink: 1 },
+  fullWidthName: { width: '100%' },
   time: { flexShrink: 0, marginLeft: 'auto' },
 });

@@ -3,7 +3,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useGetQuoteQuery, useListDealsQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { PaymentLinkForm } from '../components/PaymentLinkForm';
@@ -15,7 +15,9 @@ export const PaymentLinkEditorScreen: React.FC<ScreenProps<'PaymentLinkEditor'>>
   const quoteQuery = useGetQuoteQuery(quoteId ? { id: quoteId } : skipToken);
   return (
     <ScreenContainer header={<AppBar title={t('editor.title')} />}>
-      <QueryBoundary<unknown> query={quoteId && !quoteQuery.data ? quoteQuery : dealsQuery}>
+      <QueryBoundary<unknown>
+        query={quoteId && !quoteQuery.data ? quoteQuery : dealsQuery}
+        skeleton={<FormSkeleton />}>
         {() => (
           <PaymentLinkForm
             customerId={customerId}

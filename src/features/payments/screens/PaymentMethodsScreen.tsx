@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetPaymentMethodsQuery } from '@core/api';
 import { useIsOwner } from '@core/session/sessionHooks';
-import { AppBar, NoPermission, QueryBoundary, ScreenContainer } from '@shared/components';
+import {
+  AppBar,
+  FormSkeleton,
+  NoPermission,
+  QueryBoundary,
+  ScreenContainer,
+} from '@shared/components';
 
 import { PaymentMethodsForm } from '../components/PaymentMethodsForm';
 
@@ -14,7 +20,7 @@ export const PaymentMethodsScreen: React.FC = () => {
   return (
     <ScreenContainer header={<AppBar title={t('methods.title')} />}>
       {isOwner ? (
-        <QueryBoundary query={methodsQuery}>
+        <QueryBoundary query={methodsQuery} skeleton={<FormSkeleton />}>
           {methods => <PaymentMethodsForm methods={methods} />}
         </QueryBoundary>
       ) : (

@@ -44,6 +44,7 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
   const { control, formState } = form;
   const { conversationId } = deal;
   const status = form.watch('status');
+  const isStatusNew = !deal.closedAt || status !== deal.status;
   const details = [
     deal.customerName,
     deal.createdAt &&
@@ -68,8 +69,8 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
       footer={
         canEdit && (
           <Button
-            variant={status === 'lost' ? 'destructive' : 'filled'}
-            label={t(`deal.saveAs.${status}`)}
+            variant={isStatusNew && status === 'lost' ? 'destructive' : 'filled'}
+            label={isStatusNew ? t(`deal.saveAs.${status}`) : t('common:save')}
             isLoading={formState.isSubmitting}
             onPress={handleSave}
           />

@@ -4,7 +4,7 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 
 import type { Deal, PipelineColumn } from '@core/api';
 import { PressableSurface, Row, Text } from '@shared/components';
-import { RADII, SHADOWS, SPACING } from '@shared/constants';
+import { FONT_SCALE, RADII, SHADOWS, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
 import { useDealDrag } from '../hooks/useDealDrag';
@@ -53,7 +53,12 @@ export const KanbanBoard: React.FC<KanbanBoardProps> = ({
             <PressableSurface
               key={stage.id}
               hitSlop={{ top: SPACING.sm, bottom: SPACING.sm }}
-              onPress={() => scrollViewRef.current?.scrollTo({ x: index * COLUMN_STRIDE })}
+              onPress={() =>
+                scrollViewRef.current?.scrollTo({
+                  x: index * COLUMN_STRIDE,
+                  animated: !isMotionReduced,
+                })
+              }
               style={styles.minimapStage}>
               <View
                 style={[
@@ -65,7 +70,8 @@ export const KanbanBoard: React.FC<KanbanBoardProps> = ({
                 variant="micro"
                 color={isVisible ? 'primaryText' : 'textTertiary'}
                 align="center"
-                numberOfLines={1}>
+                numberOfLines={1}
+                maxFontSizeMultiplier={FONT_SCALE.MAX_COMPACT}>
                 {stage.name}
               </Text>
             </PressableSurface>

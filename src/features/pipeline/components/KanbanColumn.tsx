@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     overflow: 'hidden',
   },
-  header: { padding: SPACING.md },
+  header: { flexWrap: 'wrap', rowGap: 0, padding: SPACING.md },
   name: { flexShrink: 1 },
   count: { flexGrow: 1 },
   cards: { gap: BOARD.COLUMN_PADDING, padding: BOARD.COLUMN_PADDING - 1, paddingTop: 1 },

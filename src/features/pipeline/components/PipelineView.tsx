@@ -11,13 +11,14 @@ import {
   Chip,
   ContentPlaceholder,
   Icon,
+  MaxFontScaleContext,
   OptionSheet,
   QueryBoundary,
   Row,
   ScreenScrollView,
   Text,
 } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import { FONT_SCALE, SPACING } from '@shared/constants';
 import { useSheetState } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
 
@@ -46,6 +47,7 @@ export const PipelineView: React.FC<PipelineViewProps> = ({ onAddPress }) => {
 
   const columns = pipelineQuery.data?.columns ?? [];
   const dealCount = columns.reduce((sum, column) => sum + column.dealCount, 0);
+  const isEmpty = dealCount === 0 && !owner;
   const openValue = columns.reduce((sum, column) => sum + Number(column.totalValue), 0);
   const expectedValue = columns.reduce(
     (sum, { totalValue, stage }) => sum + (Number(totalValue) * stage.probabilityPct) / 100,
@@ -67,26 +69,30 @@ export const PipelineView: React.FC<PipelineViewProps> = ({ onAddPress }) => {
       <QueryBoundary query={pipelineQuery}>
         {() => (
           <>
-            <Row style={styles.summary}>
-              <View style={styles.totals}>
-                <Text variant="titleLarge" weight="800">
-                  {formatMoney(openValue, { isCompact: true })}
-                </Text>
-                <Text variant="label" color="textSecondary">
-                  {t('summary', {
-                    count: dealCount,
-                    expected: formatMoney(Math.round(expectedValue), { isCompact: true }),
-                  })}
-                </Text>
-              </View>
-              <Chip
-                hasMenu
-                label={owner ? getFirstName(owner.name) : t('everyone')}
-                leading={<Icon name="account-outline" size={16} />}
-                onPress={ownerSheet.openSheet}
-              />
-            </Row>
-            {dealCount === 0 && !owner ? (
+            {!isEmpty && (
+              <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>
+                <Row style={styles.summary}>
+                  <View style={styles.totals}>
+                    <Text variant="titleLarge" weight="800">
+                      {formatMoney(openValue, { isCompact: true })}
+                    </Text>
+                    <Text variant="label" color="textSecondary">
+                      {t('summary', {
+                        count: dealCount,
+                        expected: formatMoney(Math.round(expectedValue), { isCompact: true }),
+                      })}
+                    </Text>
+                  </View>
+                  <Chip
+                    hasMenu
+                    label={owner ? getFirstName(owner.name) : t('everyone')}
+                    leading={<Icon name="account-outline" size={16} />}
+                    onPress={ownerSheet.openSheet}
+                  />
+                </Row>
+              </MaxFontScaleContext>
+            )}
+            {isEmpty ? (
               <ScreenScrollView>
                 <ContentPlaceholder
                   illustration="handshake-outline"

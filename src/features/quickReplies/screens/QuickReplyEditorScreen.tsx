@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListQuickRepliesQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { QuickReplyForm } from '../components/QuickReplyForm';
@@ -13,7 +13,7 @@ export const QuickReplyEditorScreen: React.FC<ScreenProps<'QuickReplyEditor'>> =
   const repliesQuery = useListQuickRepliesQuery();
   return (
     <ScreenContainer header={<AppBar title={quickReplyId ? t('editTitle') : t('newTitle')} />}>
-      <QueryBoundary query={repliesQuery}>
+      <QueryBoundary query={repliesQuery} skeleton={<FormSkeleton />}>
         {({ items }) => <QuickReplyForm reply={items.find(({ id }) => id === quickReplyId)} />}
       </QueryBoundary>
     </ScreenContainer>

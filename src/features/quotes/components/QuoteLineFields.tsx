@@ -5,7 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { useFormatters } from '@core/i18n/useFormatters';
-import { FormTextField, Icon, IconButton, QuantityStepper, Row, Text } from '@shared/components';
+import {
+  FlexibleColumn,
+  FormTextField,
+  Icon,
+  IconButton,
+  QuantityStepper,
+  Row,
+  Text,
+} from '@shared/components';
 import { MIN_TOUCH_TARGET, RADII, SPACING } from '@shared/constants';
 import { useColors, useFieldGroup } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
@@ -21,6 +29,9 @@ interface QuoteLineFieldsProps {
 }
 
 const MAX_QUANTITY = 99_999;
+const DIGIT_WIDTH = 9;
+/** The padding of the price input, plus the remove button. */
+const EMPTY_PRICE_GROUP_WIDTH = 64;
 
 export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
   control,
@@ -42,10 +53,11 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
   });
   const { inputRef, returnKeyProps } = useFieldGroup();
   useImperativeHandle(unitPrice.ref, () => inputRef.current);
+  const priceGroupWidth = EMPTY_PRICE_GROUP_WIDTH + DIGIT_WIDTH * (unitPrice.value ?? '').length;
   return (
     <View style={styles.line}>
-      <Row gap="md">
-        <View style={styles.label}>
+      <Row style={styles.wrappingRow}>
+        <FlexibleColumn minWidth={160}>
           {catalogLabel ? (
             <>
               <Text variant="titleSmall">{catalogLabel}</Text>
@@ -62,38 +74,44 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
               maxLength={200}
             />
           )}
-        </View>
-        <Text variant="title">
+        </FlexibleColumn>
+        <Text variant="title" style={styles.total}>
           {formatMoney(Number(parseAmount(unitPrice.value ?? '')) * quantity.value)}
         </Text>
       </Row>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.wrappingRow}>
         <QuantityStepper
           value={quantity.value}
           maxValue={MAX_QUANTITY}
           onChange={quantity.onChange}
         />
         <Icon name="close" size={14} color="textTertiary" />
-        <TextInput
-          {...returnKeyProps}
-          ref={inputRef}
-          selectTextOnFocus
-          aria-label={t('editor.unitPrice')}
-          placeholder={t('editor.price')}
-          placeholderTextColor={colors.textTertiary}
-          inputMode="decimal"
-          maxLength={15}
-          maxFontSizeMultiplier={1.2}
-          value={unitPrice.value}
-          onChangeText={unitPrice.onChange}
-          style={[
-            styles.price,
-            { color: colors.textPrimary, borderColor: error ? colors.error : colors.outline },
-          ]}
-        />
-        <View style={styles.remove}>
-          <IconButton icon="trash-can-outline" label={t('editor.removeLine')} onPress={onRemove} />
-        </View>
+        <Row gap="xs" style={[styles.priceGroup, { flexBasis: priceGroupWidth }]}>
+          <TextInput
+            {...returnKeyProps}
+            ref={inputRef}
+            selectTextOnFocus
+            aria-label={t('editor.unitPrice')}
+            placeholder={t('editor.price')}
+            placeholderTextColor={colors.textTertiary}
+            inputMode="decimal"
+            maxLength={15}
+            maxFontSizeMultiplier={1.2}
+            value={unitPrice.value}
+            onChangeText={unitPrice.onChange}
+            style={[
+              styles.price,
+              { color: colors.textPrimary, borderColor: error ? colors.error : colors.outline },
+            ]}
+          />
+          <View style={styles.remove}>
+            <IconButton
+              icon="trash-can-outline"
+              label={t('editor.removeLine')}
+              onPress={onRemove}
+            />
+          </View>
+        </Row>
       </Row>
       {error && (
         <Text role="alert" variant="caption" color="error">
@@ -106,10 +124,11 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
 
 const styles = StyleSheet.create({
   line: { gap: SPACING.md, padding: SPACING.lg },
-  label: { flex: 1 },
+  wrappingRow: { flexWrap: 'wrap', rowGap: SPACING.sm },
+  total: { marginLeft: 'auto' },
+  priceGroup: { flexGrow: 1 },
   price: {
-    flexShrink: 1,
-    width: 104,
+    flex: 1,
     minWidth: 0,
     minHeight: MIN_TOUCH_TARGET,
     paddingHorizontal: SPACING.md,

@@ -8,7 +8,7 @@ import {
   useListDealsQuery,
   useListQuotesQuery,
 } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { QuoteForm } from '../components/QuoteForm';
@@ -31,7 +31,9 @@ export const QuoteEditorScreen: React.FC<ScreenProps<'QuoteEditor'>> = ({ route 
   if (pendingQuery || !customer) {
     return (
       <ScreenContainer header={<AppBar title={t('quote')} />}>
-        <QueryBoundary<unknown> query={pendingQuery ?? customerQuery}>{() => null}</QueryBoundary>
+        <QueryBoundary<unknown> query={pendingQuery ?? customerQuery} skeleton={<FormSkeleton />}>
+          {() => null}
+        </QueryBoundary>
       </ScreenContainer>
     );
   }

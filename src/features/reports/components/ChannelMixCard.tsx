@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { PlatformIcon, PressableSurface, Row, Text } from '@shared/components';
+import { FlexibleColumn, PlatformIcon, PressableSurface, Row, Text } from '@shared/components';
 import { PLATFORMS } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
@@ -66,7 +66,7 @@ export const ChannelMixCard: React.FC<ReportSectionProps> = ({ report, onRecords
             {t('channels.chats', { count: totalCount })}
           </Text>
         </PressableSurface>
-        <View style={styles.legend}>
+        <FlexibleColumn minWidth={190}>
           {channels.map(({ platform, conversationCount }) => (
             <ShareRow
               key={platform}
@@ -83,7 +83,7 @@ export const ChannelMixCard: React.FC<ReportSectionProps> = ({ report, onRecords
               }
             />
           ))}
-        </View>
+        </FlexibleColumn>
       </Row>
     </ReportCard>
   );
@@ -93,5 +93,4 @@ const styles = StyleSheet.create({
   content: { flexWrap: 'wrap', justifyContent: 'center', rowGap: 0 },
   donut: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
   arcs: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
-  legend: { flexGrow: 1, flexBasis: 190 },
 });

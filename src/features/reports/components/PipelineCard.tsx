@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
-import { Divider, PressableSurface, Row, Text } from '@shared/components';
-import { SPACING } from '@shared/constants';
+import { Divider, MaxFontScaleContext, PressableSurface, Row, Text } from '@shared/components';
+import { FONT_SCALE, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
 import type { ReportSectionProps } from '../figures.config';
@@ -36,44 +36,46 @@ export const PipelineCard: React.FC<ReportSectionProps> = ({
       emptyMessage={
         pipeline.some(({ dealCount }) => dealCount > 0) ? undefined : t('pipeline.empty')
       }>
-      <ScrollView
-        horizontal
-        scrollEnabled={!isFitted}
-        contentContainerStyle={[styles.stages, isFitted && styles.fittedStages]}>
-        {pipeline.map(({ stageId, name, value, dealCount }, index) => {
-          const height = Math.max(MIN_BAR_HEIGHT, (Number(value) / maxValue) * MAX_BAR_HEIGHT);
-          return (
-            <PressableSurface
-              key={stageId}
-              onPress={() => onRecordsOpen('pipeline', { figure: 'openDeals', stageId }, name)}
-              style={isFitted ? styles.fittedStage : styles.stage}>
-              <Text
-                variant="label"
-                weight="700"
-                align="center"
-                numberOfLines={1}
-                adjustsFontSizeToFit>
-                {formatAmount(value)}
-              </Text>
-              <Svg width="100%" height={height} style={styles.bar}>
-                <Rect
-                  width="100%"
-                  height={height}
-                  rx={Math.min(8, height / 2)}
-                  fill={colors.chartPrimary}
-                  opacity={0.45 + (0.55 * (index + 1)) / pipeline.length}
-                />
-              </Svg>
-              <Text variant="caption" weight="600" align="center" numberOfLines={1}>
-                {name}
-              </Text>
-              <Text variant="caption" color="textTertiary" align="center" numberOfLines={1}>
-                {t('dealCount', { count: dealCount })}
-              </Text>
-            </PressableSurface>
-          );
-        })}
-      </ScrollView>
+      <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>
+        <ScrollView
+          horizontal
+          scrollEnabled={!isFitted}
+          contentContainerStyle={[styles.stages, isFitted && styles.fittedStages]}>
+          {pipeline.map(({ stageId, name, value, dealCount }, index) => {
+            const height = Math.max(MIN_BAR_HEIGHT, (Number(value) / maxValue) * MAX_BAR_HEIGHT);
+            return (
+              <PressableSurface
+                key={stageId}
+                onPress={() => onRecordsOpen('pipeline', { figure: 'openDeals', stageId }, name)}
+                style={isFitted ? styles.fittedStage : styles.stage}>
+                <Text
+                  variant="label"
+                  weight="700"
+                  align="center"
+                  numberOfLines={1}
+                  adjustsFontSizeToFit>
+                  {formatAmount(value)}
+                </Text>
+                <Svg width="100%" height={height} style={styles.bar}>
+                  <Rect
+                    width="100%"
+                    height={height}
+                    rx={Math.min(8, height / 2)}
+                    fill={colors.chartPrimary}
+                    opacity={0.45 + (0.55 * (index + 1)) / pipeline.length}
+                  />
+                </Svg>
+                <Text variant="caption" weight="600" align="center" numberOfLines={1}>
+                  {name}
+                </Text>
+                <Text variant="caption" color="textTertiary" align="center" numberOfLines={1}>
+                  {t('dealCount', { count: dealCount })}
+                </Text>
+              </PressableSurface>
+            );
+          })}
+        </ScrollView>
+      </MaxFontScaleContext>
       <Divider />
       <Row style={styles.weighted}>
         <Text variant="bodySmall" color="textSecondary">

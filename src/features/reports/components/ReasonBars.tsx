@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import type { ColorToken } from '@shared/constants';
-import { useColors } from '@shared/hooks';
+import { useColors, useIsLargeText } from '@shared/hooks';
 
 import { ShareRow } from './ShareRow';
 
@@ -16,23 +16,26 @@ const BAR_HEIGHT = 12;
 
 export const ReasonBars: React.FC<ReasonBarsProps> = ({ reasons, color }) => {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const totalCount = reasons.reduce((sum, { count }) => sum + count, 0);
   const maxCount = Math.max(...reasons.map(({ count }) => count));
   return (
     <View>
       {reasons.map(reason => (
         <ShareRow key={reason.label} {...reason} totalCount={totalCount}>
-          <View style={styles.bar}>
-            <Svg width="100%" height={BAR_HEIGHT}>
-              <Rect
-                width={`${(reason.count / maxCount) * 100}%`}
-                height={BAR_HEIGHT}
-                rx={4}
-                fill={colors[color]}
-                opacity={reason.count === maxCount ? 1 : 0.6}
-              />
-            </Svg>
-          </View>
+          {!isLargeText && (
+            <View style={styles.bar}>
+              <Svg width="100%" height={BAR_HEIGHT}>
+                <Rect
+                  width={`${(reason.count / maxCount) * 100}%`}
+                  height={BAR_HEIGHT}
+                  rx={4}
+                  fill={colors[color]}
+                  opacity={reason.count === maxCount ? 1 : 0.6}
+                />
+              </Svg>
+            </View>
+          )}
         </ShareRow>
       ))}
     </View>

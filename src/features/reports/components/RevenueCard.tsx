@@ -95,9 +95,11 @@ const styles = StyleSheet.create({
   headline: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: SPACING.sm,
+    columnGap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
   },
-  detail: { flex: 1, minWidth: 48 },
+  detail: { flexShrink: 1 },
 });

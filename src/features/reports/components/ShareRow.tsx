@@ -48,6 +48,6 @@ export const ShareRow: React.FC<ShareRowProps> = ({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_TARGET },
   label: { flex: 1 },
-  count: { minWidth: 26 },
-  share: { minWidth: 38 },
+  count: { flexShrink: 0, minWidth: 26 },
+  share: { flexShrink: 0, minWidth: 38 },
 });

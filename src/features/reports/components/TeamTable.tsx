@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Performance } from '@core/api';
-import { Divider, PressableSurface, Row, Text } from '@shared/components';
-import { MIN_TOUCH_TARGET, SPACING } from '@shared/constants';
+import { Divider, MaxFontScaleContext, PressableSurface, Row, Text } from '@shared/components';
+import { FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@shared/constants';
 
 import type { RecordFilter, ReportSectionProps } from '../figures.config';
 import { useReportFormatters } from '../hooks/useReportFormatters';
@@ -88,7 +88,11 @@ export const TeamTable: React.FC<TeamTableProps> = ({ rows, onRecordsOpen }) => 
                 {row.name}
               </Text>
             </Row>
-            <View style={cellsStyle}>{renderCells(row)}</View>
+            <View style={cellsStyle}>
+              <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>
+                {renderCells(row)}
+              </MaxFontScaleContext>
+            </View>
           </View>
         </View>
       ))}
@@ -105,5 +109,5 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1 },
   cells: { flexDirection: 'row' },
   inlineCells: { width: CELLS_WIDTH, alignSelf: 'flex-end' },
-  cell: { minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
+  cell: { paddingLeft: 2, minHeight: MIN_TOUCH_TARGET, justifyContent: 'center' },
 });

@@ -35,7 +35,9 @@ export const WeekdayHours: React.FC<WeekdayHoursProps> = ({ weekday, shifts, onC
           value={shifts.length > 0}
           onValueChange={isOpen => onChange(isOpen ? [{ weekday, ...DEFAULT_SHIFT }] : [])}
         />
-        <Text weight="600">{date.format('ddd')}</Text>
+        <Text weight="600" style={styles.dayName}>
+          {date.format('ddd')}
+        </Text>
       </Row>
       <View style={styles.shifts}>
         {shifts.length === 0 && (
@@ -81,10 +83,11 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: 0,
-    paddingLeft: SPACING.lg,
-    paddingRight: SPACING.xs,
+    paddingLeft: SPACING.md,
     paddingVertical: SPACING.xs,
   },
+  // Equal widths make all days wrap alike.
+  dayName: { minWidth: 34 },
   line: { minHeight: MIN_TOUCH_TARGET },
   closed: { paddingRight: SPACING.md },
   shifts: { marginLeft: 'auto' },

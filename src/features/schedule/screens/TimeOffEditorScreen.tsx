@@ -110,7 +110,7 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
             />
           </Row>
           {BOUNDS.map(bound => (
-            <FieldRow key={bound} weights={[5, 3]}>
+            <FieldRow key={bound} minWidths={[150, 80]}>
               <Controller
                 control={control}
                 name={bound}

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListChannelsQuery, useListDepartmentsQuery, useListMembersQuery } from '@core/api';
-import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
+import { AppBar, FormSkeleton, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 
 import { DepartmentForm } from '../components/DepartmentForm';
@@ -34,7 +34,7 @@ export const DepartmentEditorScreen: React.FC<ScreenProps<'DepartmentEditor'>> =
       header={
         <AppBar title={departmentId ? t('departments.editTitle') : t('departments.newTitle')} />
       }>
-      <QueryBoundary query={combinedQuery}>
+      <QueryBoundary query={combinedQuery} skeleton={<FormSkeleton />}>
         {formProps => <DepartmentForm {...formProps} />}
       </QueryBoundary>
     </ScreenContainer>
