@@ -14,7 +14,7 @@ use serde_json::json;
 use sqlx::types::Json;
 use uuid::Uuid;
 
-const SERVICES: [(&str, i64, i32); 9] = [
+const SERVICES: [(&str, i64, i32); 10] = [
     ("Haircut", 30, 30),
     ("Hair colour", 70, 90),
     ("Beard trim", 15, 30),
@@ -24,6 +24,7 @@ const SERVICES: [(&str, i64, i32); 9] = [
     ("Massage", 60, 60),
     ("Facial", 55, 60),
     ("Teeth whitening", 120, 60),
+    ("Skin fade", 35, 45),
 ];
 
 /// `min_item_count` pads the catalog with variants of its services.

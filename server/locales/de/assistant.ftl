@@ -62,6 +62,8 @@ assistant-time-with-member = { $time } bei { $name }
 assistant-time-unavailable = Zu dieser Zeit ist leider nichts frei.
 assistant-offer-declined = Kein Problem. Welcher Tag und welche Uhrzeit passen besser?
 assistant-upcoming = Ihr Termin ({ $service }) ist am { $time } Uhr.
+assistant-multiple-bookings = Mehrere Termine auf einmal kann ich nicht buchen. Unser Team stimmt sie in Kürze mit Ihnen ab.
+assistant-move-offer = Ich kann Ihren bisherigen Termin verschieben.
 assistant-ask-cancellation = Soll ich Ihren Termin ({ $service }) am { $time } Uhr absagen?
 
 assistant-payment-link = Hier können Sie { $price } bezahlen: { $url }

@@ -62,6 +62,8 @@ assistant-time-with-member = { $time } ({ $name } के साथ)
 assistant-time-unavailable = वह समय उपलब्ध नहीं है।
 assistant-offer-declined = कोई बात नहीं। कौन-सा दिन और समय बेहतर रहेगा?
 assistant-upcoming = आपका अपॉइंटमेंट ({ $service }): { $time }।
+assistant-multiple-bookings = मैं एक साथ कई अपॉइंटमेंट बुक नहीं कर सकता, इसलिए हमारी टीम जल्द ही आपके साथ इन्हें तय करेगी।
+assistant-move-offer = मैं आपके मौजूदा अपॉइंटमेंट का समय बदल सकता हूँ।
 assistant-ask-cancellation = क्या मैं { $time } का आपका अपॉइंटमेंट ({ $service }) रद्द कर दूँ?
 
 assistant-payment-link = आप { $price } का भुगतान यहाँ कर सकते हैं: { $url }

@@ -86,6 +86,8 @@ assistant-time-with-member = { $time } bij { $name }
 assistant-time-unavailable = Die tijd is niet beschikbaar.
 assistant-offer-declined = Geen probleem. Welke dag en tijd komen beter uit?
 assistant-upcoming = De afspraak ({ $service }) is op { $time }.
+assistant-multiple-bookings = Ik kan niet meerdere afspraken tegelijk boeken, dus iemand van het team regelt ze zo snel mogelijk.
+assistant-move-offer = Ik kan de huidige afspraak verzetten.
 assistant-ask-cancellation = Zal ik de afspraak ({ $service }) op { $time } annuleren?
 
 assistant-payment-link = Link om { $price } te betalen: { $url }

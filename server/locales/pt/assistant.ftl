@@ -62,6 +62,8 @@ assistant-time-with-member = { $time } com { $name }
 assistant-time-unavailable = Esse horário não está disponível.
 assistant-offer-declined = Sem problema. Que dia e horário ficam melhores?
 assistant-upcoming = Seu horário ({ $service }) é { $time }.
+assistant-multiple-bookings = Não consigo marcar vários horários de uma vez, então alguém da equipe vai combinar com você em breve.
+assistant-move-offer = Posso remarcar seu horário atual.
 assistant-ask-cancellation = Posso cancelar seu horário ({ $service }) de { $time }?
 
 assistant-payment-link = Você pode pagar { $price } aqui: { $url }

@@ -62,6 +62,8 @@ assistant-time-with-member = { $time }, специалист { $name }
 assistant-time-unavailable = На это время записи нет.
 assistant-offer-declined = Хорошо. Какой день и время вам удобнее?
 assistant-upcoming = Ваша запись ({ $service }): { $time }.
+assistant-multiple-bookings = Я не могу оформить несколько записей сразу, поэтому их скоро согласует с вами сотрудник.
+assistant-move-offer = Могу перенести вашу текущую запись.
 assistant-ask-cancellation = Отменить вашу запись ({ $service }): { $time }?
 
 assistant-payment-link = Оплатить { $price } можно здесь: { $url }

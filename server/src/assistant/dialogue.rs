@@ -31,6 +31,8 @@ pub struct DialogueState {
     pub payment_link_id: Option<Uuid>,
     /// `payment_link_id` belongs to a booking, so that another booking needs a new link.
     pub has_booked: bool,
+    /// The customer asked for several appointments, so a person books all of them.
+    pub has_multiple_booking_request: bool,
     pub misunderstanding_count: u8,
     pub has_asked_for_text: bool,
     pub recent_reply_times: Vec<Timestamp>,

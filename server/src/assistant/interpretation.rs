@@ -22,6 +22,8 @@ pub enum Intent {
     Booking,
     /// "Free", "available": a booking request unless the sentence is about something else.
     Availability,
+    /// "Me and my son", "every Friday": a group or a series.
+    MultipleBookings,
     Reschedule,
     Cancel,
     /// "When is my appointment?"
@@ -94,6 +96,8 @@ pub struct Interpretation {
     pub member_id: Option<Uuid>,
     pub answer: Option<Answer>,
     pub is_question: bool,
+    /// The message starts like a question, with or without a question mark.
+    pub has_interrogative: bool,
     pub unresolved: Option<Unresolved>,
     pub has_handoff_keyword: bool,
     /// The appointment of a reminder whose Reschedule button was tapped.

@@ -20,7 +20,8 @@ const MAX_LISTED_ITEM_COUNT: usize = 150;
 const MAX_MESSAGE_LENGTH: usize = 2000;
 
 /// What the built-in interpreter found of these stands, whatever the model says.
-const PROTECTED_INTENTS: [Intent; 6] = [
+const PROTECTED_INTENTS: [Intent; 7] = [
+    Intent::MultipleBookings,
     Intent::OptOut,
     Intent::Person,
     Intent::Complaint,

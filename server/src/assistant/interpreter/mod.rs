@@ -4,12 +4,14 @@ mod answers;
 pub mod catalog_index;
 mod catalog_matching;
 mod faq_matching;
+mod quantities;
 mod sentence;
 mod words;
 
 use jiff::civil::DateTime;
 
 use self::answers::read_answer;
+use self::quantities::{mark_person_counts, mark_service_counts};
 use self::sentence::interpret_sentence;
 use super::dates::{DateContext, extract_time_preference};
 use super::dialogue::DialogueState;
@@ -93,6 +95,7 @@ fn interpret_text(text: &str, context: &TurnContext) -> Interpretation {
     let lexicon = get_lexicon_or_english(language.unwrap_or(context.previous_language));
     let mut lexemes = knowledge.catalog_index.parse_lexemes(&tokens, lexicon);
     let member_id = take_member(&mut lexemes, knowledge);
+    mark_person_counts(&mut lexemes);
     let date_context = DateContext {
         now: context.now,
         is_month_first: lexicon.language == "en"
@@ -105,6 +108,7 @@ fn interpret_text(text: &str, context: &TurnContext) -> Interpretation {
     } else {
         extract_time_preference(&mut lexemes, lexicon, &date_context)
     };
+    mark_service_counts(&mut lexemes, &knowledge.catalog_index);
 
     let mut interpretation = Interpretation {
         language: language.map(str::to_owned),
@@ -113,6 +117,10 @@ fn interpret_text(text: &str, context: &TurnContext) -> Interpretation {
         has_handoff_keyword,
         answer: typed_choice.or_else(|| read_answer(&lexemes, state)),
         is_question: tokens.iter().any(Token::is_question_mark),
+        has_interrogative: lexemes
+            .iter()
+            .find(|lexeme| lexeme.kind() == TokenKind::Word && !lexeme.has_intent(Intent::Greeting))
+            .is_some_and(|lexeme| lexeme.has_function(FunctionWord::Interrogative)),
         is_addition: lexemes
             .iter()
             .filter(|lexeme| lexeme.kind() == TokenKind::Word)

@@ -34,6 +34,8 @@ pub enum FunctionWord {
     Linker,
     /// Separates two services.
     Conjunction,
+    /// At the start of a message, replaces the question mark.
+    Interrogative,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Deserialize)]
@@ -68,6 +70,7 @@ pub enum Marker {
     Days,
     Weeks,
     Months,
+    People,
 }
 
 /// One or more tokens with all the meanings that the lexicon gives them.

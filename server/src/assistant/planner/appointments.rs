@@ -117,17 +117,44 @@ impl Planner<'_> {
         }
     }
 
-    /// "Actually, make it 4" right after a booking moves it, and does not add a second one.
     fn find_appointment_intent(&self) -> Option<Intent> {
-        let is_correction = self.interpretation.answer == Some(Answer::No)
-            && self.previous_question.is_none()
-            && self.has_time_request()
-            && !self.have_items_changed
-            && !self.customer.appointments.is_empty();
         [Intent::Reschedule, Intent::Cancel, Intent::AppointmentQuery]
             .into_iter()
             .find(|intent| self.has_intent(*intent))
-            .or(is_correction.then_some(Intent::Reschedule))
+            .or_else(|| self.infer_appointment_intent())
+    }
+
+    /// From a customer with an appointment, a time by itself adds no second one: "Friday at 3,
+    /// right?" asks about that appointment, and "can we do 4?" moves it.
+    fn infer_appointment_intent(&self) -> Option<Intent> {
+        if self.customer.appointments.is_empty()
+            || self.previous_question.is_some()
+            || self.have_items_changed
+            || !self.has_time_request()
+        {
+            return None;
+        }
+        let interpretation = self.interpretation;
+        let is_time_only = !self.has_previous_draft
+            && !interpretation.has_buying_intent()
+            && (self.state.item_ids.is_empty() || self.has_booked_selected_item());
+        let asks_change = interpretation.member_id.is_some()
+            || self.has_intent(Intent::Earlier)
+            || self.has_intent(Intent::Later);
+        let matches_appointment = !asks_change
+            && self.customer.appointments.iter().any(|appointment| {
+                interpretation
+                    .preference
+                    .allows(to_local(&self.business.calendar.time_zone, appointment.start))
+            });
+        if interpretation.answer == Some(Answer::No) {
+            Some(Intent::Reschedule)
+        } else if matches_appointment && (is_time_only || interpretation.preference.time.is_some())
+        {
+            Some(Intent::AppointmentQuery)
+        } else {
+            is_time_only.then_some(Intent::Reschedule)
+        }
     }
 
     /// Narrows the customer's appointments by the button, date or service that the message gives.

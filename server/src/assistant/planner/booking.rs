@@ -79,7 +79,7 @@ impl Planner<'_> {
         let Some(draft) = self.state.booking.filter(|_| self.state.question.is_none()) else {
             return;
         };
-        if !self.knowledge.settings.booking_enabled {
+        if !self.knowledge.settings.booking_enabled || self.state.has_multiple_booking_request {
             return self.pass_booking_to_person();
         }
         if let Some(start) = self.find_accepted_start() {
@@ -179,6 +179,9 @@ impl Planner<'_> {
         let starts = search_slots(self.business, &request, draft.preference);
         if starts.is_empty() || request.duration_min > MAX_DURATION_MIN {
             return self.pass_booking_to_person();
+        }
+        if draft.moved_appointment_id.is_some() && self.appointment_id.is_some() {
+            self.add_phrase("move-offer");
         }
         let first_start = to_local(&self.business.calendar.time_zone, starts[0]);
         if !draft.preference.allows(first_start)

@@ -31,6 +31,14 @@ impl<'a> Planner<'a> {
         self.state.item_ids = item_ids;
     }
 
+    pub(super) fn has_booked_selected_item(&self) -> bool {
+        self.customer.appointments.iter().any(|appointment| {
+            appointment
+                .catalog_item_id
+                .is_some_and(|item_id| self.state.item_ids.contains(&item_id))
+        })
+    }
+
     pub(super) fn has_unknown_item(&self) -> bool {
         matches!(self.interpretation.unresolved, Some(Unresolved::Item(_)))
     }
@@ -149,15 +157,11 @@ impl<'a> Planner<'a> {
     pub(super) fn propose_next_step(&mut self) {
         let has_quoted =
             self.statements.iter().any(|statement| matches!(statement, Statement::Price(_)));
-        let is_booked = self.customer.appointments.iter().any(|appointment| {
-            appointment
-                .catalog_item_id
-                .is_some_and(|item_id| self.state.item_ids.contains(&item_id))
-        });
         let has_other_outcome =
             self.actions.iter().any(|action| !matches!(action, Action::UpdateDeal(_)));
         if !has_quoted
-            || is_booked
+            || self.has_booked_selected_item()
+            || self.state.has_multiple_booking_request
             || has_other_outcome
             || self.state.question.is_some()
             || self.state.booking.is_some()

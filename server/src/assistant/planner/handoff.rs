@@ -1,9 +1,13 @@
+use jiff::SignedDuration;
+
 use super::Planner;
 use crate::assistant::interpretation::{Intent, Unresolved};
 use crate::assistant::model::HandoffReason;
 use crate::assistant::plan::Action;
 
 const MAX_MISUNDERSTANDING_COUNT: u8 = 2;
+/// This close to an appointment, an unclear message such as "outside" goes to a person at once.
+const ARRIVAL_PERIOD: SignedDuration = SignedDuration::from_hours(2);
 
 impl Planner<'_> {
     /// A turn hands off at most once, for its first reason.
@@ -44,6 +48,21 @@ impl Planner<'_> {
         false
     }
 
+    /// "Are you open every day?" asks for no booking.
+    pub(super) fn asks_for_multiple_bookings(&self) -> bool {
+        let is_general_question =
+            self.has_intent(Intent::Hours) || !self.interpretation.faq_ids.is_empty();
+        self.has_intent(Intent::MultipleBookings)
+            && (!is_general_question || self.interpretation.has_buying_intent())
+    }
+
+    pub(super) fn hand_off_multiple_bookings(&mut self) {
+        if self.asks_for_multiple_bookings() {
+            self.state.has_multiple_booking_request = true;
+            self.hand_off(HandoffReason::BookingRequest);
+        }
+    }
+
     pub(super) fn handle_unresolved(&mut self) {
         let is_answered = !self.statements.is_empty()
             || !self.actions.is_empty()
@@ -60,10 +79,19 @@ impl Planner<'_> {
                 self.hand_off(HandoffReason::VoiceNote);
             }
             Some(Unresolved::Statement) if !is_answered && !self.customer.is_handed_off => {
-                self.report_misunderstanding(previous_count + 1)
+                if self.interpretation.has_interrogative || self.has_imminent_appointment() {
+                    self.hand_off(HandoffReason::UnansweredQuestion);
+                } else {
+                    self.report_misunderstanding(previous_count + 1);
+                }
             }
             Some(Unresolved::Statement) | None => {}
         }
+    }
+
+    fn has_imminent_appointment(&self) -> bool {
+        let latest_start = self.business.calendar.now + ARRIVAL_PERIOD;
+        self.customer.appointments.iter().any(|appointment| appointment.start <= latest_start)
     }
 
     fn report_misunderstanding(&mut self, count: u8) {

@@ -26,6 +26,8 @@ struct Planner<'a> {
     customer: &'a CustomerFacts,
     /// The question that the customer is replying to.
     previous_question: Option<Question>,
+    /// A booking was already under way before this turn.
+    has_previous_draft: bool,
     /// The message's intents, and those implied by its answer to `previous_question`.
     intents: BTreeSet<Intent>,
     /// The appointment to move or cancel, once it is known.
@@ -48,12 +50,14 @@ pub fn plan_reply<'a>(
 ) -> ReplyPlan<'a> {
     let item_count = state.item_ids.len();
     state.item_ids.retain(|item_id| knowledge.find_item(*item_id).is_some());
+    state.has_multiple_booking_request &= customer.is_handed_off;
     let mut planner = Planner {
         interpretation,
         knowledge,
         business,
         customer,
         previous_question: state.question.take(),
+        has_previous_draft: state.booking.is_some(),
         intents: interpretation.intents.clone(),
         appointment_id: interpretation.appointment_id,
         has_named_items: false,
@@ -81,6 +85,7 @@ impl Planner<'_> {
         }
         self.apply_answer();
         self.answer_general_questions();
+        self.hand_off_multiple_bookings();
         self.update_booking_draft();
         if self.resolve_item_mentions() {
             self.manage_appointments();
@@ -173,7 +178,9 @@ impl Planner<'_> {
     /// The follow-up notice comes last and only once; a turn without other content gets a courtesy.
     fn add_courtesy(&mut self) {
         let is_handing_off = self.actions.iter().any(|action| matches!(action, Action::HandOff(_)));
-        if is_handing_off && !self.customer.is_handed_off {
+        if self.asks_for_multiple_bookings() {
+            self.add_phrase("multiple-bookings");
+        } else if is_handing_off && !self.customer.is_handed_off {
             self.add_phrase(if self.statements.is_empty() {
                 "follow-up"
             } else {

@@ -119,3 +119,30 @@ async fn previews_booking_without_storing_it() {
     assert_eq!(preview["turns"][1]["actions"], json!([expected_action]));
     assert_eq!(studio.server.count_rows("customers").await, 0);
 }
+
+#[tokio::test]
+async fn explains_handoff_of_group_request() {
+    let studio = start_studio().await;
+
+    send_texts(&studio, &["Haircut for two people tomorrow at 10am"]).await;
+
+    assert!(get_last_reply(&studio).await.contains("I can't book several appointments"));
+}
+
+#[tokio::test]
+async fn confirms_appointment_whose_time_is_repeated() {
+    let studio = start_studio().await;
+
+    send_texts(&studio, &[REQUEST, "yes", "just confirming tomorrow at 10"]).await;
+
+    assert!(get_last_reply(&studio).await.starts_with("Your appointment (Haircut) is on"));
+}
+
+#[tokio::test]
+async fn states_that_offer_moves_existing_appointment() {
+    let studio = start_studio().await;
+
+    send_texts(&studio, &[REQUEST, "yes", "can we do thursday at 11"]).await;
+
+    assert!(get_last_reply(&studio).await.starts_with("I can move your current appointment."));
+}
