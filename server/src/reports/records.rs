@@ -44,6 +44,14 @@ pub struct RecordFilter {
     stage_id: Option<Uuid>,
     /// For `conversations`.
     platform: Option<Platform>,
+    /// For `conversations`: a customer wrote on this local weekday. 1 is Monday.
+    #[validate(range(min = 1, max = 7))]
+    #[param(minimum = 1, maximum = 7)]
+    weekday: Option<i32>,
+    /// For `conversations`: a customer wrote in this local hour.
+    #[validate(range(min = 0, max = 23))]
+    #[param(minimum = 0, maximum = 23)]
+    hour: Option<i32>,
     /// For `handoffs`.
     handoff_reason: Option<String>,
 }
@@ -168,6 +176,8 @@ impl RecordQuery<'_> {
                    FROM conversation_activity
                    WHERE $5 IN ('inbound', 'handled', 'ai_only') AND workspace_id = $1
                      AND department_id = ANY($2) AND bucket_start >= $3 AND bucket_start < $4
+                     AND ($15::int IS NULL OR date_part('isodow', bucket_start AT TIME ZONE $14) = $15)
+                     AND ($16::int IS NULL OR date_part('hour', bucket_start AT TIME ZONE $14) = $16)
                    GROUP BY conversation_id
                    HAVING CASE WHEN $5 = 'inbound' THEN bool_or(inbound_count > 0)
                                WHEN $5 = 'ai_only' THEN bool_or(has_ai_reply) AND NOT bool_or(has_human_reply)
@@ -197,6 +207,7 @@ impl RecordQuery<'_> {
             self.scope.workspace_id, &self.scope.department_ids, period.start, period.end, criterion,
             self.filter.is_ai, self.filter.member_id, self.filter.handoff_reason, self.visible_department_ids,
             self.filter.platform, cursor_time, cursor_id, self.row_limit,
+ self.scope.time_zone.iana_name(), self.filter.weekday, self.filter.hour,
         )
         .map(|row| ReportRecord { id: row.id, time: row.time, customer_id: row.customer_id, customer_name: row.name,
             details: ReportRecordDetails { conversation_id: row.conversation_id, platform: Some(row.platform), response_seconds: row.response_seconds, ..Default::default() } })

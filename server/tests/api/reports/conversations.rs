@@ -192,3 +192,17 @@ async fn counts_inbound_messages_by_local_hour() {
     expected_counts[2][0] = 1;
     assert_eq!(get_report(&studio.owner, MARCH).await["busiestHours"], json!(expected_counts));
 }
+
+#[tokio::test]
+async fn lists_conversations_of_one_local_hour() {
+    let studio = start_studio_without_ai().await;
+    set_time_zone(&studio, "Asia/Kathmandu").await;
+    for (index, time) in ["05T22:59", "05T23:00", "06T23:00", "12T23:59"].iter().enumerate() {
+        set_current_time(&studio, &format!("2030-03-{time}:00+05:45"));
+        receive_from_customer(&studio, index, "Hi").await;
+    }
+
+    let records = list_records(&studio.owner, "conversations&weekday=2&hour=23").await;
+
+    assert_eq!(records.len(), 2);
+}
