@@ -147,6 +147,7 @@ pub async fn load_faq_entries(
 }
 
 async fn begin_faq_edit<'a>(state: &'a AppState, owner: &Owner) -> ApiResult<Transaction<'a>> {
+    owner.require_active_plan()?;
     let mut transaction = Transaction::begin(state).await?;
     transaction.publish_resource_change(owner.workspace_id, "faq");
     Ok(transaction)

@@ -216,6 +216,7 @@ async fn begin_schedule_edit<'a>(
     state: &'a AppState,
     member: &Member,
 ) -> ApiResult<Transaction<'a>> {
+    member.require_active_plan()?;
     let mut transaction = Transaction::begin(state).await?;
     transaction.publish_resource_change(member.workspace_id, "agenda");
     Ok(transaction)

@@ -70,12 +70,13 @@ pub async fn delete_catalog_item(
     Ok(HttpResponse::NoContent().finish())
 }
 
-/// Checks the permission and begins a transaction whose commit refreshes the apps' catalogs.
+/// Checks the permission and the plan, and begins a transaction that publishes the change.
 async fn begin_catalog_edit<'a>(
     state: &'a AppState,
     member: &Member,
 ) -> ApiResult<Transaction<'a>> {
     require_access(member.permissions.edit_catalog, "the editCatalog permission")?;
+    member.require_active_plan()?;
     let mut transaction = Transaction::begin(state).await?;
     transaction.publish_resource_change(member.workspace_id, "catalog");
     Ok(transaction)
