@@ -68,13 +68,16 @@ export async function startFakeBackend(initialTables: Partial<Tables> = {}) {
   };
   const stubs = new Map<string, { status: number; body: unknown }>();
   const requests: { route: string; body: unknown }[] = [];
+  let isPaused = false;
 
   const app = express()
     .use(express.json(), (request, response, next) => {
       const route = `${request.method} ${request.path}`;
       const stub = stubs.get(route);
       requests.push({ route, body: request.body });
-      return stub ? response.status(stub.status).json(stub.body) : next();
+      if (!isPaused) {
+        return stub ? response.status(stub.status).json(stub.body) : next();
+      }
     })
     .use(createTableRouter(tables));
   const server = createServer(app);
@@ -91,9 +94,14 @@ export async function startFakeBackend(initialTables: Partial<Tables> = {}) {
       stubs.set(route, { status, body });
       return () => stubs.delete(route);
     },
-    stop() {
+    /** Later requests are recorded and get no response. */
+    pauseResponses() {
+      isPaused = true;
+    },
+    async stop() {
       socketServer.closeConnections();
       server.close().closeAllConnections();
+      await once(server, 'close');
     },
   };
 }

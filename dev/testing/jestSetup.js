@@ -19,5 +19,11 @@ jest.mock('expo-image', () => ({ Image: require('react-native').Image }));
 // React Native's mock of `TextInput` lacks this method of the real element.
 require('react-native').TextInput.prototype.compareDocumentPosition = jest.fn();
 
+// The automatic cleanup first yields to the event loop, where a response would render outside `act`.
+require('@testing-library/react-native/dont-cleanup-after-each');
+const { cleanup, configure } = require('@testing-library/react-native');
+
+afterEach(() => cleanup());
+
 // The tests use real sockets, and the first render also compiles the screen's modules.
-require('@testing-library/react-native').configure({ asyncUtilTimeout: 15000 });
+configure({ asyncUtilTimeout: 15000 });

@@ -1,4 +1,7 @@
-import { cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { setImmediate } from 'node:timers/promises';
+
+import { clearAllListeners } from '@reduxjs/toolkit';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import React from 'react';
 
 import { api } from '@core/api';
@@ -11,20 +14,30 @@ import { createStore } from '@store/createStore';
 import { createTestServices } from './createTestServices';
 import type { FakeBackend } from './fakeBackend';
 
-const teardownCallbacks: (() => void)[] = [];
+const teardownCallbacks: (() => Promise<void>)[] = [];
 
 afterEach(async () => {
-  await cleanup();
-  teardownCallbacks.splice(0).forEach(tearDown => tearDown());
+  await Promise.all(teardownCallbacks.splice(0).map(tearDown => tearDown()));
 });
+
+/** A query that settled after the reset would start a cache timer, which keeps Jest running. */
+async function stopStore({ dispatch }: ReturnType<typeof createStore>) {
+  dispatch(disconnectRealtime());
+  dispatch(clearAllListeners());
+  const listRunningQueries = () => dispatch(api.util.getRunningQueriesThunk());
+  do {
+    listRunningQueries().forEach(query => query.abort());
+    await setImmediate();
+  } while (listRunningQueries().length > 0);
+  dispatch(api.util.resetApiState());
+}
 
 /** Creates the real store on top of `backend`; both stop after the test. */
 export function createTestStore(backend: FakeBackend, services = createTestServices(backend.url)) {
   const store = createStore(services);
-  teardownCallbacks.push(() => {
-    store.dispatch(disconnectRealtime());
-    store.dispatch(api.util.resetApiState());
-    backend.stop();
+  teardownCallbacks.push(async () => {
+    await stopStore(store);
+    await backend.stop();
   });
   return { store, services };
 }
@@ -45,5 +58,5 @@ export async function pressByRole(
   role: 'button' | 'tab' | 'switch' | 'radio',
   name: string | RegExp,
 ) {
-  await fireEvent.press(await screen.findByRole(role, { name }));
+  await userEvent.press(await screen.findByRole(role, { name }));
 }

@@ -1137,6 +1137,8 @@ const injectedRtkApi = api
             lostReason: queryArg.lostReason,
             stageId: queryArg.stageId,
             platform: queryArg.platform,
+            weekday: queryArg.weekday,
+            hour: queryArg.hour,
             handoffReason: queryArg.handoffReason,
             cursor: queryArg.cursor,
             limit: queryArg.limit,
@@ -2053,6 +2055,10 @@ export type ListReportRecordsApiArg = {
   stageId?: string;
   /** For `conversations`. */
   platform?: Platform;
+  /** For `conversations`: a customer wrote on this local weekday. 1 is Monday. */
+  weekday?: number;
+  /** For `conversations`: a customer wrote in this local hour. */
+  hour?: number;
   /** For `handoffs`. */
   handoffReason?: string;
   /** The `nextCursor` of the previous page. */

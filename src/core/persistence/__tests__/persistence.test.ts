@@ -14,7 +14,7 @@ const QUEUED_ENTRY = {
 
 async function startOfflineWithQueuedMessage() {
   const backend = await startFakeBackend();
-  backend.stop();
+  await backend.stop();
   const { store, services } = createTestStore(backend);
   await store.dispatch(beginSession({ token: 'token', ...backend.tables.account }));
   store.dispatch(entryQueued(QUEUED_ENTRY));

@@ -37,7 +37,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   await push.unregister();
-  backend.stop();
+  await backend.stop();
 });
 
 it('displays a notification while the app has no screen', () => {
