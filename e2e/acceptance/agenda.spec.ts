@@ -23,7 +23,7 @@ test('an appointment booked elsewhere appears live, in workspace time', async ({
   await expect(getButton(page, BOOKED_HAIRCUT)).toBeVisible();
 });
 
-test('a booking at 10:15 is refused and names the appointment from 10:00', async ({
+test('check 8: a booking at 10:15 is refused and names the appointment from 10:00', async ({
   page,
   owner,
   customer,

@@ -21,7 +21,10 @@ test.beforeEach(async ({ page, context, owner, customer }) => {
   await getVisibleText(page, 'You’re offline').waitFor();
 });
 
-test('a message sent offline is queued, then sent on reconnection', async ({ page, context }) => {
+test('check 12: a message sent offline is queued, then sent on reconnection', async ({
+  page,
+  context,
+}) => {
   await sendReply(page, 'See you soon');
   await expect(getBubble(page, 'See you soon').getByRole('img', { name: 'Queued' })).toBeVisible();
 

@@ -2,6 +2,7 @@ import { buildAccessToken } from '../../dev/mock-server/meta/credentials';
 import { purchasePlan, submitRegistrationForm } from '../support/accounts';
 import { getButton, getField, getVisibleText, openSetting, signIn } from '../support/app';
 import { createEmail, expect, test } from '../support/fixtures';
+import { createCustomerOn } from '../support/messaging';
 import { MockCustomer } from '../support/MockCustomer';
 
 test('a new owner registers, subscribes, connects WhatsApp and gets a first AI reply', async ({
@@ -30,11 +31,23 @@ test('a new owner registers, subscribes, connects WhatsApp and gets a first AI r
     .toEqual([expect.stringContaining('Salon Nord')]);
 });
 
-test('the inbox of a workspace without channels links to Channels', async ({ page, owner }) => {
+test('check 1: the inbox of a workspace without channels links to Channels', async ({
+  page,
+  owner,
+}) => {
   await signIn(page, owner.email);
   await expect(getVisibleText(page, 'No conversations yet — connect a channel')).toBeVisible();
 
   await getButton(page, 'Connect a channel').first().click();
 
   await expect(page.getByRole('heading', { name: 'Channels' })).toBeVisible();
+});
+
+test('Settings keeps the checklist while the catalog is empty', async ({ page, owner }) => {
+  await (await createCustomerOn(owner, 'whatsapp')).sendText('Hello');
+  await signIn(page, owner.email);
+
+  await openSetting(page, 'Add your services and prices');
+
+  await expect(getVisibleText(page, 'No services yet')).toBeVisible();
 });

@@ -4,20 +4,33 @@ import { getButton, getVisibleText, openSetting, signIn } from '../support/app';
 import { config, expect, test } from '../support/fixtures';
 import { mockServer } from '../support/MockCustomer';
 
-test('the app follows a plan through grace, expiry and renewal', async ({ page }) => {
-  await openPaywall(page);
-  await purchasePlan(page, 3);
+test.describe('a purchased plan', () => {
+  test.beforeEach(async ({ page }) => {
+    await openPaywall(page);
+    await purchasePlan(page, 3);
+  });
 
-  await setStoreStatus(page, 'grace');
-  await expect(getVisibleText(page, 'Your plan didn’t renew')).toBeVisible();
+  test('shows a banner in its grace period', async ({ page }) => {
+    await setStoreStatus(page, 'grace');
 
-  await setStoreStatus(page, 'expired');
-  await expect(getVisibleText(page, 'Your plan has ended')).toBeVisible();
-  await getButton(page, 'View inbox').click();
-  await expect(getVisibleText(page, 'No active plan')).toBeVisible();
+    await expect(getVisibleText(page, 'Your plan didn’t renew')).toBeVisible();
+  });
 
-  await setStoreStatus(page, 'active');
-  await expect(getVisibleText(page, 'No active plan')).toBeHidden();
+  test('opens the Paywall when it expires', async ({ page }) => {
+    await setStoreStatus(page, 'expired');
+
+    await expect(getVisibleText(page, 'Your plan has ended')).toBeVisible();
+  });
+
+  test('unlocks the inbox when it is renewed after expiry', async ({ page }) => {
+    await setStoreStatus(page, 'expired');
+    await getButton(page, 'View inbox').click();
+    await getVisibleText(page, 'No active plan').waitFor();
+
+    await setStoreStatus(page, 'active');
+
+    await expect(getVisibleText(page, 'No active plan')).toBeHidden();
+  });
 });
 
 test('a cancelled purchase changes nothing', async ({ page }) => {

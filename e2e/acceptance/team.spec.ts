@@ -2,7 +2,7 @@ import { addAgent, submitRegistrationForm, waitForMailedCode } from '../support/
 import { getButton, getField, getVisibleText, openSetting, signIn } from '../support/app';
 import { createEmail, expect, test } from '../support/fixtures';
 
-test('inviting a fourth user on a 3-seat plan shows "Seat limit reached"', async ({
+test('check 2: inviting a fourth user on a 3-seat plan shows "Seat limit reached"', async ({
   page,
   owner,
 }) => {

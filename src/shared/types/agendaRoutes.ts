@@ -6,6 +6,8 @@ export type AgendaRoutes = {
     customerId?: string;
     conversationId?: string;
     ownerId?: string;
+    catalogItemId?: string | null;
+    durationMin?: number;
     date?: string;
     time?: string;
   };

@@ -18,6 +18,8 @@ interface RecordQuery {
   lostReason?: string;
   stageId?: string;
   platform?: PlatformName;
+  weekday?: number;
+  hour?: number;
   handoffReason?: string;
 }
 

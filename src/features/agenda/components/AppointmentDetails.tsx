@@ -12,6 +12,7 @@ import {
   isActiveAppointment,
   useAppointmentLabels,
 } from '@features/appointments';
+import { useCustomerConversation } from '@features/customers';
 import {
   Avatar,
   Button,
@@ -35,9 +36,9 @@ interface AppointmentDetailsProps {
 }
 
 const OUTCOMES = [
-  { name: 'paid', icon: 'cash-check', tone: 'success', update: { status: 'done', isPaid: true } },
-  { name: 'done', icon: 'check-all', tone: 'primary', update: { status: 'done' } },
-  { name: 'noshow', icon: 'account-off-outline', tone: 'error', update: { status: 'noshow' } },
+  { name: 'paid', icon: 'cash-check', tone: 'success' },
+  { name: 'done', icon: 'check-all', tone: 'primary' },
+  { name: 'noshow', icon: 'account-off-outline', tone: 'error' },
 ] as const;
 
 export const AppointmentDetails: React.FC<AppointmentDetailsProps> = ({ appointment }) => {
@@ -45,8 +46,18 @@ export const AppointmentDetails: React.FC<AppointmentDetailsProps> = ({ appointm
   const navigation = useNavigation();
   const { formatDay, formatDuration } = useFormatters();
   const { serviceName, timeRange, owner } = useAppointmentLabels(appointment);
-  const { updateAppointment, cancelAppointment } = useAppointmentActions(appointment);
-  const { id: appointmentId, customerId, customerName, status } = appointment;
+  const { updateAppointment, markAppointmentPaid, cancelAppointment } =
+    useAppointmentActions(appointment);
+  const {
+    id: appointmentId,
+    customerId,
+    customerName,
+    status,
+    ownerId,
+    catalogItemId,
+    durationMin,
+  } = appointment;
+  const { openConversation, conversationSheet } = useCustomerConversation(customerId);
   const bookerName = useMember(appointment.bookedBy)?.name;
   const isActive = isActiveAppointment(appointment);
   const outcomes =
@@ -81,8 +92,13 @@ export const AppointmentDetails: React.FC<AppointmentDetailsProps> = ({ appointm
             onPress={() => navigation.navigate('Customer', { customerId })}
           />
           <ListItem
+            title={t('messageCustomer')}
+            leading={<IconTile icon="message-text-outline" tone="primary" />}
+            onPress={openConversation}
+          />
+          <ListItem
             title={serviceName}
-            value={formatDuration(appointment.durationMin)}
+            value={formatDuration(durationMin)}
             leading={<IconTile icon="tag-outline" tone="accent" />}
           />
           <ListItem
@@ -99,13 +115,15 @@ export const AppointmentDetails: React.FC<AppointmentDetailsProps> = ({ appointm
           <>
             <SectionHeader title={t('markAs')} />
             <ListGroup>
-              {outcomes.map(({ name, icon, tone, update }) => (
+              {outcomes.map(({ name, icon, tone }) => (
                 <ListItem
                   key={name}
                   title={t(`status.${name}`)}
                   leading={<IconTile icon={icon} tone={tone} />}
                   hasChevron={false}
-                  onPress={() => updateAppointment(update)}
+                  onPress={() =>
+                    name === 'paid' ? markAppointmentPaid() : updateAppointment({ status: name })
+                  }
                 />
               ))}
             </ListGroup>
@@ -137,10 +155,18 @@ export const AppointmentDetails: React.FC<AppointmentDetailsProps> = ({ appointm
           <Button
             label={t('bookAgain')}
             icon="calendar-plus"
-            onPress={() => navigation.navigate('AppointmentEditor', { customerId })}
+            onPress={() =>
+              navigation.navigate('AppointmentEditor', {
+                customerId,
+                ownerId,
+                catalogItemId,
+                durationMin,
+              })
+            }
           />
         )}
       </ScreenFooter>
+      {conversationSheet}
     </>
   );
 };

@@ -14,12 +14,10 @@ import {
   Card,
   FieldRow,
   FormTextField,
-  ListItem,
   ScreenFooter,
   ScreenScrollView,
   SectionHeader,
   SelectField,
-  Switch,
 } from '@shared/components';
 import type { AgendaRoutes } from '@shared/types/agendaRoutes';
 import { getLocalizedText } from '@shared/utils';
@@ -27,6 +25,7 @@ import { getLocalizedText } from '@shared/utils';
 import { useAppointmentForm } from '../hooks/useAppointmentForm';
 import { useOwnerOptions } from '../hooks/useOwnerOptions';
 import { FreeTimes } from './FreeTimes';
+import { NotifyCustomerCard } from './NotifyCustomerCard';
 
 interface AppointmentFormProps {
   appointment?: Appointment;
@@ -38,12 +37,14 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
   const { formatTime, formatMoney } = useFormatters();
   const { defaultLang } = useWorkspace();
   const ownerOptions = useOwnerOptions();
+  const anyOwnerOption = { value: '', label: t('editor.anyOwner') };
   const services =
     useListCatalogItemsQuery().data?.items.filter(
       item => item.active || item.id === appointment?.catalogItemId,
     ) ?? [];
   const { form, handleSubmit, overlap, clearOverlap } = useAppointmentForm(appointment, params);
   const { control } = form;
+  const customerId = form.watch('customerId');
   const serviceOptions = [
     { value: null, label: t('editor.noService') },
     ...services.map(item => ({
@@ -64,6 +65,11 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
   const handleTimeChange = (time: string) => {
     clearOverlap();
     form.setValue('start', time, { shouldDirty: true, shouldValidate: true });
+  };
+
+  const handleSlotSelect = (time: string, ownerId: string) => {
+    form.setValue('ownerId', ownerId, { shouldDirty: true, shouldValidate: true });
+    handleTimeChange(time);
   };
 
   return (
@@ -100,10 +106,13 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
             <Controller
               control={control}
               name="ownerId"
+              rules={{ required: t('editor.ownerRequired') }}
               render={({ field, fieldState }) => (
                 <SelectField
                   label={t('editor.owner')}
-                  options={ownerOptions}
+                  options={
+                    ownerOptions.length > 1 ? [anyOwnerOption, ...ownerOptions] : ownerOptions
+                  }
                   value={field.value}
                   errorMessage={fieldState.error?.message}
                   onChange={field.onChange}
@@ -154,7 +163,7 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
           <FreeTimes
             values={form.watch()}
             movedAppointmentId={appointment?.id}
-            onSelect={handleTimeChange}
+            onSelect={handleSlotSelect}
           />
         </Card>
         <Card isPadded>
@@ -166,25 +175,21 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
             maxLength={2000}
           />
         </Card>
-        <Card>
+        {customerId !== '' && (
           <Controller
             control={control}
             name="notifyCustomer"
             render={({ field }) => (
-              <ListItem
+              <NotifyCustomerCard
+                customerId={customerId}
                 title={t('editor.notify')}
-                subtitle={appointment ? t('reschedule.notifyHint') : t('editor.notifyHint')}
-                trailing={
-                  <Switch
-                    label={t('editor.notify')}
-                    value={field.value}
-                    onValueChange={field.onChange}
-                  />
-                }
+                hint={appointment ? t('reschedule.notifyHint') : t('editor.notifyHint')}
+                value={field.value}
+                onChange={field.onChange}
               />
             )}
           />
-        </Card>
+        )}
       </ScreenScrollView>
       <ScreenFooter>
         {overlap && (

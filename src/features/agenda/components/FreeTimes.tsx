@@ -15,7 +15,7 @@ import { SlotGrid } from './SlotGrid';
 interface FreeTimesProps {
   values: AppointmentFormValues;
   movedAppointmentId: string | undefined;
-  onSelect(time: string): void;
+  onSelect(time: string, ownerId: string): void;
 }
 
 /** The free slots for the form's current day, owner and service. */
@@ -28,7 +28,7 @@ export const FreeTimes: React.FC<FreeTimesProps> = ({ values, movedAppointmentId
       ? {
           from: values.date,
           dayCount: 1,
-          ownerId: values.ownerId,
+          ownerId: values.ownerId || undefined,
           catalogItemId: values.catalogItemId ?? undefined,
           durationMin,
           movedAppointmentId,
@@ -44,7 +44,7 @@ export const FreeTimes: React.FC<FreeTimesProps> = ({ values, movedAppointmentId
       <SlotGrid
         day={day}
         isSelected={slot => getTime(slot) === values.start}
-        onSelect={slot => onSelect(getTime(slot))}
+        onSelect={slot => onSelect(getTime(slot), slot.ownerId)}
       />
     );
   }

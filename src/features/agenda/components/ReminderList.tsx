@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Appointment } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
+import { isActiveAppointment } from '@features/appointments';
 import { IconTile, ListGroup, ListItem, Tag } from '@shared/components';
 
 interface ReminderListProps {
@@ -16,9 +17,8 @@ const STATUS_STYLES = {
   manual: { tone: 'warning', icon: 'alert' },
 } as const;
 
-export const ReminderList: React.FC<ReminderListProps> = ({
-  appointment: { reminders, confirmedAt },
-}) => {
+export const ReminderList: React.FC<ReminderListProps> = ({ appointment }) => {
+  const { reminders, confirmedAt } = appointment;
   const { t } = useTranslation('agenda');
   const { formatDay, formatTime } = useFormatters();
   const formatDayAndTime = (time: string) => `${formatDay(time)}, ${formatTime(time)}`;
@@ -35,17 +35,19 @@ export const ReminderList: React.FC<ReminderListProps> = ({
           trailing={<Tag label={t(`reminders.${status}`)} {...STATUS_STYLES[status]} />}
         />
       ))}
-      <ListItem
-        title={confirmedAt ? t('reminders.confirmed') : t('reminders.unconfirmed')}
-        subtitle={confirmedAt ? formatDayAndTime(confirmedAt) : undefined}
-        leading={
-          confirmedAt ? (
-            <IconTile icon="check-circle" tone="success" />
-          ) : (
-            <IconTile icon="help-circle-outline" tone="neutral" />
-          )
-        }
-      />
+      {(confirmedAt || isActiveAppointment(appointment)) && (
+        <ListItem
+          title={confirmedAt ? t('reminders.confirmed') : t('reminders.unconfirmed')}
+          subtitle={confirmedAt ? formatDayAndTime(confirmedAt) : undefined}
+          leading={
+            confirmedAt ? (
+              <IconTile icon="check-circle" tone="success" />
+            ) : (
+              <IconTile icon="help-circle-outline" tone="neutral" />
+            )
+          }
+        />
+      )}
     </ListGroup>
   );
 };

@@ -12,13 +12,11 @@ import { DateTile, useAppointmentLabels, useDateTimePicker } from '@features/app
 import {
   Button,
   Card,
-  IconTile,
   ListItem,
   QueryBoundary,
   Row,
   ScreenScrollView,
   SectionHeader,
-  Switch,
   Text,
 } from '@shared/components';
 import { getFirstName } from '@shared/utils';
@@ -27,6 +25,7 @@ import { useToday } from '../hooks/useAgenda';
 import { useAppointmentActions } from '../hooks/useAppointmentActions';
 import { addDays } from '../services/gridLayout';
 import { DayPicker } from './DayPicker';
+import { NotifyCustomerCard } from './NotifyCustomerCard';
 import { OwnerChip } from './OwnerChip';
 import { SlotGrid } from './SlotGrid';
 
@@ -100,20 +99,13 @@ export const RescheduleForm: React.FC<RescheduleFormProps> = ({ appointment }) =
               trailing={<OwnerChip ownerId={ownerId} onChange={setOwnerId} />}
             />
           </Card>
-          <Card>
-            <ListItem
-              title={notifyLabel}
-              subtitle={t('reschedule.notifyHint')}
-              leading={<IconTile icon="message-text-outline" tone="success" />}
-              trailing={
-                <Switch
-                  label={notifyLabel}
-                  value={notifyCustomer}
-                  onValueChange={setNotifyCustomer}
-                />
-              }
-            />
-          </Card>
+          <NotifyCustomerCard
+            customerId={appointment.customerId}
+            title={notifyLabel}
+            hint={t('reschedule.notifyHint')}
+            value={notifyCustomer}
+            onChange={setNotifyCustomer}
+          />
           <SectionHeader
             title={t('reschedule.pickTime')}
             trailing={

@@ -6,7 +6,7 @@ import { useFormatters } from '@core/i18n/useFormatters';
 import { useConfirmation, useToast } from '@shared/hooks';
 import { getFirstName } from '@shared/utils';
 
-/** Each action resolves with whether it succeeded; a refusal is shown as a toast. */
+/** Each action resolves with whether it succeeded; an error is shown as a toast. */
 export function useAppointmentActions(appointment: Appointment) {
   const { t } = useTranslation('agenda');
   const requestConfirmation = useConfirmation();
@@ -51,8 +51,18 @@ export function useAppointmentActions(appointment: Appointment) {
     return isConfirmed && updateAppointment({ status: 'cancelled' });
   };
 
+  const markAppointmentPaid = async () => {
+    const isConfirmed = await requestConfirmation({
+      title: t('payment.title', { name: getFirstName(appointment.customerName) }),
+      message: appointment.catalogItemId ? t('payment.message') : t('payment.noServiceMessage'),
+      confirmLabel: t('payment.confirm'),
+    });
+    return isConfirmed && updateAppointment({ status: 'done', isPaid: true });
+  };
+
   return {
     updateAppointment,
+    markAppointmentPaid,
     moveAppointment,
     cancelAppointment,
     pendingUpdate: isLoading ? originalArgs?.updateAppointmentRequest : undefined,

@@ -19,9 +19,12 @@ import {
 import type { AgendaRoutes } from '@shared/types/agendaRoutes';
 import { parseApiError } from '@shared/utils';
 
+import { useUnbookableMemberIds } from './useUnbookableMemberIds';
+
 export interface AppointmentFormValues {
   customerId: string;
   catalogItemId: string | null;
+  /** Empty while the form lists every member's free times. */
   ownerId: string;
   date: string;
   /** The time of day. It has the API's field name, so that the server's error appears beside it. */
@@ -46,6 +49,8 @@ export function useAppointmentForm(
   const { describeError } = useErrorMessages();
   const { toWorkspaceTime } = useFormatters();
   const userId = useAccount().user.id;
+  const preferredOwnerId = params.ownerId ?? userId;
+  const isUnbookable = useUnbookableMemberIds().includes(preferredOwnerId);
   const [createAppointment] = useCreateAppointmentMutation();
   const [updateAppointment] = useUpdateAppointmentMutation();
   const [overlap, setOverlap] = useState<Record<string, string> | null>(null);
@@ -56,11 +61,11 @@ export function useAppointmentForm(
   const form = useForm<AppointmentFormValues>({
     defaultValues: {
       customerId: appointment?.customerId ?? params.customerId ?? '',
-      catalogItemId: appointment?.catalogItemId ?? null,
-      ownerId: appointment?.ownerId ?? params.ownerId ?? userId,
+      catalogItemId: appointment?.catalogItemId ?? params.catalogItemId ?? null,
+      ownerId: appointment?.ownerId ?? (isUnbookable ? '' : preferredOwnerId),
       date: params.date ?? initialStart.format(DATE_FORMAT),
       start: params.time ?? initialStart.format(TIME_FORMAT),
-      durationMin: String(appointment?.durationMin ?? 30),
+      durationMin: String(appointment?.durationMin ?? params.durationMin ?? 30),
       note: appointment?.note ?? '',
       notifyCustomer: true,
     },

@@ -17,7 +17,7 @@ export const AgendaScreen: React.FC = () => {
   const haptics = useHaptics();
   const today = useToday();
   const agenda = useAgenda();
-  const { view, date, setDate, ownerId } = agenda;
+  const { view, date, setDate, selectedOwnerId } = agenda;
 
   const handleSwipe = (direction: number) => {
     haptics.playSelection();
@@ -54,7 +54,10 @@ export const AgendaScreen: React.FC = () => {
       <AgendaActions
         onTodayPress={date === today ? undefined : () => setDate(today)}
         onAddPress={() =>
-          navigation.navigate('AppointmentEditor', { date: date < today ? today : date, ownerId })
+          navigation.navigate('AppointmentEditor', {
+            date: date < today ? today : date,
+            ownerId: selectedOwnerId,
+          })
         }
       />
     </ScreenContainer>

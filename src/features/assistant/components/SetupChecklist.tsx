@@ -6,8 +6,13 @@ import { useGetWorkingHoursQuery, useListCatalogItemsQuery, useListChannelsQuery
 import { useHasPaymentMethod } from '@features/payments';
 import { IconTile, ListGroup, ListItem, SectionHeader, Tag } from '@shared/components';
 
+interface SetupChecklistProps {
+  /** Renders only while the channel or the catalog is missing. */
+  isReminder?: boolean;
+}
+
 /** For an owner: what the assistant needs in order to close a sale. */
-export const SetupChecklist: React.FC = () => {
+export const SetupChecklist: React.FC<SetupChecklistProps> = ({ isReminder }) => {
   const { t } = useTranslation('assistant');
   const { navigate } = useNavigation();
   const { data: channels } = useListChannelsQuery();
@@ -45,7 +50,12 @@ export const SetupChecklist: React.FC = () => {
     done: steps.filter(step => step.isDone).length,
     total: steps.length,
   });
+  const [channelStep, catalogStep] = steps;
+  const isIncomplete = channelStep.isDone === false || catalogStep.isDone === false;
 
+  if (isReminder && !isIncomplete) {
+    return null;
+  }
   return (
     <>
       <SectionHeader title={t('setup.title')} trailing={<Tag tone="primary" label={progress} />} />

@@ -44,3 +44,18 @@ it('hides Add without the editCatalog permission', async () => {
   await screen.findByText('Haircut');
   expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
 });
+
+it('hides Add on an expired plan', async () => {
+  const backend = await startFakeBackend({
+    catalogItems: [buildCatalogItem({ name: { en: 'Haircut' } })],
+  });
+  backend.tables.account.workspace.planStatus = 'expired';
+  await renderApp(backend);
+  await pressByRole('button', 'View inbox');
+
+  await pressByRole('tab', 'Settings');
+  await pressByRole('button', /Catalog/);
+
+  await screen.findByText('Haircut');
+  expect(screen.queryByRole('button', { name: 'Add' })).toBeNull();
+});

@@ -1,11 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListCatalogItemsQuery } from '@core/api';
-import { useAccount } from '@core/session/sessionHooks';
+import { useAccount, useWorkspace } from '@core/session/sessionHooks';
+import { PlanBanner } from '@features/billing';
 import {
   AppBar,
   Button,
@@ -25,7 +26,8 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
   const { t } = useTranslation(['catalog', 'common']);
   const insets = useSafeAreaInsets();
   const { user, permissions } = useAccount();
-  const canEdit = permissions.editCatalog;
+  const isPlanExpired = useWorkspace().planStatus === 'expired';
+  const canEdit = permissions.editCatalog && !isPlanExpired;
   const catalogQuery = useListCatalogItemsQuery();
   const openEditor = (itemId?: string) => navigation.navigate('CatalogItemEditor', { itemId });
   const importButton =
@@ -48,6 +50,11 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
           }
         />
       }>
+      {isPlanExpired && (
+        <View style={styles.banner}>
+          <PlanBanner />
+        </View>
+      )}
       <QueryBoundary query={catalogQuery}>
         {({ items }) =>
           items.length === 0 ? (
@@ -91,6 +98,7 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
 };
 
 const styles = StyleSheet.create({
+  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   list: { paddingHorizontal: SPACING.lg },
   introduction: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
 });

@@ -3,12 +3,12 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useOpenConversationMutation } from '@core/api';
-import { useSendDestination } from '@core/conversations/useSendDestination';
-import { Icon, OptionSheet, PressableSurface, Row, Text } from '@shared/components';
+import { Icon, PressableSurface, Row, Text } from '@shared/components';
 import type { IconName } from '@shared/components';
 import { RADII } from '@shared/constants';
-import { useColors, useSheetState, useToast } from '@shared/hooks';
+import { useColors } from '@shared/hooks';
+
+import { useCustomerConversation } from '../hooks/useCustomerConversation';
 
 interface CustomerActionsProps {
   customerId: string;
@@ -18,24 +18,8 @@ export const CustomerActions: React.FC<CustomerActionsProps> = ({ customerId }) 
   const { t } = useTranslation('customers');
   const colors = useColors();
   const navigation = useNavigation();
-  const { conversation, options } = useSendDestination(customerId);
-  const { showApiError } = useToast();
-  const [openConversation] = useOpenConversationMutation();
-  const conversationSheet = useSheetState();
+  const { openConversation, conversationSheet } = useCustomerConversation(customerId);
 
-  const showConversation = (conversationId: string) =>
-    navigation.navigate('Conversation', { conversationId });
-  const handleMessagePress = () => {
-    if (options.length > 1) {
-      conversationSheet.openSheet();
-    } else if (conversation) {
-      showConversation(conversation.id);
-    } else {
-      openConversation({ openConversationRequest: { customerId } })
-        .unwrap()
-        .then(({ id }) => showConversation(id), showApiError);
-    }
-  };
   const renderAction = (icon: IconName, label: string, onPress: () => void, isPrimary = false) => {
     const color = isPrimary ? 'onPrimary' : 'primaryText';
     return (
@@ -60,7 +44,7 @@ export const CustomerActions: React.FC<CustomerActionsProps> = ({ customerId }) 
 
   return (
     <Row>
-      {renderAction('message-text', t('actions.message'), handleMessagePress, true)}
+      {renderAction('message-text', t('actions.message'), openConversation, true)}
       {renderAction('calendar-plus', t('actions.book'), () =>
         navigation.navigate('AppointmentEditor', { customerId }),
       )}
@@ -70,12 +54,7 @@ export const CustomerActions: React.FC<CustomerActionsProps> = ({ customerId }) 
       {renderAction('credit-card-outline', t('actions.paymentLink'), () =>
         navigation.navigate('PaymentLinkEditor', { customerId }),
       )}
-      <OptionSheet
-        {...conversationSheet.sheetProps}
-        title={t('actions.chooseConversation')}
-        options={options}
-        onSelect={showConversation}
-      />
+      {conversationSheet}
     </Row>
   );
 };

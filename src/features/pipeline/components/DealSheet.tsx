@@ -4,7 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useListStagesQuery } from '@core/api';
+import { useListCustomerConversationsQuery, useListStagesQuery } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMembers, useWorkspace } from '@core/session/sessionHooks';
 import {
@@ -42,7 +42,10 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
   const stages = useListStagesQuery().data?.items ?? [];
   const { form, canEdit, handleSave, handleDelete } = useDealForm(deal, onClose);
   const { control, formState } = form;
-  const { conversationId } = deal;
+  // The list omits the conversations that the user cannot see.
+  const conversation = useListCustomerConversationsQuery({ id: deal.customerId }).data?.items.find(
+    ({ id }) => id === deal.conversationId,
+  );
   const status = form.watch('status');
   const isStatusNew = !deal.closedAt || status !== deal.status;
   const details = [
@@ -52,17 +55,17 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
     Number(deal.paidAmount) > 0 && t('deal.paid', { amount: formatMoney(Number(deal.paidAmount)) }),
   ];
 
-  const openConversation = async (id: string) => {
+  const closeAndNavigate = async (navigate: () => void) => {
     if (!formState.isDirty || (await confirmDiscard())) {
       onClose();
-      navigation.navigate('Conversation', { conversationId: id });
+      navigate();
     }
   };
 
   return (
     <FormSheet
       isVisible={isVisible}
-      title={deal.id ? t('deal.editTitle') : t('newDeal')}
+      title={deal.id ? t(canEdit ? 'deal.editTitle' : 'deal.label') : t('newDeal')}
       subtitle={details.filter(Boolean).join(' · ')}
       isDirty={formState.isDirty}
       onClose={onClose}
@@ -159,13 +162,28 @@ export const DealSheet: React.FC<DealSheetProps> = ({ deal, isVisible, onClose }
       )}
       {deal.id && (
         <Row style={styles.links}>
-          {conversationId && (
+          <Button
+            isCompact
+            variant="text"
+            icon="card-account-details-outline"
+            label={t('deal.openCustomer')}
+            onPress={() =>
+              closeAndNavigate(() =>
+                navigation.navigate('Customer', { customerId: deal.customerId }),
+              )
+            }
+          />
+          {conversation && (
             <Button
               isCompact
               variant="text"
               icon="message-text-outline"
               label={t('deal.openConversation')}
-              onPress={() => openConversation(conversationId)}
+              onPress={() =>
+                closeAndNavigate(() =>
+                  navigation.navigate('Conversation', { conversationId: conversation.id }),
+                )
+              }
             />
           )}
           {canEdit && (

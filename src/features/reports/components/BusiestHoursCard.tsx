@@ -5,16 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
 import { useServices } from '@core/services/ServicesContext';
-import { Row, Text } from '@shared/components';
+import { Icon, PressableSurface, Row, Text } from '@shared/components';
+import { MIN_TOUCH_TARGET } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
+import type { ReportSectionProps } from '../figures.config';
 import { ChartSurface } from './ChartSurface';
 import { ReportCard } from './ReportCard';
-
-interface BusiestHoursCardProps {
-  /** Message counts by weekday, from Monday, and by hour. */
-  hours: number[][];
-}
 
 const HOUR_COUNT = 24;
 const LABELLED_HOURS = [0, 6, 12, 18];
@@ -28,7 +25,10 @@ const formatWeekday = (index: number) =>
     .format('ddd');
 
 /** A heat map whose selection starts at the busiest hour. */
-export const BusiestHoursCard: React.FC<BusiestHoursCardProps> = ({ hours }) => {
+export const BusiestHoursCard: React.FC<ReportSectionProps> = ({
+  report: { busiestHours: hours },
+  onRecordsOpen,
+}) => {
   const { t } = useTranslation('reports');
   const colors = useColors();
   const { uses24HourClock } = useServices().locale;
@@ -38,10 +38,16 @@ export const BusiestHoursCard: React.FC<BusiestHoursCardProps> = ({ hours }) => 
   const selectedIndex = touchedIndex ?? counts.indexOf(maxCount);
   const formatHour = (hour: number) =>
     moment.utc({ hour }).format(uses24HourClock ? 'HH:mm' : 'h A');
-  const valueText = t('busiestHours.value', {
-    time: `${formatWeekday(Math.floor(selectedIndex / HOUR_COUNT))} ${formatHour(selectedIndex % HOUR_COUNT)}`,
-    count: counts[selectedIndex],
-  });
+  const weekdayIndex = Math.floor(selectedIndex / HOUR_COUNT);
+  const selectedHour = selectedIndex % HOUR_COUNT;
+  const time = `${formatWeekday(weekdayIndex)} ${formatHour(selectedHour)}`;
+  const valueText = t('busiestHours.value', { time, count: counts[selectedIndex] });
+  const handleValuePress = () =>
+    onRecordsOpen(
+      'busiestHours',
+      { figure: 'conversations', weekday: weekdayIndex + 1, hour: selectedHour },
+      time,
+    );
 
   const renderCells = (width: number) =>
     counts.map((count, index) => (
@@ -64,9 +70,12 @@ export const BusiestHoursCard: React.FC<BusiestHoursCardProps> = ({ hours }) => 
       title={t('busiestHours.title')}
       figures={['busiestHours']}
       emptyMessage={maxCount === 0 ? t('channels.empty') : undefined}>
-      <Text variant="label" weight="600" color="textSecondary">
-        {valueText}
-      </Text>
+      <PressableSurface onPress={handleValuePress} style={styles.value}>
+        <Text variant="label" weight="600" color="primaryText" style={styles.column}>
+          {valueText}
+        </Text>
+        <Icon name="chevron-right" color="primaryText" />
+      </PressableSurface>
       <Row style={styles.chart}>
         <View aria-hidden>
           {hours.map((_, index) => (
@@ -110,6 +119,7 @@ export const BusiestHoursCard: React.FC<BusiestHoursCardProps> = ({ hours }) => 
 };
 
 const styles = StyleSheet.create({
+  value: { flexDirection: 'row', alignItems: 'center', minHeight: MIN_TOUCH_TARGET },
   chart: { alignItems: 'flex-start' },
   weekday: { lineHeight: ROW_HEIGHT },
   column: { flex: 1 },

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 
 import { Divider, MaxFontScaleContext, PressableSurface, Row, Text } from '@shared/components';
-import { FONT_SCALE, SPACING } from '@shared/constants';
+import { FONT_SCALE, MIN_TOUCH_TARGET, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
 import type { ReportSectionProps } from '../figures.config';
@@ -77,14 +77,16 @@ export const PipelineCard: React.FC<ReportSectionProps> = ({
         </ScrollView>
       </MaxFontScaleContext>
       <Divider />
-      <Row style={styles.weighted}>
-        <Text variant="bodySmall" color="textSecondary">
-          {t('pipeline.weighted')}
-        </Text>
-        <Text variant="bodySmall" weight="700">
-          {formatSum('weightedValue')}
-        </Text>
-      </Row>
+      <PressableSurface onPress={() => onRecordsOpen('weighted', { figure: 'openDeals' })}>
+        <Row style={styles.weighted}>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('pipeline.weighted')}
+          </Text>
+          <Text variant="bodySmall" weight="700">
+            {formatSum('weightedValue')}
+          </Text>
+        </Row>
+      </PressableSurface>
     </ReportCard>
   );
 };
@@ -95,5 +97,5 @@ const styles = StyleSheet.create({
   stage: { width: 66 },
   fittedStage: { flex: 1 },
   bar: { marginVertical: SPACING.xs },
-  weighted: { flexWrap: 'wrap', justifyContent: 'space-between', paddingTop: SPACING.xs },
+  weighted: { flexWrap: 'wrap', justifyContent: 'space-between', minHeight: MIN_TOUCH_TARGET },
 });

@@ -81,7 +81,7 @@ export const ReportSections: React.FC<ReportSectionProps> = props => {
       </ReportCard>
       <PipelineCard {...props} />
       <AssistantActivityCard {...props} />
-      <BusiestHoursCard hours={report.busiestHours} />
+      <BusiestHoursCard {...props} />
       <FigureTile
         figure="noShows"
         value={formatRate(report.noShowRate)}

@@ -7,15 +7,13 @@ import { useSetWorkingHoursMutation } from '@core/api';
 import type { WorkingHours } from '@core/api';
 import { useMembers } from '@core/session/sessionHooks';
 import {
-  Button,
   Card,
+  FormBody,
+  FormSwitchItem,
   ListGroup,
   ListItem,
   MemberAvatar,
-  ScreenFooter,
-  ScreenScrollView,
   SectionHeader,
-  Switch,
   Text,
 } from '@shared/components';
 import { useDiscardGuard, useFormSubmit } from '@shared/hooks';
@@ -34,86 +32,89 @@ export const WorkingHoursForm: React.FC<WorkingHoursFormProps> = ({ hours, userI
   const [setWorkingHours] = useSetWorkingHoursMutation();
   const findOwnIntervals = (memberId: string | undefined) =>
     hours.members.find(member => member.userId === memberId)?.intervals;
+  const describeHours = (memberId: string) => {
+    const intervals = findOwnIntervals(memberId);
+    if (!intervals) {
+      return t('hours.inherited');
+    }
+    return intervals.length > 0 ? t('hours.own') : t('hours.unbookable');
+  };
+  const ownIntervals = findOwnIntervals(userId);
+  const hasOwnShifts = ownIntervals !== undefined && ownIntervals.length > 0;
   const form = useForm({
     defaultValues: {
-      intervals: findOwnIntervals(userId) ?? hours.intervals,
-      isInherited: userId !== undefined && !findOwnIntervals(userId),
+      intervals: hasOwnShifts ? ownIntervals : hours.intervals,
+      isBookable: ownIntervals?.length !== 0,
+      isInherited: userId !== undefined && !hasOwnShifts,
     },
   });
+  const values = form.watch();
   useDiscardGuard(form.formState);
 
-  const handleSave = useFormSubmit(form, async ({ intervals, isInherited }) => {
+  const handleSave = useFormSubmit(form, async ({ intervals, isBookable, isInherited }) => {
+    const bookableIntervals = isInherited ? null : intervals;
     await setWorkingHours({
-      setWorkingHoursRequest: { userId, intervals: isInherited ? null : intervals },
+      setWorkingHoursRequest: { userId, intervals: isBookable ? bookableIntervals : [] },
     }).unwrap();
     navigation.goBack();
   });
 
   return (
-    <>
-      <ScreenScrollView>
-        <Text variant="bodySmall" color="textSecondary">
-          {t('hours.introduction')}
-        </Text>
-        {userId ? (
-          <Card>
-            <Controller
+    <FormBody
+      submitLabel={t('common:save')}
+      isSubmitting={form.formState.isSubmitting}
+      onSubmit={handleSave}>
+      <Text variant="bodySmall" color="textSecondary">
+        {t('hours.introduction')}
+      </Text>
+      {userId ? (
+        <Card>
+          <FormSwitchItem
+            control={form.control}
+            name="isBookable"
+            title={t('hours.bookable')}
+            subtitle={t('hours.bookableHint')}
+          />
+          {values.isBookable && (
+            <FormSwitchItem
               control={form.control}
               name="isInherited"
-              render={({ field }) => (
-                <ListItem
-                  title={t('hours.inherited')}
-                  trailing={
-                    <Switch
-                      label={t('hours.inherited')}
-                      value={field.value}
-                      onValueChange={field.onChange}
-                    />
-                  }
-                />
-              )}
+              title={t('hours.inherited')}
             />
-          </Card>
-        ) : null}
-        {!form.watch('isInherited') && (
-          <Controller
-            control={form.control}
-            name="intervals"
-            render={({ field, fieldState }) => (
-              <WeeklyHoursField
-                value={field.value}
-                errorMessage={fieldState.error?.message}
-                onChange={field.onChange}
-              />
-            )}
-          />
-        )}
-        {!userId && (
-          <>
-            <SectionHeader title={t('hours.team')} />
-            <ListGroup>
-              {members.map(member => (
-                <ListItem
-                  key={member.id}
-                  title={member.name}
-                  subtitle={findOwnIntervals(member.id) ? t('hours.own') : t('hours.inherited')}
-                  leading={<MemberAvatar member={member} size={32} />}
-                  onPress={() =>
-                    navigation.dispatch(StackActions.push('WorkingHours', { userId: member.id }))
-                  }
-                />
-              ))}
-            </ListGroup>
-          </>
-        )}
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('common:save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={handleSave}
+          )}
+        </Card>
+      ) : null}
+      {values.isBookable && !values.isInherited && (
+        <Controller
+          control={form.control}
+          name="intervals"
+          render={({ field, fieldState }) => (
+            <WeeklyHoursField
+              value={field.value}
+              errorMessage={fieldState.error?.message}
+              onChange={field.onChange}
+            />
+          )}
         />
-      </ScreenFooter>
-    </>
+      )}
+      {!userId && (
+        <>
+          <SectionHeader title={t('hours.team')} />
+          <ListGroup>
+            {members.map(member => (
+              <ListItem
+                key={member.id}
+                title={member.name}
+                subtitle={describeHours(member.id)}
+                leading={<MemberAvatar member={member} size={32} />}
+                onPress={() =>
+                  navigation.dispatch(StackActions.push('WorkingHours', { userId: member.id }))
+                }
+              />
+            ))}
+          </ListGroup>
+        </>
+      )}
+    </FormBody>
   );
 };

@@ -1,7 +1,7 @@
 import React from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AssistantSettingsItem } from '@features/assistant';
+import { AssistantSettingsItem, SetupChecklist } from '@features/assistant';
 import { CatalogSettingsItem } from '@features/catalog';
 import { ChannelsSettingsItem } from '@features/channels';
 import { QuickRepliesSettingsItem } from '@features/quickReplies';
@@ -33,6 +33,7 @@ export const SettingsScreen: React.FC = () => {
       <ScreenScrollView onScroll={handleScroll}>
         {isOffline && <OfflineBanner />}
         <WorkspaceCard />
+        {isOwner && <SetupChecklist isReminder />}
         <SectionHeader title={t('frontDesk')} />
         <ListGroup>
           {isOwner && <ChannelsSettingsItem />}

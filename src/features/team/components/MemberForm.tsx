@@ -17,7 +17,7 @@ interface MemberFormProps {
 }
 
 export const MemberForm: React.FC<MemberFormProps> = ({ member }) => {
-  const { t } = useTranslation(['team', 'common']);
+  const { t } = useTranslation(['team', 'schedule', 'common']);
   const navigation = useNavigation();
   const { confirmTransfer } = useTransferOwnership();
   const [updateMember] = useUpdateMemberMutation();
@@ -52,6 +52,14 @@ export const MemberForm: React.FC<MemberFormProps> = ({ member }) => {
         noDepartmentHint={t('member.noDepartmentHint')}
         onChange={field.onChange}
       />
+      <ListGroup>
+        <ListItem
+          title={t('schedule:hours.title')}
+          subtitle={t('schedule:hours.memberHint')}
+          leading={<IconTile icon="clock-outline" tone="primary" />}
+          onPress={() => navigation.navigate('WorkingHours', { userId: member.id })}
+        />
+      </ListGroup>
       {member.role !== 'owner' && (
         <ListGroup>
           <ListItem
