@@ -1,7 +1,7 @@
 use actix_web::web::{Data, Json};
 use actix_web::{HttpResponse, get};
 
-use super::export::{CSV_HEADER, build_csv_rows};
+use super::export::{ExportQuery, build_csv_header, build_csv_rows};
 use super::model::Report;
 use super::records::{RecordFilter, RecordQuery, ReportRecord};
 use super::scope::{ReportQuery, ReportScope, begin_report_transaction};
@@ -50,16 +50,20 @@ pub async fn list_report_records(
 }
 
 /// Returns the figures of `GET /reports` as a CSV file.
-#[utoipa::path(tag = "files", params(ReportQuery), responses((status = OK, content_type = "text/csv")))]
+#[utoipa::path(tag = "files", params(ReportQuery, ExportQuery),
+    responses((status = OK, content_type = "text/csv")))]
 #[get("/exports/report.csv")]
 pub async fn export_report(
     state: Data<AppState>,
     member: Member,
     ValidQuery(query): ValidQuery<ReportQuery>,
+    ValidQuery(export_query): ValidQuery<ExportQuery>,
 ) -> ApiResult<HttpResponse> {
     let scope = ReportScope::resolve(&state.pool, &member, &query).await?;
-    let rows =
-        build_csv_rows(&build_report(&state.pool, &scope).await?, &member.workspace.currency)?;
+    let report = build_report(&state.pool, &scope).await?;
+    let language = export_query.language.as_ref().unwrap_or(&member.workspace.default_lang);
+    let header = build_csv_header(language);
+    let rows = build_csv_rows(&report, &member.workspace.currency, language)?;
     let file_name = format!("report-{}-{}.csv", scope.from, scope.to);
-    Ok(build_csv_response(&file_name, CSV_HEADER, rows.into_iter())?)
+    Ok(build_csv_response(&file_name, header.each_ref().map(String::as_str), rows.into_iter())?)
 }

@@ -66,8 +66,8 @@ async fn weights_open_deals_by_stage_probability() {
     );
 }
 
-#[tokio::test]
-async fn separates_ai_revenue_from_team_revenue() {
+/// Wins a deal of 30 for the AI and one of 80 for the owner, and returns the first.
+async fn start_with_won_deals() -> (Studio, Value) {
     let studio = start_studio().await;
     studio.receive_text("How much is a haircut?").await;
     let ai_deal = studio.owner.list_items("/deals").await.remove(0);
@@ -77,6 +77,12 @@ async fn separates_ai_revenue_from_team_revenue() {
         .await
         .expect_success();
     win_deal(&studio.owner, "80").await;
+    (studio, ai_deal)
+}
+
+#[tokio::test]
+async fn separates_ai_revenue_from_team_revenue() {
+    let (studio, _) = start_with_won_deals().await;
 
     let report = get_report(&studio.owner, MARCH).await;
 
@@ -85,7 +91,14 @@ async fn separates_ai_revenue_from_team_revenue() {
     assert_eq!(report["revenueSeries"][3]["aiRevenue"], "30.00");
     assert_eq!(report["members"][0]["revenue"], "80.00");
     assert_eq!(report["departments"][0]["revenue"], "80.00");
+}
+
+#[tokio::test]
+async fn lists_only_ai_deals_as_records_of_ai_revenue() {
+    let (studio, ai_deal) = start_with_won_deals().await;
+
     let records = list_records(&studio.owner, "wonDeals&isAi=true").await;
+
     assert_eq!(get_column(&records.into(), "dealId"), json!([ai_deal["id"]]));
 }
 
@@ -150,5 +163,23 @@ async fn exports_figures_as_csv_with_escaped_formulas() {
         r#""People","'=Aylin","Deals won",0"#,
     ] {
         assert!(lines.contains(&expected_line), "{expected_line} is not in {lines:?}");
+    }
+}
+
+#[tokio::test]
+async fn exports_labels_in_requested_language() {
+    let studio = start_studio().await;
+    studio.receive_text("How much is a tattoo?").await;
+
+    for (language, expected_line) in [
+        ("en", r#""Handovers","Not in the catalog","Handovers",1"#),
+        ("es", r#""Horas de más actividad","Lunes 08:00","Mensajes",1"#),
+        ("pt", r#""Totais","Este período","Conversas",1"#),
+        ("tr", r#""Bölüm","Öğe","Gösterge","Değer""#),
+    ] {
+        let path = format!("/exports/report.csv?{MARCH}&language={language}");
+        let csv = studio.owner.get(&path).await.expect_success();
+
+        assert!(csv.as_str().unwrap().contains(expected_line), "{expected_line} is not in {csv}");
     }
 }

@@ -44,7 +44,7 @@ function hasActivity(report: Report): boolean {
 }
 
 export const ReportDashboard: React.FC = () => {
-  const { t } = useTranslation('reports');
+  const { t, i18n } = useTranslation('reports');
   const navigation = useNavigation();
   const filters = useReportFilters();
   const scope = { ...filters.range, departmentId: filters.department?.id };
@@ -60,7 +60,10 @@ export const ReportDashboard: React.FC = () => {
   useEffect(expandHeader, [expandHeader, queryString]);
 
   const handleExport = () =>
-    shareFile(`/exports/report.csv?${queryString}`, `report-${scope.from}-${scope.to}.csv`);
+    shareFile(
+      `/exports/report.csv?${queryString}&language=${i18n.language}`,
+      `report-${scope.from}-${scope.to}.csv`,
+    );
 
   const handleRecordsOpen: ReportSectionProps['onRecordsOpen'] = (figure, filter, title) =>
     navigation.navigate('ReportRecords', {

@@ -1,0 +1,63 @@
+report-section = Section
+report-item = Item
+report-figure = Figure
+report-value = Value
+
+report-totals = Totals
+report-revenue-over-time = Revenue over time
+report-channel-mix = Channel mix
+report-ai = AI
+report-people = People
+report-departments = Departments
+report-lost-reasons = Lost reasons
+report-pipeline = Pipeline
+report-handoffs = Handovers
+report-busiest-hours = Busiest hours
+
+report-workspace = Workspace
+report-this-period = This period
+report-previous-period = Previous period
+report-ai-assistant = AI assistant
+
+report-currency = Currency
+report-from = From
+report-to = To
+report-revenue = Revenue
+report-ai-revenue = AI revenue
+report-deals = Deals
+report-deals-won = Deals won
+report-deals-lost = Deals lost
+report-weighted-value = Weighted value
+report-conversion-rate = Conversion rate
+report-median-first-response = Median first response (s)
+report-median-response = Median response (s)
+report-conversations = Conversations
+report-conversations-handled = Conversations handled
+report-handled-by-ai = Handled without a person
+report-ai-bookings = AI bookings
+report-appointments-attended = Appointments attended
+report-no-shows = No-shows
+report-no-show-rate = No-show rate
+report-messages = Messages
+
+report-monday = Monday
+report-tuesday = Tuesday
+report-wednesday = Wednesday
+report-thursday = Thursday
+report-friday = Friday
+report-saturday = Saturday
+report-sunday = Sunday
+
+report-handoff-unknown-item = Not in the catalog
+report-handoff-unanswered-question = No answer known
+report-handoff-unreadable-message = Unreadable message
+report-handoff-voice-note = Voice message
+report-handoff-booking-request = Booking request
+report-handoff-payment-request = Wants to pay
+report-handoff-payment-claim = Says they’ve paid
+report-handoff-person-requested = Asked for a person
+report-handoff-complaint = Complaint
+report-handoff-refund-or-discount = Refund or discount
+report-handoff-health = Health question
+report-handoff-misunderstood = Misunderstood
+report-handoff-keyword = Your keyword

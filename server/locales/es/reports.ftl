@@ -1,0 +1,63 @@
+report-section = Sección
+report-item = Elemento
+report-figure = Indicador
+report-value = Valor
+
+report-totals = Totales
+report-revenue-over-time = Evolución de los ingresos
+report-channel-mix = Chats por canal
+report-ai = IA
+report-people = Personas
+report-departments = Departamentos
+report-lost-reasons = Motivos de pérdida
+report-pipeline = Embudo
+report-handoffs = Pasados a una persona
+report-busiest-hours = Horas de más actividad
+
+report-workspace = Negocio
+report-this-period = Este periodo
+report-previous-period = Periodo anterior
+report-ai-assistant = Asistente de IA
+
+report-currency = Moneda
+report-from = Desde
+report-to = Hasta
+report-revenue = Ingresos
+report-ai-revenue = Ingresos de la IA
+report-deals = Oportunidades
+report-deals-won = Oportunidades ganadas
+report-deals-lost = Oportunidades perdidas
+report-weighted-value = Valor ponderado
+report-conversion-rate = Tasa de conversión
+report-median-first-response = Mediana de primera respuesta (s)
+report-median-response = Mediana de respuesta (s)
+report-conversations = Conversaciones
+report-conversations-handled = Conversaciones atendidas
+report-handled-by-ai = Atendidas sin una persona
+report-ai-bookings = Citas reservadas por la IA
+report-appointments-attended = Citas realizadas
+report-no-shows = Ausencias
+report-no-show-rate = Tasa de ausencias
+report-messages = Mensajes
+
+report-monday = Lunes
+report-tuesday = Martes
+report-wednesday = Miércoles
+report-thursday = Jueves
+report-friday = Viernes
+report-saturday = Sábado
+report-sunday = Domingo
+
+report-handoff-unknown-item = No está en el catálogo
+report-handoff-unanswered-question = Sin respuesta conocida
+report-handoff-unreadable-message = Mensaje ilegible
+report-handoff-voice-note = Mensaje de voz
+report-handoff-booking-request = Solicitud de cita
+report-handoff-payment-request = Quiere pagar
+report-handoff-payment-claim = Dice que pagó
+report-handoff-person-requested = Pidió una persona
+report-handoff-complaint = Queja
+report-handoff-refund-or-discount = Reembolso o descuento
+report-handoff-health = Consulta de salud
+report-handoff-misunderstood = No entendido
+report-handoff-keyword = Tu palabra clave

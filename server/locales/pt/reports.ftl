@@ -1,0 +1,63 @@
+report-section = Seção
+report-item = Item
+report-figure = Indicador
+report-value = Valor
+
+report-totals = Totais
+report-revenue-over-time = Receita ao longo do tempo
+report-channel-mix = Conversas por canal
+report-ai = IA
+report-people = Pessoas
+report-departments = Setores
+report-lost-reasons = Motivos de perda
+report-pipeline = Funil
+report-handoffs = Passadas para uma pessoa
+report-busiest-hours = Horários de pico
+
+report-workspace = Empresa
+report-this-period = Este período
+report-previous-period = Período anterior
+report-ai-assistant = Assistente de IA
+
+report-currency = Moeda
+report-from = De
+report-to = Até
+report-revenue = Receita
+report-ai-revenue = Receita da IA
+report-deals = Negócios
+report-deals-won = Negócios ganhos
+report-deals-lost = Negócios perdidos
+report-weighted-value = Valor ponderado
+report-conversion-rate = Taxa de conversão
+report-median-first-response = Mediana da primeira resposta (s)
+report-median-response = Mediana de resposta (s)
+report-conversations = Conversas
+report-conversations-handled = Conversas atendidas
+report-handled-by-ai = Atendidas sem uma pessoa
+report-ai-bookings = Horários agendados pela IA
+report-appointments-attended = Comparecimentos
+report-no-shows = Faltas
+report-no-show-rate = Taxa de faltas
+report-messages = Mensagens
+
+report-monday = Segunda-feira
+report-tuesday = Terça-feira
+report-wednesday = Quarta-feira
+report-thursday = Quinta-feira
+report-friday = Sexta-feira
+report-saturday = Sábado
+report-sunday = Domingo
+
+report-handoff-unknown-item = Fora do catálogo
+report-handoff-unanswered-question = Sem resposta conhecida
+report-handoff-unreadable-message = Mensagem ilegível
+report-handoff-voice-note = Mensagem de áudio
+report-handoff-booking-request = Pedido de horário
+report-handoff-payment-request = Quer pagar
+report-handoff-payment-claim = Diz que pagou
+report-handoff-person-requested = Pediu uma pessoa
+report-handoff-complaint = Reclamação
+report-handoff-refund-or-discount = Reembolso ou desconto
+report-handoff-health = Dúvida de saúde
+report-handoff-misunderstood = Não entendido
+report-handoff-keyword = Sua palavra-chave

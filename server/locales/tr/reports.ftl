@@ -1,0 +1,63 @@
+report-section = Bölüm
+report-item = Öğe
+report-figure = Gösterge
+report-value = Değer
+
+report-totals = Toplamlar
+report-revenue-over-time = Zaman içinde gelir
+report-channel-mix = Kanal dağılımı
+report-ai = YZ
+report-people = Kişiler
+report-departments = Birimler
+report-lost-reasons = Kayıp nedenleri
+report-pipeline = Satış hunisi
+report-handoffs = Ekibe aktarılan
+report-busiest-hours = En yoğun saatler
+
+report-workspace = İşletme
+report-this-period = Bu dönem
+report-previous-period = Önceki dönem
+report-ai-assistant = YZ asistanı
+
+report-currency = Para birimi
+report-from = İlk gün
+report-to = Son gün
+report-revenue = Gelir
+report-ai-revenue = YZ geliri
+report-deals = Fırsatlar
+report-deals-won = Kazanılan fırsatlar
+report-deals-lost = Kaybedilen fırsatlar
+report-weighted-value = Ağırlıklı değer
+report-conversion-rate = Dönüşüm oranı
+report-median-first-response = Ortanca ilk yanıt (sn)
+report-median-response = Ortanca yanıt (sn)
+report-conversations = Sohbetler
+report-conversations-handled = Yanıtlanan sohbetler
+report-handled-by-ai = Ekip olmadan yanıtlanan
+report-ai-bookings = YZ’nin verdiği randevular
+report-appointments-attended = Gerçekleşen randevular
+report-no-shows = Gelmeyenler
+report-no-show-rate = Gelmeme oranı
+report-messages = Mesajlar
+
+report-monday = Pazartesi
+report-tuesday = Salı
+report-wednesday = Çarşamba
+report-thursday = Perşembe
+report-friday = Cuma
+report-saturday = Cumartesi
+report-sunday = Pazar
+
+report-handoff-unknown-item = Katalogda yok
+report-handoff-unanswered-question = Yanıt bilinmiyor
+report-handoff-unreadable-message = Okunamayan mesaj
+report-handoff-voice-note = Sesli mesaj
+report-handoff-booking-request = Randevu isteği
+report-handoff-payment-request = Ödemek istiyor
+report-handoff-payment-claim = Ödediğini söylüyor
+report-handoff-person-requested = Yetkili istedi
+report-handoff-complaint = Şikâyet
+report-handoff-refund-or-discount = İade veya indirim
+report-handoff-health = Sağlık sorusu
+report-handoff-misunderstood = Anlaşılmadı
+report-handoff-keyword = Anahtar kelimeniz
