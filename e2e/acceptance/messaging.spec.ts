@@ -192,3 +192,33 @@ test('a conversation with an imported customer starts with a template', async ({
     }),
   ).toBeVisible();
 });
+
+test('a long press copies a message’s text', async ({ page, context, customer }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openConversation(page, customer.name);
+
+  await getBubble(page, 'Hello there').click({ delay: 900 });
+  await getButton(page, 'Copy text').click();
+
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe('Hello there');
+});
+
+test('a swipe assigns a conversation', async ({ page, customer }) => {
+  await swipeRow(page, customer.name, -170);
+  await getButton(page, 'Assign').click();
+  await getButton(page, /Lena/).click();
+
+  await expect(getButton(page, /Sofia Marin/).getByRole('img', { name: /Lena/ })).toBeVisible();
+});
+
+test('a swipe marks a read conversation as unread', async ({ page, owner, customer }) => {
+  const getCounts = () => owner.api.get('/conversations/counts');
+  await openConversation(page, customer.name);
+  await expect.poll(getCounts).toMatchObject({ unread: 0 });
+  await getButton(page, 'Back').click();
+
+  await swipeRow(page, customer.name, 170);
+  await getButton(page, 'Mark unread').click();
+
+  await expect.poll(getCounts).toMatchObject({ unread: 1 });
+});

@@ -1,5 +1,3 @@
-import type { Page } from '@playwright/test';
-
 import { getSampleMediaPath } from '../../dev/seed/sampleMedia';
 import {
   getBubble,
@@ -13,9 +11,6 @@ import { expect, test } from '../support/fixtures';
 import { addSticker, addToConversation, createCustomerOn, disableAi } from '../support/messaging';
 
 const LOCATION = { name: 'Front door', address: 'Lindenhof 12', mapLink: '48.2, 16.35' };
-
-const getDialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').last().getByRole('button', { name, exact: true });
 
 test.beforeEach(async ({ page, owner, customer }) => {
   await disableAi(owner);
@@ -83,7 +78,7 @@ test('a deleted location leaves the list', async ({ page, owner, customer }) => 
   await getButton(page, 'Edit Front door').click();
   await getButton(page, 'Delete').click();
   await getVisibleText(page, 'Delete this location?').waitFor();
-  await getDialogButton(page, 'Delete').click();
+  await getButton(page, 'Delete').last().click();
 
   await expect(getVisibleText(page, 'No locations yet')).toBeVisible();
 });
@@ -93,7 +88,7 @@ test('a customer’s details arrive as a contact card', async ({ page, owner, cu
   await openConversation(page, customer.name);
   await addToConversation(page, 'Contact');
 
-  await getDialogButton(page, 'Customer').click();
+  await getButton(page, 'Customer').click();
   await getButton(page, /Mia Falk/).click();
   await getButton(page, 'Send contact').click();
 
@@ -156,7 +151,7 @@ test('a deleted sticker leaves the list', async ({ page, customer }) => {
 
   await getButton(page, 'Delete stickers').click();
   await getButton(page, 'Delete sticker 1').click();
-  await getDialogButton(page, 'Delete').click();
+  await getButton(page, 'Delete').last().click();
 
   await expect(getVisibleText(page, 'No stickers yet')).toBeVisible();
 });

@@ -49,6 +49,7 @@ export async function addSticker(page: Page, picturePath: string) {
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add a sticker').click();
   await (await fileChooser).setFiles(picturePath);
+  await getButton(page, 'Send sticker 1').waitFor();
 }
 
 export async function swipeRow(page: Page, customerName: string, distance: number) {

@@ -157,7 +157,7 @@ export async function executeMessengerRequest(
   { recipient, tag, payload, message: content }: MessengerBody,
 ): Promise<object> {
   if (payload) {
-    meta.getMessage(payload.message_id).reaction = payload.reaction;
+    meta.getMessage(payload.message_id).reaction = parseReaction(accountId, payload.reaction);
   }
   if (!content) {
     return { recipient_id: recipient.id };

@@ -1,6 +1,7 @@
 import React from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useMembers } from '@core/session/sessionHooks';
 import { CustomerPickerSheet } from '@features/customers';
@@ -58,7 +59,7 @@ export const ContactSheet: React.FC<SendSheetProps> = ({ platform, onSend, ...sh
         }
         isDirty={form.formState.isDirty}
         footer={<Button label={t('contact.send')} onPress={() => handleSend()} />}>
-        <Row>
+        <Row style={styles.sources}>
           <Chip
             hasMenu
             label={t('contact.customer')}
@@ -120,3 +121,5 @@ export const ContactSheet: React.FC<SendSheetProps> = ({ platform, onSend, ...sh
     </>
   );
 };
+
+const styles = StyleSheet.create({ sources: { flexWrap: 'wrap' } });

@@ -39,7 +39,7 @@ export const LocationSheet: React.FC<SendSheetProps> = ({ platform, onSend, ...s
         title={t('locations.title')}
         subtitle={
           platform === 'whatsapp'
-            ? undefined
+            ? t('locations.tapToSend')
             : t('locations.sentAsText', { platform: PLATFORMS[platform].name })
         }>
         <View style={styles.list}>

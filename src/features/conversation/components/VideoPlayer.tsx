@@ -1,5 +1,6 @@
 import { useVideoPlayer, VideoView } from 'expo-video';
-import React, { useEffect } from 'react';
+import type { VideoPlayerStatus } from 'expo-video';
+import React, { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { MediaSource } from '@core/services/types';
@@ -11,12 +12,19 @@ interface VideoPlayerProps {
 }
 
 export const VideoPlayer: React.FC<VideoPlayerProps> = ({ source, label, onError }) => {
-  const player = useVideoPlayer(source, createdPlayer => createdPlayer.play());
+  const player = useVideoPlayer(source);
+  const hasStarted = useRef(false);
   useEffect(() => {
-    const subscription = player.addListener(
-      'statusChange',
-      ({ status }) => status === 'error' && onError(),
-    );
+    const handleStatus = ({ status }: { status: VideoPlayerStatus }) => {
+      if (status === 'error') {
+        onError();
+      } else if (status === 'readyToPlay' && !hasStarted.current) {
+        hasStarted.current = true;
+        player.play();
+      }
+    };
+    handleStatus(player);
+    const subscription = player.addListener('statusChange', handleStatus);
     return () => subscription.remove();
   }, [onError, player]);
   return (
