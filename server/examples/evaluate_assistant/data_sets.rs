@@ -63,10 +63,10 @@ pub fn score_data_sets(
         let preference = run_case(knowledge, &case, None)?.0.preference;
         let actual = DateAndTime { date: preference.date, time: preference.time };
         let expected = DateAndTime::deserialize(&case.expected)?;
-        let is_wrong = (actual.date.is_some() && actual.date != expected.date)
+        let is_incorrect = (actual.date.is_some() && actual.date != expected.date)
             || (actual.time.is_some() && actual.time != expected.time);
         record_result("Date and time exact", &case, actual == expected, &actual);
-        record_result("Date and time not wrong", &case, !is_wrong, &actual);
+        record_result("Date and time not wrong", &case, !is_incorrect, &actual);
     }
     for case in read_cases(data_directory, "booking_turns")?.iter().filter(|case| case.standalone) {
         let starts = run_case(knowledge, case, None)?.1.offered_starts;

@@ -116,7 +116,7 @@ pub async fn load_business_facts(
     let mut periods = preferences.map(|preference| {
         build_day_range(
             &facts.calendar.time_zone,
-            preference.first_date(facts.today()),
+            preference.find_first_date(facts.today()),
             SEARCH_DAY_COUNT,
         )
     });

@@ -1,11 +1,9 @@
 //! Writes, finds and deletes the files of a conversation.
 
-use std::io::Cursor;
 use std::pin::pin;
 
 use actix_web::web::{Bytes, Data};
 use futures_util::{Stream, StreamExt};
-use image::ImageFormat;
 use jiff::SignedDuration;
 use object_store::ObjectStoreExt;
 use object_store::buffered::BufWriter;
@@ -15,16 +13,15 @@ use sqlx::types::Json;
 use tokio::io::AsyncWriteExt;
 use uuid::Uuid;
 
-use super::audio::decode_voice_note;
 use super::limits::BYTES_PER_MEGABYTE;
 use super::model::{Attachment, AttachmentKind, StoredFile};
+use super::preview::build_preview;
 use crate::state::AppState;
 use crate::storage::build_object_path;
 use crate::transaction::Transaction;
-use crate::uploads::{DeleteStoredFiles, decode_image};
+use crate::uploads::DeleteStoredFiles;
 use crate::workspaces::model::WorkspaceId;
 
-const THUMBNAIL_SIZE_PIXELS: u32 = 720;
 const MAX_PREVIEWED_BYTES: u64 = 25 * BYTES_PER_MEGABYTE;
 /// Long enough for a phone that went offline after the upload to send its message.
 const UNUSED_FILE_RETENTION: SignedDuration = SignedDuration::from_hours(8 * 24);
@@ -149,29 +146,6 @@ async fn record_file(
     .execute(&state.pool)
     .await?;
     Ok(attachment)
-}
-
-/// Returns `file` with its measurements, and the bytes of its preview.
-fn build_preview(
-    kind: AttachmentKind,
-    file: StoredFile,
-    bytes: &[u8],
-) -> anyhow::Result<(StoredFile, Vec<u8>)> {
-    if kind == AttachmentKind::Audio {
-        let audio = decode_voice_note(bytes)?;
-        return Ok((
-            StoredFile { duration_ms: Some(audio.duration_ms), waveform: audio.waveform, ..file },
-            audio.wav,
-        ));
-    }
-    let image = decode_image(bytes)?;
-    let size_pixels = THUMBNAIL_SIZE_PIXELS.min(image.width().max(image.height()));
-    let mut jpeg = Cursor::new(Vec::new());
-    image.thumbnail(size_pixels, size_pixels).to_rgb8().write_to(&mut jpeg, ImageFormat::Jpeg)?;
-    Ok((
-        StoredFile { width: Some(image.width()), height: Some(image.height()), ..file },
-        jpeg.into_inner(),
-    ))
 }
 
 /// Marks the file as used by a message, and returns it if it belongs to the conversation.

@@ -6,6 +6,7 @@ pub mod download_job;
 pub mod files;
 mod limits;
 pub mod model;
+mod preview;
 mod routes;
 mod serving;
 pub mod signed_url;

@@ -93,16 +93,19 @@ impl Calendar {
 
         if start <= self.now {
             Err(SlotConflict::Past)
-        } else if bookings.clone().any(|booking| do_overlap(&booking.period, &period)) {
+        } else if bookings.clone().any(|booking| has_overlap(&booking.period, &period)) {
             Err(SlotConflict::Overlap)
-        } else if member.time_off.iter().any(|time_off| do_overlap(time_off, &period)) {
+        } else if member.time_off.iter().any(|time_off| has_overlap(time_off, &period)) {
             Err(SlotConflict::TimeOff)
         } else if !self.is_within_working_hours(member, &period) {
             Err(SlotConflict::OutsideWorkingHours)
         } else if !performer_ids.is_empty() && !performer_ids.contains(&member.user_id) {
             Err(SlotConflict::NotPerformer)
         } else if bookings.any(|booking| {
-            do_overlap(&self.add_buffer(&booking.period, booking.catalog_item_id), &buffered_period)
+            has_overlap(
+                &self.add_buffer(&booking.period, booking.catalog_item_id),
+                &buffered_period,
+            )
         }) {
             Err(SlotConflict::Buffer)
         } else {
@@ -210,6 +213,6 @@ impl Calendar {
 }
 
 /// Periods are half-open, so 10:30 may follow 10:00–10:30.
-fn do_overlap(left: &Range<Timestamp>, right: &Range<Timestamp>) -> bool {
+fn has_overlap(left: &Range<Timestamp>, right: &Range<Timestamp>) -> bool {
     left.start < right.end && right.start < left.end
 }

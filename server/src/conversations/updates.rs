@@ -157,9 +157,12 @@ async fn check_assignment(
     assignee_id: Option<Uuid>,
     department_id: Uuid,
 ) -> ApiResult<()> {
-    let is_own = conversation.assignee_id == Some(member.user_id);
+    let is_assignee = conversation.assignee_id == Some(member.user_id);
     let is_claim = conversation.assignee_id.is_none() && assignee_id == Some(member.user_id);
-    require_access(member.role != Role::Agent || is_own || is_claim, "the manager or owner role")?;
+    require_access(
+        member.role != Role::Agent || is_assignee || is_claim,
+        "the manager or owner role",
+    )?;
 
     if let Some(assignee_id) = assignee_id
         && !can_member_view_department(transaction, assignee_id, department_id).await?

@@ -139,8 +139,13 @@ async fn erase_content(transaction: &mut Transaction<'_>, message: &Message) -> 
     )
     .fetch_all(&mut **transaction)
     .await?;
-    for quoting in quoting_messages {
-        publish_message_update(transaction, quoting.workspace_id.into(), quoting.id).await?;
+    for quoting_message in quoting_messages {
+        publish_message_update(
+            transaction,
+            quoting_message.workspace_id.into(),
+            quoting_message.id,
+        )
+        .await?;
     }
     let file_ids: Vec<_> = message
         .attachments

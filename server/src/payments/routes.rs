@@ -3,7 +3,7 @@ use actix_web::{HttpResponse, get, patch, post};
 use uuid::Uuid;
 
 use super::links::{
-    NewPaymentLink, issue_payment_link, mark_link_paid, queue_payment_message, withdraw_link,
+    NewPaymentLink, issue_payment_link, mark_link_paid, queue_payment_message, revoke_link,
 };
 use super::methods::load_payment_methods;
 use super::model::{
@@ -108,7 +108,7 @@ pub async fn update_payment_link(
             mark_link_paid(&mut transaction, &member.workspace, *id, Some(member.user_id)).await?
         }
         PaymentLinkStatus::Expired => {
-            withdraw_link(&mut transaction, member.workspace_id, *id).await?
+            revoke_link(&mut transaction, member.workspace_id, *id).await?
         }
         PaymentLinkStatus::Created => {
             return Err(ApiError::invalid_field(

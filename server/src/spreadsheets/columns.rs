@@ -76,8 +76,8 @@ pub fn recognize_headers(headers: &[String], kind: ImportKind) -> Vec<ColumnMapp
 }
 
 /// Without a header, maps each field to the first column in which most values look like it.
-pub fn guess_mappings(rows: &[Row], column_count: usize, kind: ImportKind) -> Vec<ColumnMapping> {
-    let resembles_field = |column_index: usize, field: ImportField| {
+pub fn infer_mappings(rows: &[Row], column_count: usize, kind: ImportKind) -> Vec<ColumnMapping> {
+    let matches_field = |column_index: usize, field: ImportField| {
         let cells: Vec<_> = rows
             .iter()
             .filter_map(|row| row.cells.get(column_index))
@@ -86,7 +86,7 @@ pub fn guess_mappings(rows: &[Row], column_count: usize, kind: ImportKind) -> Ve
         2 * cells.iter().filter(|cell| classify_cell(cell, kind) == field).count() > cells.len()
     };
     let map_field = |&field: &ImportField| {
-        let column_index = (0..column_count).find(|index| resembles_field(*index, field))?;
+        let column_index = (0..column_count).find(|index| matches_field(*index, field))?;
         Some(ColumnMapping { column_index, field })
     };
     kind.list_fields().iter().filter_map(map_field).collect()

@@ -109,7 +109,7 @@ impl CustomerRow {
         }
     }
 
-    fn absorb_duplicate(&mut self, duplicate: Self) {
+    fn merge_duplicate(&mut self, duplicate: Self) {
         self.phone = self.phone.take().or(duplicate.phone);
         self.email = self.email.take().or(duplicate.email);
         self.language = self.language.take().or(duplicate.language);
@@ -178,7 +178,7 @@ pub async fn match_customer_rows(
             row.tags = merge_tags(stored_tags, &row.tags);
         }
         if let Some(earlier_row) = rows_by_id.get_mut(&row.id) {
-            earlier_row.absorb_duplicate(row);
+            earlier_row.merge_duplicate(row);
         } else {
             rows_by_id.insert(row.id, row);
         }

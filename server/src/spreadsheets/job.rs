@@ -64,7 +64,7 @@ impl RunImport {
         match rows {
             ImportRows::Customers(rows) => {
                 for (batch_index, batch) in rows.chunks(BATCH_SIZE).enumerate() {
-                    self.report_progress(state, compute_storing_pct(batch_index, rows.len()))
+                    self.report_progress(state, compute_progress_pct(batch_index, rows.len()))
                         .await?;
                     store_customer_rows(&mut transaction, workspace.id, self.user_id, batch)
                         .await?;
@@ -73,7 +73,7 @@ impl RunImport {
             }
             ImportRows::Catalog(rows) => {
                 for (batch_index, batch) in rows.chunks(BATCH_SIZE).enumerate() {
-                    self.report_progress(state, compute_storing_pct(batch_index, rows.len()))
+                    self.report_progress(state, compute_progress_pct(batch_index, rows.len()))
                         .await?;
                     store_catalog_rows(&mut transaction, &workspace, batch).await?;
                 }
@@ -102,10 +102,10 @@ impl RunImport {
     ) -> ApiResult<ImportPlan> {
         let state = transaction.state;
         let (sender, parsed_pct) = watch::channel(0);
-        let mut planning =
+        let mut plan_future =
             pin!(plan_import(transaction, workspace, self.import_id, self.options.clone(), sender));
         loop {
-            if let Ok(result) = tokio::time::timeout(PROGRESS_INTERVAL, &mut planning).await {
+            if let Ok(result) = tokio::time::timeout(PROGRESS_INTERVAL, &mut plan_future).await {
                 return result;
             }
             let progress_pct = *parsed_pct.borrow() * PARSING_SHARE_PCT / 100;
@@ -126,7 +126,7 @@ impl RunImport {
     }
 }
 
-fn compute_storing_pct(batch_index: usize, row_count: usize) -> usize {
+fn compute_progress_pct(batch_index: usize, row_count: usize) -> usize {
     PARSING_SHARE_PCT + (100 - PARSING_SHARE_PCT) * batch_index * BATCH_SIZE / row_count
 }
 

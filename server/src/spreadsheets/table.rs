@@ -2,7 +2,7 @@
 
 use actix_web::http::StatusCode;
 
-use super::columns::{guess_mappings, recognize_headers};
+use super::columns::{infer_mappings, recognize_headers};
 use super::model::{ColumnMapping, ImportField, ImportKind, ImportOptions, RowError};
 use crate::error::{ApiError, ApiResult};
 
@@ -56,7 +56,7 @@ pub fn parse_table(text: &str, options: &ImportOptions) -> ApiResult<Table> {
     let mappings = options.mappings.clone().unwrap_or_else(|| match &header {
         Some(header) => recognize_headers(header, options.kind),
         None => {
-            guess_mappings(&rows[..rows.len().min(SAMPLE_ROW_COUNT)], column_count, options.kind)
+            infer_mappings(&rows[..rows.len().min(SAMPLE_ROW_COUNT)], column_count, options.kind)
         }
     });
     Ok(Table { header, rows, mappings, column_count })
@@ -91,8 +91,9 @@ fn clean_cell(cell: &str) -> String {
                 '\u{200B}' | '\u{200E}' | '\u{200F}' | '\u{202A}'..='\u{202E}' | '\u{FEFF}'
             )
     });
-    let escaped_text = cell.strip_prefix('\'').filter(|rest| rest.starts_with(FORMULA_PREFIXES));
-    let text_formula = cell.strip_prefix("=\"").and_then(|rest| rest.strip_suffix('"'));
+    let escaped_text =
+        cell.strip_prefix('\'').filter(|remainder| remainder.starts_with(FORMULA_PREFIXES));
+    let text_formula = cell.strip_prefix("=\"").and_then(|remainder| remainder.strip_suffix('"'));
     escaped_text.or(text_formula).unwrap_or(cell).to_owned()
 }
 

@@ -20,11 +20,14 @@ async fn answers_wrong_password_and_unknown_email_identically() {
         server.anonymous.post("/auth/login", json!({ "email": email, "password": "wrong" }))
     };
 
-    let known = sign_in("lena@example.com").await;
-    let unknown = sign_in("nobody@example.com").await;
+    let known_email_response = sign_in("lena@example.com").await;
+    let unknown_email_response = sign_in("nobody@example.com").await;
 
-    assert_eq!(known.status, StatusCode::UNAUTHORIZED);
-    assert_eq!((known.status, known.body), (unknown.status, unknown.body));
+    assert_eq!(known_email_response.status, StatusCode::UNAUTHORIZED);
+    assert_eq!(
+        (known_email_response.status, known_email_response.body),
+        (unknown_email_response.status, unknown_email_response.body)
+    );
 }
 
 #[tokio::test]

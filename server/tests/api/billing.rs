@@ -158,14 +158,22 @@ async fn keeps_plan_when_purchase_is_refused() {
 }
 
 #[tokio::test]
-async fn binds_purchase_to_workspace_until_its_deletion() {
+async fn refuses_purchase_in_use_by_other_workspace() {
     let fixture = Fixture::start_subscribed().await;
     let other_owner = fixture.studio.server.create_owner_without_plan("other@example.com").await;
     let purchase = fixture.build_purchase("ACTIVE", 3, 30);
+
     assert_eq!(
-        fixture.submit_purchase(&other_owner, purchase.clone()).await.body["code"],
+        fixture.submit_purchase(&other_owner, purchase).await.body["code"],
         "purchase_in_use"
     );
+}
+
+#[tokio::test]
+async fn releases_purchase_on_workspace_deletion() {
+    let fixture = Fixture::start_subscribed().await;
+    let other_owner = fixture.studio.server.create_owner_without_plan("other@example.com").await;
+    let purchase = fixture.build_purchase("ACTIVE", 3, 30);
 
     fixture.studio.owner.delete("/workspace").await.expect_success();
 

@@ -43,13 +43,21 @@ impl Fixture {
 }
 
 #[tokio::test]
-async fn replaces_password_and_sessions_on_reset() {
+async fn replaces_password_on_reset() {
     let fixture = Fixture::start().await;
 
     fixture.reset_password(EMAIL, &fixture.request_reset_code().await).await.expect_success();
 
     assert_eq!(fixture.sign_in(NEW_PASSWORD).await.status, StatusCode::OK);
     assert_eq!(fixture.sign_in(PASSWORD).await.status, StatusCode::UNAUTHORIZED);
+}
+
+#[tokio::test]
+async fn revokes_sessions_on_reset() {
+    let fixture = Fixture::start().await;
+
+    fixture.reset_password(EMAIL, &fixture.request_reset_code().await).await.expect_success();
+
     assert_eq!(fixture.user.get("/me").await.status, StatusCode::UNAUTHORIZED);
 }
 

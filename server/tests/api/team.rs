@@ -192,7 +192,7 @@ async fn swaps_roles_on_ownership_transfer() {
 }
 
 #[tokio::test]
-async fn anonymizes_deleted_member_and_frees_address() {
+async fn releases_email_address_of_deleted_member() {
     let (studio, agent) = start_staffed_studio().await;
     let account = agent.get("/me").await.expect_success();
 
@@ -201,6 +201,14 @@ async fn anonymizes_deleted_member_and_frees_address() {
     let new_user =
         studio.server.register_user("Aylin", account["user"]["email"].as_str().unwrap()).await;
     assert_ne!(new_user.user_id, agent.user_id);
+}
+
+#[tokio::test]
+async fn anonymizes_deleted_member() {
+    let (studio, agent) = start_staffed_studio().await;
+
+    agent.delete("/me").await.expect_success();
+
     assert_eq!(studio.owner.list_items("/users").await[1]["name"], "Former member");
 }
 

@@ -47,12 +47,13 @@ impl ModelSession<'_> {
             .complete_json(&instructions, &json!({ "texts": sources }).to_string(), properties)
             .await?;
 
-        let keeps_facts = |(source, text): (&String, &String)| {
+        let preserves_facts = |(source, text): (&String, &String)| {
             !text.trim().is_empty() && list_facts(source) == list_facts(text)
         };
-        let is_faithful =
-            texts.len() == sources.len() && sources.iter().zip(&texts).all(keeps_facts);
-        is_faithful.then(|| texts.iter().map(|text| restore_values(text, &values)).collect())
+        let are_facts_preserved =
+            texts.len() == sources.len() && sources.iter().zip(&texts).all(preserves_facts);
+        are_facts_preserved
+            .then(|| texts.iter().map(|text| restore_values(text, &values)).collect())
     }
 }
 

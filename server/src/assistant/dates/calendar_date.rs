@@ -39,7 +39,8 @@ pub fn read_date(scanner: &mut Scanner, context: &DateContext) -> TimePreference
     let month_offset = scanner.take_last_value(Term::MonthOffset);
     let week_start =
         scanner.take_last_value(Term::WeekOffset).map(|offset| get_monday(today) + offset.weeks());
-    let has_this = scanner.positions().any(|position| scanner.has_marker(position, Marker::This));
+    let has_this_marker =
+        scanner.positions().any(|position| scanner.has_marker(position, Marker::This));
     let find_last_position = |constructor| {
         scanner.positions().rfind(|position| scanner.find_value(*position, constructor).is_some())
     };
@@ -55,11 +56,12 @@ pub fn read_date(scanner: &mut Scanner, context: &DateContext) -> TimePreference
         preference.date =
             Some(weekday.map_or(date, |weekday| find_next_weekday(get_monday(date), weekday)));
     } else if let Some(weekday) = weekday.filter(|_| is_weekday_last || relative_day.is_none()) {
-        let first_candidate = week_start.unwrap_or(if has_this || relative_day == Some(today) {
-            today
-        } else {
-            today + 1.day()
-        });
+        let first_candidate =
+            week_start.unwrap_or(if has_this_marker || relative_day == Some(today) {
+                today
+            } else {
+                today + 1.day()
+            });
         preference.date = Some(find_next_weekday(first_candidate, weekday));
         preference.is_weekday_only = week_start.is_none();
     } else if relative_day.is_some() {
@@ -113,7 +115,7 @@ fn take_interval(scanner: &mut Scanner, position: Position) -> Option<Span> {
     {
         return None;
     }
-    scanner.consume(
+    scanner.consume_positions(
         position - 1..=position + Position::from(scanner.has_marker(position + 1, Marker::Later)),
     );
     Some(match unit {
@@ -153,15 +155,15 @@ fn take_numeric_date(
     if !(1..=31).contains(&day) || !(1..=12).contains(&month) {
         return None;
     }
-    scanner.consume(position..=position);
+    scanner.consume_positions(position..=position);
     Some(DayOfMonth { day: day as i8, month: Some(month as i8), year })
 }
 
 /// Without another cue "12.10" is a time, but "12.03" is a date: nobody asks for 12:03.
 fn is_dotted_time(scanner: &Scanner, position: Position, hour: i16, minute: i16) -> bool {
-    let has_time_cue = scanner.has_marker(position - 1, Marker::TimePrefix)
+    let has_time_context = scanner.has_marker(position - 1, Marker::TimePrefix)
         || scanner.find_marker(position + 1, &CLOCK_MARKERS).is_some();
-    has_time_cue
+    has_time_context
         || (hour < 24 && minute % 5 == 0 && !scanner.has_marker(position - 1, Marker::DayPrefix))
 }
 
@@ -170,22 +172,26 @@ fn take_month_date(scanner: &mut Scanner, position: Position) -> Option<DayOfMon
     let month = scanner.find_value(position, Term::Month)?;
     let is_period =
         |position| scanner.get(position).is_some_and(|lexeme| lexeme.tokens[0].text == ".");
-    let locate_day = |neighbour: Position, step: Position| {
-        let after_linkers = scanner.skip_linkers(neighbour, step);
+    let find_day_position = |adjacent_position: Position, step: Position| {
+        let after_linkers = scanner.skip_linkers(adjacent_position, step);
         let has_suffix = scanner.has_ordinal_suffix(after_linkers) || is_period(after_linkers);
-        [neighbour, neighbour + step, after_linkers + step * Position::from(has_suffix)]
-            .into_iter()
-            .filter(|candidate| (candidate - after_linkers) * step <= Position::from(has_suffix))
-            .find_map(|candidate| Some((candidate, find_day_number(scanner, candidate)?)))
+        [
+            adjacent_position,
+            adjacent_position + step,
+            after_linkers + step * Position::from(has_suffix),
+        ]
+        .into_iter()
+        .filter(|candidate| (candidate - after_linkers) * step <= Position::from(has_suffix))
+        .find_map(|candidate| Some((candidate, find_day_number(scanner, candidate)?)))
     };
-    let day_before = locate_day(position - 1, -1);
-    let day_after = locate_day(position + 1, 1).filter(|(day_position, _)| {
+    let day_before = find_day_position(position - 1, -1);
+    let day_after = find_day_position(position + 1, 1).filter(|(day_position, _)| {
         scanner.find_marker(day_position + 1, &CLOCK_MARKERS).is_none()
     });
-    let is_before_a_time = day_before
+    let precedes_time = day_before
         .is_some_and(|(day_position, _)| scanner.has_marker(day_position - 1, Marker::TimePrefix));
     let (day_position, day) =
-        if is_before_a_time { day_after.or(day_before) } else { day_before.or(day_after) }?;
+        if precedes_time { day_after.or(day_before) } else { day_before.or(day_after) }?;
 
     let mut last_position =
         position.max(day_position + Position::from(scanner.has_ordinal_suffix(day_position + 1)));
@@ -195,7 +201,7 @@ fn take_month_date(scanner: &mut Scanner, position: Position) -> Option<DayOfMon
     if year.is_some() {
         last_position = year_position;
     }
-    scanner.consume(position.min(day_position)..=last_position);
+    scanner.consume_positions(position.min(day_position)..=last_position);
     Some(DayOfMonth { day, month: Some(month), year })
 }
 
@@ -232,7 +238,7 @@ fn take_bare_day(
     {
         return None;
     }
-    scanner.consume(position..=next_position - 1);
+    scanner.consume_positions(position..=next_position - 1);
     Some(DayOfMonth { day, month: None, year: None })
 }
 

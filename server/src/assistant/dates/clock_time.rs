@@ -50,7 +50,7 @@ pub fn read_time(
         let reading = parse_reading(scanner, position, lexicon);
         position += 1;
         if let Some(reading) = reading
-            && let Some(evidence) = weigh_reading(scanner, &reading, expects_time)
+            && let Some(evidence) = classify_evidence(scanner, &reading, expects_time)
         {
             position = reading.next_position;
             readings.extend(
@@ -74,7 +74,7 @@ pub fn read_time(
     let (clock_time, alternative_time) = resolve_reading(&reading, day_part);
     match find_bound(scanner, &reading, lexicon) {
         Some((position, bound)) => {
-            scanner.consume(position..=position);
+            scanner.consume_positions(position..=position);
             preference.window = Some(if bound == Marker::After {
                 (clock_time, END_OF_DAY)
             } else {
@@ -86,7 +86,7 @@ pub fn read_time(
             preference.alternative_time = alternative_time;
         }
     }
-    scanner.consume(reading.first_position..=reading.next_position - 1);
+    scanner.consume_positions(reading.first_position..=reading.next_position - 1);
 }
 
 /// `[10 past] [half] HOUR [o'clock] [pm] [and a half | 30] [pm]`
@@ -144,26 +144,26 @@ fn parse_hour(scanner: &Scanner, reading: &mut ClockReading, lexicon: &Lexicon) 
         Some(text) => {
             let text = text.split('-').next()?;
             reading.has_leading_zero = text.starts_with('0');
-            let is_cued = scanner.find_marker(position + 1, &MERIDIEMS).is_some()
+            let has_time_marker = scanner.find_marker(position + 1, &MERIDIEMS).is_some()
                 || scanner.has_marker(position - 1, Marker::TimePrefix);
             match text.split([':', '.']).collect::<Vec<_>>()[..] {
                 [hour, minute, ..] if minute.len() == 2 => {
                     (hour.parse().ok()?, Some(minute.parse().ok()?))
                 }
-                [digits] if is_cued && (3..=4).contains(&digits.len()) => {
+                [digits] if has_time_marker && (3..=4).contains(&digits.len()) => {
                     digits.parse::<i16>().ok().map(|value| (value / 100, Some(value % 100)))?
                 }
                 _ => (text.parse().ok()?, None),
             }
         }
         None => {
-            let has_time_cue = scanner
+            let has_time_context = scanner
                 .find_marker(position - 1, &[Marker::TimePrefix, Marker::WeakTimePrefix])
                 .is_some()
                 || scanner.find_value(position + 1, Term::AfterHour).is_some()
                 || scanner.find_marker(position + 1, &DAY_PARTS).is_some();
             let allows_ordinal =
-                reading.has_notation || (lexicon.grammar.has_ordinal_hours && has_time_cue);
+                reading.has_notation || (lexicon.grammar.has_ordinal_hours && has_time_context);
             let ordinal = scanner.find_value(position, Term::Ordinal).filter(|_| allows_ordinal);
             (scanner.find_value(position, Term::Number).or(ordinal)?.into(), None)
         }
@@ -207,7 +207,7 @@ fn parse_trailing_minutes(scanner: &Scanner, reading: &mut ClockReading) {
     }
 }
 
-fn weigh_reading(
+fn classify_evidence(
     scanner: &Scanner,
     reading: &ClockReading,
     expects_time: bool,
@@ -244,9 +244,9 @@ fn weigh_reading(
     } else if is_article || next_lexeme.is_some_and(|lexeme| lexeme.is_content()) {
         None
     } else {
-        let is_only_a_number =
+        let is_bare_number =
             scanner.get(reading.first_position).is_some_and(|lexeme| lexeme.terms.len() <= 1);
-        (is_only_a_number
+        (is_bare_number
             && (expects_time || scanner.has_marker(previous_position, Marker::WeakTimePrefix)))
         .then_some(Evidence::Context)
     }

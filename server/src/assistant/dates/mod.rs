@@ -33,7 +33,7 @@ impl TimePreference {
     }
 
     /// The day from which free slots are searched.
-    pub fn first_date(&self, today: Date) -> Date {
+    pub fn find_first_date(&self, today: Date) -> Date {
         self.date.or(self.earliest_date).unwrap_or(today).max(today)
     }
 

@@ -30,7 +30,7 @@ impl<'a> Scanner<'a> {
         self.lexemes.get(index).filter(|_| !self.consumed_flags[index])
     }
 
-    pub fn consume(&mut self, positions: RangeInclusive<Position>) {
+    pub fn consume_positions(&mut self, positions: RangeInclusive<Position>) {
         self.consumed_flags[*positions.start() as usize..=*positions.end() as usize].fill(true);
     }
 
@@ -101,7 +101,7 @@ impl<'a> Scanner<'a> {
         for position in positions {
             // "Tonight" also says which half of the day a time is in.
             if self.find_marker(position, &DAY_PARTS).is_none() {
-                self.consume(position..=position);
+                self.consume_positions(position..=position);
             }
         }
         value

@@ -34,11 +34,11 @@ pub fn read_answer(lexemes: &[Lexeme], state: &DialogueState) -> Option<Answer> 
 /// "It's my first time" is no choice, so the message must be short and have no unknown word.
 fn read_ordinal_choice(lexemes: &[Lexeme], option_count: usize) -> Option<Answer> {
     const MAX_LEXEME_COUNT: usize = 10;
-    let asks_something_else =
+    let has_unrelated_question =
         |lexeme: &Lexeme| lexeme.is_unknown() || lexeme.tokens[0].is_question_mark();
     if option_count < 2
         || lexemes.len() > MAX_LEXEME_COUNT
-        || lexemes.iter().any(asks_something_else)
+        || lexemes.iter().any(has_unrelated_question)
     {
         return None;
     }

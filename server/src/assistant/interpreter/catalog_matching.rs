@@ -58,19 +58,19 @@ pub fn match_catalog(
         mentions.push(mention);
     }
 
-    let unmatched: Vec<_> = words
+    let unmatched_words: Vec<_> = words
         .iter()
         .filter(|word| word.mention_index.is_none() && !word.word.is_optional())
         .collect();
     let find_class =
-        |class| unmatched.iter().copied().find(|word| word.word.class() == Some(class));
+        |class| unmatched_words.iter().copied().find(|word| word.word.class() == Some(class));
     let find_modified_mention = |modifier: &SentenceWord| {
         words
             .iter()
             .filter(|word| word.phrase_index == modifier.phrase_index)
             .find_map(|word| word.mention_index)
     };
-    for mention_index in unmatched.iter().filter_map(|word| find_modified_mention(word)) {
+    for mention_index in unmatched_words.iter().filter_map(|word| find_modified_mention(word)) {
         mentions[mention_index].is_uncertain = true;
     }
 
@@ -79,20 +79,24 @@ pub fn match_catalog(
         mentions.clear();
     }
     mentions.dedup();
-    let unknown_service = unmatched.iter().copied().find(|word| {
+    let unknown_service = unmatched_words.iter().copied().find(|word| {
         word.word.class() == Some(ConceptClass::Service) && find_modified_mention(word).is_none()
     });
     let describe_phrase = |word: &SentenceWord| format_phrase(sentence, &words, word.phrase_index);
     let has_topic = find_class(ConceptClass::Topic).is_some();
     CatalogMatch {
         mentions,
-        unmatched_word_count: unmatched.len(),
-        unrecognized_word_count: unmatched
+        unmatched_word_count: unmatched_words.len(),
+        unrecognized_word_count: unmatched_words
             .iter()
             .filter(|word| word.word.concept.is_none())
             .count(),
         unknown_service: other_business.or(unknown_service).map(describe_phrase),
-        unknown_subject: unmatched.first().copied().map(describe_phrase).filter(|_| !has_topic),
+        unknown_subject: unmatched_words
+            .first()
+            .copied()
+            .map(describe_phrase)
+            .filter(|_| !has_topic),
         is_other_subject: other_business.is_some() || has_topic,
         has_topic,
     }

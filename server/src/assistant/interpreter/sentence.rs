@@ -68,21 +68,25 @@ impl Sentence {
     }
 
     fn add_request(self, interpretation: &mut Interpretation) {
-        let intents: Vec<_> =
-            self.intents.iter().copied().filter(|intent| self.is_credible(*intent)).collect();
+        let intents: Vec<_> = self
+            .intents
+            .iter()
+            .copied()
+            .filter(|intent| self.is_intent_applicable(*intent))
+            .collect();
         let is_request = |intent: &Intent| {
             !matches!(intent, Greeting | Affirm | Negate | Hesitation | Thanks | Earlier | Later)
         };
         let has_request = self.has_item() || intents.iter().any(is_request);
         let has_unknown_word = self.catalog_match.unmatched_word_count > 0;
         // "Who will be there?" has only known words, and still is no request.
-        let has_no_meaning = intents.is_empty()
+        let is_uninterpreted = intents.is_empty()
             && self.word_count > 2
             && interpretation.preference.is_empty()
             && interpretation.member_id.is_none()
             && interpretation.answer.is_none();
         let is_open_question =
-            !has_request && self.is_question && (has_unknown_word || has_no_meaning);
+            !has_request && self.is_question && (has_unknown_word || is_uninterpreted);
 
         if let Some(subject) = self.find_unknown_item() {
             interpretation.unresolved = Some(Unresolved::Item(subject.clone()));
@@ -117,11 +121,11 @@ impl Sentence {
     fn has_item(&self) -> bool {
         let is_other_question = self.is_question && self.catalog_match.unrecognized_word_count > 0;
         let has_other_purpose = self.word_count > 2 && (is_other_question || (self.is_compliment));
-        let is_only_the_item = !has_other_purpose
+        let is_bare_item_name = !has_other_purpose
             && self.is_mostly_known()
             && self.catalog_match.unmatched_word_count <= 1;
         !self.catalog_match.mentions.is_empty()
-            && (self.asks_about_item() || self.asks_for_change() || is_only_the_item)
+            && (self.asks_about_item() || self.asks_for_change() || is_bare_item_name)
     }
 
     fn find_unknown_item(&self) -> Option<&String> {
@@ -137,7 +141,7 @@ impl Sentence {
     }
 
     /// "Book a flight" is no booking request, and "is delivery free?" asks for no free time.
-    fn is_credible(&self, intent: Intent) -> bool {
+    fn is_intent_applicable(&self, intent: Intent) -> bool {
         let is_about_business = self.find_unknown_item().is_none()
             && self.is_mostly_known()
             && !self.catalog_match.is_other_subject;

@@ -21,7 +21,7 @@ static DETECTOR: LazyLock<LanguageDetector> =
 
 /// Returns `None` when `words` give no reason to leave `previous_language`.
 pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'static str> {
-    let words = select_decisive_words(words);
+    let words = select_primary_script_words(words);
     // A word or two that the previous language also has, such as a loanword, are no evidence.
     let is_known_word = |word: &&Token| {
         find_lexicon(previous_language)
@@ -36,14 +36,14 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
         .map(|lexicon| (lexicon.language, count_known_words(lexicon, &words)))
         .collect();
     let best_count = scores.iter().map(|(_, count)| *count).fold(0.0, f64::max);
-    let leaders: Vec<_> = scores
+    let top_candidates: Vec<_> = scores
         .iter()
         .filter(|(_, count)| *count == best_count)
         .map(|(language, _)| *language)
         .collect();
 
     let is_fully_known = best_count == words.len() as f64;
-    match leaders[..] {
+    match top_candidates[..] {
         [language] if is_fully_known => return Some(language),
         _ if words.len() == 1 && best_count == 0.0 && !has_other_script(words[0]) => return None,
         _ => {}
@@ -71,7 +71,7 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
 }
 
 /// Latin words beside another script are usually names, so the other script decides.
-fn select_decisive_words<'a>(words: &[&'a Token]) -> Vec<&'a Token> {
+fn select_primary_script_words<'a>(words: &[&'a Token]) -> Vec<&'a Token> {
     let is_other_script = words.iter().any(|word| has_other_script(word));
     words
         .iter()
@@ -90,7 +90,7 @@ fn has_other_script(word: &Token) -> bool {
 }
 
 fn count_known_words(lexicon: &Lexicon, words: &[&Token]) -> f64 {
-    let weigh_word = |word: &&Token| {
+    let score_word = |word: &&Token| {
         if lexicon.contains_word(&word.text) {
             1.0
         } else if word.text.chars().count() > 4 && lexicon.contains_inflected_word(&word.text) {
@@ -99,5 +99,5 @@ fn count_known_words(lexicon: &Lexicon, words: &[&Token]) -> f64 {
             0.0
         }
     };
-    words.iter().map(weigh_word).sum()
+    words.iter().map(score_word).sum()
 }

@@ -213,20 +213,20 @@ impl Lexicon {
 
     /// The vocabulary entries that `word` can be, most exact first.
     fn list_known_forms(&self, word: &str) -> Vec<&str> {
-        let is_long_enough = |stem: &&str| stem.chars().count() >= MIN_STEM_LENGTH;
+        let has_min_length = |stem: &&str| stem.chars().count() >= MIN_STEM_LENGTH;
         let mut bases = vec![word];
         bases.extend(
             self.prefixes
                 .iter()
                 .filter_map(|prefix| word.strip_prefix(prefix.as_str()))
-                .filter(is_long_enough),
+                .filter(has_min_length),
         );
         let stems = bases
             .iter()
             .flat_map(|base| {
                 self.suffixes.iter().filter_map(|suffix| base.strip_suffix(suffix.as_str()))
             })
-            .filter(is_long_enough);
+            .filter(has_min_length);
         let mut forms: Vec<&str> = bases
             .iter()
             .copied()

@@ -20,8 +20,8 @@ pub fn search_slots(
     preference: TimePreference,
 ) -> Vec<Timestamp> {
     let calendar = &business.calendar;
-    let first_date = preference.first_date(business.today());
-    let dates = (0..SEARCH_DAY_COUNT).map(|offset| first_date + offset.days());
+    let find_first_date = preference.find_first_date(business.today());
+    let dates = (0..SEARCH_DAY_COUNT).map(|offset| find_first_date + offset.days());
 
     let mut requested_dates = dates
         .clone()

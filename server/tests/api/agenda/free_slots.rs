@@ -13,9 +13,9 @@ async fn list_slots(studio: &Studio, query: &str) -> Vec<Value> {
 }
 
 /// Two shifts on each weekday; the first spans the hours at which clocks change.
-fn generate_intervals(random: &mut StdRng) -> Vec<Value> {
+fn generate_intervals(rng: &mut StdRng) -> Vec<Value> {
     let mut generate_time = |hours: std::ops::Range<u8>| {
-        format!("{:02}:{:02}", random.random_range(hours), 15 * random.random_range(0..4))
+        format!("{:02}:{:02}", rng.random_range(hours), 15 * rng.random_range(0..4))
     };
     (1..=7)
         .flat_map(|weekday| {
@@ -31,8 +31,8 @@ fn generate_intervals(random: &mut StdRng) -> Vec<Value> {
 async fn offers_only_bookable_slots_across_clock_changes() {
     let studio = start_with_customer().await;
     let haircut = studio.owner.list_items("/catalog-items").await.remove(0);
-    let mut random = StdRng::seed_from_u64(7);
-    let zones_and_eves_of_change = [
+    let mut rng = StdRng::seed_from_u64(7);
+    let days_before_dst_transition = [
         ("America/New_York", "2030-03-09"),
         ("Europe/Vienna", "2030-03-30"),
         ("Australia/Lord_Howe", "2030-04-06"),
@@ -43,32 +43,29 @@ async fn offers_only_bookable_slots_across_clock_changes() {
         ("America/St_Johns", "2030-11-02"),
     ];
 
-    for (zone_name, date) in zones_and_eves_of_change {
+    for (zone_name, date) in days_before_dst_transition {
         sqlx::query("UPDATE workspaces SET time_zone = $1")
             .bind(zone_name)
             .execute(&studio.server.state.pool)
             .await
             .unwrap();
-        put_json(
-            &studio.owner,
-            "/working-hours",
-            json!({ "intervals": generate_intervals(&mut random) }),
-        )
-        .await
-        .expect_success();
-        let buffer_min = random.random_range(0..30);
+        studio
+            .owner
+            .put("/working-hours", json!({ "intervals": generate_intervals(&mut rng) }))
+            .await
+            .expect_success();
+        let buffer_min = rng.random_range(0..30);
         let rule =
             json!({ "catalogItemId": haircut["id"], "performerIds": [], "bufferMin": buffer_min });
-        put_json(&studio.owner, "/booking-rules", rule).await.expect_success();
+        studio.owner.put("/booking-rules", rule).await.expect_success();
 
         loop {
-            let duration_min = random.random_range(30..150);
+            let duration_min = rng.random_range(30..150);
             let query = format!(
                 "from={date}&dayCount=2&durationMin={duration_min}&catalogItemId={}",
                 get_id(&haircut)
             );
-            let Some(mut slot) = list_slots(&studio, &query).await.choose(&mut random).cloned()
-            else {
+            let Some(mut slot) = list_slots(&studio, &query).await.choose(&mut rng).cloned() else {
                 break;
             };
             slot["durationMin"] = json!(duration_min);
@@ -88,7 +85,7 @@ async fn replaces_workspace_hours_with_member_hours() {
     let intervals = json!([{ "weekday": 2, "start": "14:00", "end": "14:30" }]);
     let hours = json!({ "userId": studio.owner.user_id, "intervals": intervals });
 
-    put_json(&studio.owner, "/working-hours", hours).await.expect_success();
+    studio.owner.put("/working-hours", hours).await.expect_success();
 
     let expected_slot = json!({ "start": "2030-03-05T14:00:00Z", "ownerId": studio.owner.user_id });
     assert_eq!(list_slots(&studio, "from=2030-03-04&dayCount=7").await, [expected_slot]);
@@ -102,8 +99,7 @@ async fn rejects_overlapping_shifts() {
         { "weekday": 1, "start": "12:00", "end": "18:00" },
     ]);
 
-    let response =
-        put_json(&studio.owner, "/working-hours", json!({ "intervals": intervals })).await;
+    let response = studio.owner.put("/working-hours", json!({ "intervals": intervals })).await;
 
     assert_eq!(response.body["fields"], json!({ "intervals": "overlapping_hours" }));
 }

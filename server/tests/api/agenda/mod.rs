@@ -3,9 +3,7 @@ mod free_slots;
 mod notices;
 mod reminders;
 
-use reqwest::Method;
-
-use crate::support::client::{ApiClient, ApiResponse, get_id, send_request};
+use crate::support::client::{ApiResponse, get_id};
 use crate::support::server::parse_timestamp;
 use crate::support::studio::Studio;
 use crate::support::*;
@@ -16,10 +14,6 @@ pub async fn start_with_customer() -> Studio {
     studio.disable_ai().await;
     studio.receive_text("How much is a haircut?").await;
     studio
-}
-
-pub async fn put_json(client: &ApiClient, path: &str, body: Value) -> ApiResponse {
-    send_request(client.build_request(Method::PUT, path).json(&body)).await
 }
 
 /// Books a haircut with the owner for the first customer; `fields` replace the defaults.

@@ -143,14 +143,14 @@ async fn discards_ai_reply_after_takeover() {
     )
     .await;
     studio.post_customer_text(CUSTOMER_WHATSAPP_ID, QUESTION).await;
-    let take_over = async {
+    let human_takeover = async {
         while model.received_requests().await.unwrap().is_empty() {
             tokio::time::sleep(Duration::from_millis(20)).await;
         }
         studio.queue_reply("Lena here").await.expect_success();
     };
 
-    tokio::join!(studio.server.run_due_jobs(), take_over);
+    tokio::join!(studio.server.run_due_jobs(), human_takeover);
 
     assert_eq!(studio.server.graph.list_sent_texts().await, ["Lena here"]);
 }

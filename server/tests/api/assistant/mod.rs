@@ -6,7 +6,6 @@ mod reminder_buttons;
 mod replies;
 mod sale;
 
-use crate::agenda::put_json;
 use crate::support::studio::Studio;
 use crate::support::*;
 
@@ -40,7 +39,9 @@ async fn update_settings(studio: &Studio, changes: Value) {
 }
 
 async fn add_payment_method(studio: &Studio) {
-    put_json(&studio.owner, "/payment-methods", json!({ "paymentUrl": "https://pay.example.com" }))
+    studio
+        .owner
+        .put("/payment-methods", json!({ "paymentUrl": "https://pay.example.com" }))
         .await
         .expect_success();
 }

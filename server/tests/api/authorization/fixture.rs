@@ -3,7 +3,6 @@ use std::collections::BTreeMap;
 use uuid::Uuid;
 
 use super::upload_image;
-use crate::support::client::ApiClient;
 use crate::support::studio::Studio;
 use crate::support::*;
 
@@ -39,7 +38,7 @@ const RECORDS: &[(&str, &str, &str)] = &[
 pub struct Placeholders(BTreeMap<&'static str, String>);
 
 impl Placeholders {
-    pub fn substitute(&self, template: &str) -> String {
+    pub fn substitute_values(&self, template: &str) -> String {
         self.0.iter().fold(template.to_owned(), |text, (name, value)| {
             text.replace(&format!("{{{name}}}"), value)
         })
@@ -62,7 +61,10 @@ pub async fn create_records(studio: &Studio) -> Placeholders {
     studio.disable_ai().await;
     studio.receive_text(CONVERSATION_TEXT).await;
     studio.approve_starter_templates().await;
-    add_payment_method(owner).await;
+    owner
+        .put("/payment-methods", json!({ "paymentUrl": "https://pay.example.com" }))
+        .await
+        .expect_success();
     let conversation = studio.get_conversation().await;
     let member = studio.server.add_member(owner, "Marco", "agent", "General").await;
 
@@ -79,11 +81,11 @@ pub async fn create_records(studio: &Studio) -> Placeholders {
     placeholders.insert("question", &owner.list_items("/unanswered-questions").await[0]["id"]);
     placeholders.insert("catalogItem", &owner.list_items("/catalog-items").await[0]["id"]);
     let templates =
-        owner.list_items(&placeholders.substitute("/channels/{channel}/templates")).await;
+        owner.list_items(&placeholders.substitute_values("/channels/{channel}/templates")).await;
     placeholders.insert("template", &templates[0]["id"]);
     for (name, path, body) in RECORDS {
-        let body = serde_json::from_str(&placeholders.substitute(body)).unwrap();
-        let record = owner.post(&placeholders.substitute(path), body).await.expect_success();
+        let body = serde_json::from_str(&placeholders.substitute_values(body)).unwrap();
+        let record = owner.post(&placeholders.substitute_values(path), body).await.expect_success();
         placeholders.insert(name, &record["id"]);
     }
     for (name, path, pointer) in [
@@ -91,20 +93,14 @@ pub async fn create_records(studio: &Studio) -> Placeholders {
         ("logo", "/business-logo", "/url"),
         ("sticker", "/stickers", "/id"),
     ] {
-        let record = upload_image(owner, &placeholders.substitute(path)).await.expect_success();
+        let record =
+            upload_image(owner, &placeholders.substitute_values(path)).await.expect_success();
         placeholders.insert(name, record.pointer(pointer).expect(name));
     }
-    let customer_path = placeholders.substitute("/customers/{customer}");
+    let customer_path = placeholders.substitute_values("/customers/{customer}");
     upload_image(owner, &format!("{customer_path}/avatar")).await.expect_success();
     placeholders.insert("avatar", &owner.get(&customer_path).await.body["avatarUrl"]);
     placeholders
-}
-
-async fn add_payment_method(owner: &ApiClient) {
-    let request = owner.build_request(reqwest::Method::PUT, "/payment-methods");
-    client::send_request(request.json(&json!({ "paymentUrl": "https://pay.example.com" })))
-        .await
-        .expect_success();
 }
 
 async fn send_failing_reply(studio: &Studio) -> Value {

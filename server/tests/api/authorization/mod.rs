@@ -8,15 +8,14 @@ pub mod fixture;
 mod snapshot;
 
 use std::collections::BTreeSet;
-use std::io::Cursor;
 
 use deskbell_server::server::build_openapi;
 use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 
 use self::fixture::{CONVERSATION_TEXT, Placeholders, create_records};
 use self::snapshot::DatabaseSnapshot;
 use crate::support::client::{ApiClient, ApiResponse, send_request};
+use crate::support::images::encode_png;
 use crate::support::studio::{OWNER_EMAIL, Studio, create_studio};
 use crate::support::vendors::start_server_with_vendors;
 
@@ -56,7 +55,7 @@ impl Expectation {
     }
 
     async fn call_operation(&self, client: &ApiClient, placeholders: &Placeholders) -> ApiResponse {
-        let path = placeholders.substitute(&self.path);
+        let path = placeholders.substitute_values(&self.path);
         let request = client.build_request(self.method.clone(), &path);
         match self.body.as_str() {
             "IMAGE" => upload_image(client, &path).await,
@@ -67,7 +66,9 @@ impl Expectation {
                     "application/x-www-form-urlencoded"
                 };
                 send_request(
-                    request.header("Content-Type", media_type).body(placeholders.substitute(body)),
+                    request
+                        .header("Content-Type", media_type)
+                        .body(placeholders.substitute_values(body)),
                 )
                 .await
             }
@@ -93,11 +94,7 @@ fn format_operation(method: &str, path: &str) -> String {
 }
 
 async fn upload_image(client: &ApiClient, path: &str) -> ApiResponse {
-    let mut png = Cursor::new(Vec::new());
-    image::RgbImage::new(8, 8).write_to(&mut png, image::ImageFormat::Png).unwrap();
-    let file = Part::bytes(png.into_inner()).file_name("image.png").mime_str("image/png").unwrap();
-    send_request(client.build_request(Method::POST, path).multipart(Form::new().part("file", file)))
-        .await
+    client.upload_file(path, "image.png", "image/png", encode_png(8, 8)).await
 }
 
 async fn create_client(Studio { server, owner }: &Studio, caller: Caller) -> ApiClient {
@@ -141,7 +138,7 @@ async fn list_violations(caller: Caller) -> Vec<String> {
             violations.push(format!("{method} {path}: discloses {value}"));
         }
         if status.is_success() && method != Method::GET {
-            snapshot.restore().await;
+            snapshot.restore_tables().await;
         }
     }
     violations

@@ -34,7 +34,7 @@ impl DatabaseSnapshot {
         Self { pool: pool.clone(), restore_script }
     }
 
-    pub async fn restore(&self) {
+    pub async fn restore_tables(&self) {
         sqlx::raw_sql(AssertSqlSafe(self.restore_script.as_str()))
             .execute(&self.pool)
             .await

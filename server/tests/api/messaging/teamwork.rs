@@ -23,14 +23,23 @@ async fn mark_conversation(studio: &Studio, mark: &str) -> Value {
 }
 
 #[tokio::test]
-async fn keeps_note_from_platform_ai_switch_and_response_time() {
+async fn does_not_send_note_to_platform() {
+    let studio = start_conversation().await;
+
+    studio.queue_message(json!({ "text": "Regular", "isNote": true })).await.expect_success();
+    studio.server.run_due_jobs().await;
+
+    assert!(studio.server.graph.list_sends().await.is_empty());
+}
+
+#[tokio::test]
+async fn does_not_count_note_as_human_reply() {
     let studio = start_conversation().await;
 
     studio.queue_message(json!({ "text": "Regular", "isNote": true })).await.expect_success();
     studio.server.run_due_jobs().await;
 
     let conversation = studio.get_conversation().await;
-    assert!(studio.server.graph.list_sends().await.is_empty());
     assert_eq!(conversation["aiEnabled"], true);
     assert_eq!(conversation["firstResponseAt"], Value::Null);
 }
@@ -50,10 +59,17 @@ async fn notifies_member_mentioned_in_note() {
 }
 
 #[tokio::test]
+async fn omits_closed_conversation_from_open_list() {
+    let studio = start_conversation().await;
+    update_conversation(&studio, json!({ "status": "closed" })).await;
+
+    assert!(studio.owner.list_items("/conversations?status=open").await.is_empty());
+}
+
+#[tokio::test]
 async fn reopens_closed_conversation_with_one_unread_message() {
     let studio = start_conversation().await;
     update_conversation(&studio, json!({ "status": "closed" })).await;
-    assert!(studio.owner.list_items("/conversations?status=open").await.is_empty());
 
     studio.receive_text("One more thing").await;
 

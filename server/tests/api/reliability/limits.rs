@@ -1,10 +1,8 @@
 //! The limits on quote lines, import rows, images, sign-in and invites are tested with their domains.
 
 use futures_util::future::join_all;
-use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 
-use crate::support::client::{ApiResponse, send_request};
+use crate::support::client::ApiResponse;
 use crate::support::messaging::start_studio_without_ai;
 use crate::support::socket::open_socket;
 use crate::support::studio::Studio;
@@ -23,12 +21,7 @@ fn assert_refusal(response: &ApiResponse, expected_status: StatusCode, expected_
 }
 
 async fn upload_text_file(studio: &Studio, path: &str, byte_count: usize) -> ApiResponse {
-    let part =
-        Part::bytes(vec![b'a'; byte_count]).file_name("a.txt").mime_str("text/plain").unwrap();
-    send_request(
-        studio.owner.build_request(Method::POST, path).multipart(Form::new().part("file", part)),
-    )
-    .await
+    studio.owner.upload_file(path, "a.txt", "text/plain", vec![b'a'; byte_count]).await
 }
 
 #[tokio::test]

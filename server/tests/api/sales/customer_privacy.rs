@@ -1,5 +1,7 @@
 //! Visibility, merging, export and erasure.
 
+use std::io::Cursor;
+
 use std::collections::BTreeMap;
 use std::io::Read;
 

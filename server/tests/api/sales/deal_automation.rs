@@ -5,7 +5,7 @@ use deskbell_server::transaction::Transaction;
 use super::*;
 
 /// Reports `milestone` as the assistant does, and returns the deal.
-async fn reach_milestone(fixture: &SalesFixture, milestone: DealMilestone, value: i32) -> Value {
+async fn apply_milestone(fixture: &SalesFixture, milestone: DealMilestone, value: i32) -> Value {
     let workspace_id =
         serde_json::from_value(fixture.studio.get_conversation().await["workspaceId"].take())
             .unwrap();
@@ -25,9 +25,9 @@ async fn reach_milestone(fixture: &SalesFixture, milestone: DealMilestone, value
 #[tokio::test]
 async fn advances_existing_ai_deal() {
     let fixture = start_sales_fixture().await;
-    let opened_deal = reach_milestone(&fixture, DealMilestone::Qualified, 30).await;
+    let opened_deal = apply_milestone(&fixture, DealMilestone::Qualified, 30).await;
 
-    let deal = reach_milestone(&fixture, DealMilestone::Booked, 48).await;
+    let deal = apply_milestone(&fixture, DealMilestone::Booked, 48).await;
 
     assert_eq!(deal["id"], opened_deal["id"]);
     assert_eq!(deal["stageId"], fixture.find_stage("Booked").await["id"]);
@@ -37,9 +37,9 @@ async fn advances_existing_ai_deal() {
 #[tokio::test]
 async fn ignores_earlier_milestone() {
     let fixture = start_sales_fixture().await;
-    let booked_deal = reach_milestone(&fixture, DealMilestone::Booked, 30).await;
+    let booked_deal = apply_milestone(&fixture, DealMilestone::Booked, 30).await;
 
-    assert_eq!(reach_milestone(&fixture, DealMilestone::Quoted, 140).await, booked_deal);
+    assert_eq!(apply_milestone(&fixture, DealMilestone::Quoted, 140).await, booked_deal);
 }
 
 #[tokio::test]
@@ -48,7 +48,7 @@ async fn finds_stage_after_renaming() {
     let stage = fixture.find_stage("Quoted").await;
     fixture.patch_record("/stages", &stage, json!({ "name": "Angebot" })).await.expect_success();
 
-    assert_eq!(reach_milestone(&fixture, DealMilestone::Quoted, 30).await["stageId"], stage["id"]);
+    assert_eq!(apply_milestone(&fixture, DealMilestone::Quoted, 30).await["stageId"], stage["id"]);
 }
 
 #[tokio::test]
@@ -60,7 +60,7 @@ async fn uses_earlier_milestone_when_stage_is_deleted() {
         .await
         .expect_success();
 
-    let deal = reach_milestone(&fixture, DealMilestone::Booked, 30).await;
+    let deal = apply_milestone(&fixture, DealMilestone::Booked, 30).await;
 
     assert_eq!(deal["stageId"], fixture.find_stage("Quoted").await["id"]);
 }
@@ -68,16 +68,16 @@ async fn uses_earlier_milestone_when_stage_is_deleted() {
 #[tokio::test]
 async fn keeps_value_set_by_member() {
     let fixture = start_sales_fixture().await;
-    let deal = reach_milestone(&fixture, DealMilestone::Qualified, 30).await;
+    let deal = apply_milestone(&fixture, DealMilestone::Qualified, 30).await;
     fixture.patch_record("/deals", &deal, json!({ "value": "25" })).await.expect_success();
 
-    assert_eq!(reach_milestone(&fixture, DealMilestone::Booked, 30).await["value"], "25.00");
+    assert_eq!(apply_milestone(&fixture, DealMilestone::Booked, 30).await["value"], "25.00");
 }
 
 #[tokio::test]
 async fn credits_ai_with_deal_won_without_human_reply() {
     let fixture = start_sales_fixture().await;
-    let deal = reach_milestone(&fixture, DealMilestone::Booked, 30).await;
+    let deal = apply_milestone(&fixture, DealMilestone::Booked, 30).await;
 
     let response = fixture.patch_record("/deals", &deal, json!({ "status": "won" })).await;
 
@@ -87,7 +87,7 @@ async fn credits_ai_with_deal_won_without_human_reply() {
 #[tokio::test]
 async fn credits_team_with_deal_won_after_human_reply() {
     let fixture = start_sales_fixture().await;
-    let deal = reach_milestone(&fixture, DealMilestone::Booked, 30).await;
+    let deal = apply_milestone(&fixture, DealMilestone::Booked, 30).await;
     fixture.studio.queue_reply("See you then!").await.expect_success();
 
     let response = fixture.patch_record("/deals", &deal, json!({ "status": "won" })).await;

@@ -116,7 +116,8 @@ async fn stores_distinct_lost_reasons_in_order() {
     let fixture = start_sales_fixture().await;
 
     fixture
-        .put_json("/lost-reasons", json!({ "names": ["Too far", " Moved ", "too far"] }))
+        .owner
+        .put("/lost-reasons", json!({ "names": ["Too far", " Moved ", "too far"] }))
         .await
         .expect_success();
 

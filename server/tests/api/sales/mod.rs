@@ -10,12 +10,10 @@ mod payments;
 mod quote_documents;
 mod quotes;
 
-use std::io::Cursor;
-
 use reqwest::Method;
-use reqwest::multipart::{Form, Part};
 
 use crate::support::client::{ApiClient, ApiResponse, get_id, send_request};
+use crate::support::images::encode_png;
 use crate::support::studio::Studio;
 use crate::support::*;
 
@@ -84,10 +82,6 @@ impl SalesFixture {
         self.create_record("/payment-links", json!({ "amount": amount })).await
     }
 
-    async fn put_json(&self, path: &str, body: Value) -> ApiResponse {
-        send_request(self.owner.build_request(Method::PUT, path).json(&body)).await
-    }
-
     async fn find_stage(&self, name: &str) -> Value {
         self.owner
             .list_items("/stages")
@@ -106,8 +100,7 @@ impl SalesFixture {
     }
 
     async fn upload_file(&self, path: &str, bytes: impl Into<Vec<u8>>) -> ApiResponse {
-        let form = Form::new().part("file", Part::bytes(bytes.into()).file_name("upload"));
-        send_request(self.owner.build_request(Method::POST, path).multipart(form)).await
+        self.owner.upload_file(path, "upload", "application/octet-stream", bytes.into()).await
     }
 
     /// Opens the record's `url` as a customer does.
@@ -123,10 +116,4 @@ impl SalesFixture {
 
 fn build_record_path(collection: &str, record: &Value) -> String {
     format!("{collection}/{}", get_id(record))
-}
-
-fn encode_png(width: u32, height: u32) -> Vec<u8> {
-    let mut png = Cursor::new(Vec::new());
-    image::RgbImage::new(width, height).write_to(&mut png, image::ImageFormat::Png).unwrap();
-    png.into_inner()
 }

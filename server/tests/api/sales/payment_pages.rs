@@ -23,7 +23,7 @@ fn scan_qr_code(page: &str) -> String {
 
 async fn add_bank_account(fixture: &SalesFixture) {
     let methods = json!({ "accountHolder": "Lena Höfer", "iban": IBAN.to_lowercase() });
-    fixture.put_json("/payment-methods", methods).await.expect_success();
+    fixture.owner.put("/payment-methods", methods).await.expect_success();
 }
 
 #[tokio::test]
@@ -44,7 +44,7 @@ async fn shows_scannable_pix_code() {
     let fixture = start_sales_fixture().await;
     fixture.execute_sql("UPDATE workspaces SET currency = 'BRL'").await;
     let methods = json!({ "pixKey": "Pix@Example.com", "pixCity": "São Paulo" });
-    fixture.put_json("/payment-methods", methods).await.expect_success();
+    fixture.owner.put("/payment-methods", methods).await.expect_success();
 
     let page = fixture.open_page(&fixture.create_payment_link("35.5").await).await;
 
@@ -59,7 +59,7 @@ async fn shows_scannable_pix_code() {
 async fn fills_amount_and_reference_into_payment_url() {
     let fixture = start_sales_fixture().await;
     let methods = json!({ "paymentUrl": "https://pay.example/{amount}{currency}?r={reference}" });
-    fixture.put_json("/payment-methods", methods).await.expect_success();
+    fixture.owner.put("/payment-methods", methods).await.expect_success();
 
     let page = fixture.open_page(&fixture.create_payment_link("30").await).await;
 
@@ -89,7 +89,7 @@ async fn rejects_invalid_payment_methods() {
     ];
 
     for (field, value, expected_rule) in cases {
-        let response = fixture.put_json("/payment-methods", json!({ field: value })).await;
+        let response = fixture.owner.put("/payment-methods", json!({ field: value })).await;
         assert_eq!(response.body["fields"], json!({ field: expected_rule }));
     }
 }
@@ -99,8 +99,7 @@ async fn requires_owner_for_payment_methods() {
     let fixture = start_sales_fixture().await;
     let manager = fixture.add_member("manager", "General").await;
 
-    let response =
-        send_request(manager.build_request(Method::PUT, "/payment-methods").json(&json!({}))).await;
+    let response = manager.put("/payment-methods", json!({})).await;
 
     assert_eq!(response.status, StatusCode::FORBIDDEN);
 }
