@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildConversation } from '../../../../dev/testing/builders';
 import { startFakeBackend } from '../../../../dev/testing/fakeBackend';
@@ -6,27 +6,33 @@ import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function renderInbox() {
   const backend = await startFakeBackend({ conversations: [buildConversation()] });
-  await renderApp(backend);
-  return { backend, row: await screen.findByText('Sofia Marin') };
+  const { store } = await renderApp(backend);
+  await waitFor(() => expect(store.getState().conversations.syncCursor).toBe('cursor'));
+  await screen.findByText('Sofia Marin');
+  return backend;
+}
+
+/** Jest's RefreshControl passes no handler to its host view, so `fireEvent` cannot reach it. */
+async function pullToRefresh() {
+  const [list] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
+  await act(() => list.props.refreshControl.props.onRefresh());
 }
 
 it('shows a change whose event was lost after a pull to refresh', async () => {
-  const { backend, row } = await renderInbox();
-  backend.tables.conversations[0] = buildConversation({
-    lastMessageText: 'Are you open?',
-    version: 2,
-  });
+  const backend = await renderInbox();
+  const items = [buildConversation({ lastMessageText: 'Are you open?', version: 2 })];
+  backend.stubRoute('GET /conversations/sync', { items, removedIds: [], cursor: 'next' });
 
-  await fireEvent(row, 'refresh');
+  await pullToRefresh();
 
   expect(await screen.findByText(/Are you open\?/)).toBeOnTheScreen();
 });
 
 it('keeps the list when a pull to refresh fails', async () => {
-  const { backend, row } = await renderInbox();
-  backend.stop();
+  const backend = await renderInbox();
+  await act(() => backend.stop());
 
-  await fireEvent(row, 'refresh');
+  await pullToRefresh();
 
   expect(await screen.findByText(/Try again when you’re connected/)).toBeOnTheScreen();
   expect(screen.getByText('Sofia Marin')).toBeOnTheScreen();
