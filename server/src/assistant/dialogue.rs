@@ -66,7 +66,7 @@ pub enum Question {
 }
 
 impl Question {
-    pub fn option_count(&self) -> usize {
+    pub fn count_options(&self) -> usize {
         match self {
             Self::Items { item_ids: ids, .. } | Self::Appointments { appointment_ids: ids, .. } => {
                 ids.len()
@@ -104,7 +104,7 @@ impl DialogueState {
         }
     }
 
-    pub fn forget_topic(&mut self) {
+    pub fn clear_topic(&mut self) {
         *self = Self {
             has_greeted: self.has_greeted,
             question_number: self.question_number,
@@ -119,7 +119,7 @@ impl DialogueState {
     pub fn apply_timeouts(&mut self, now: Timestamp) {
         let Some(&last_reply_at) = self.recent_reply_times.last() else { return };
         if now > last_reply_at + TOPIC_TIMEOUT {
-            self.forget_topic();
+            self.clear_topic();
         }
         self.has_greeted &= now <= last_reply_at + GREETING_TIMEOUT;
     }

@@ -73,7 +73,7 @@ pub async fn load_turns(
             .flat_map(|message| &message.context)
             .any(|context| matches!(context.kind, ContextKind::StoryReply | ContextKind::Ad))
         {
-            dialogue.state.forget_topic();
+            dialogue.state.clear_topic();
         }
         turns.push(Turn {
             customer_facts: load_customer_facts(

@@ -163,7 +163,7 @@ async fn apply_turn(
             .await?;
         }
         // An unanswered message may have changed the subject, so a later "yes" accepts nothing.
-        None => dialogue.state.forget_topic(),
+        None => dialogue.state.clear_topic(),
     }
     if interpretation.has_intent(Intent::OptOut) {
         record_opt_out(transaction, conversation).await?;

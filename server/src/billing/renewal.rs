@@ -27,7 +27,7 @@ pub struct RefreshPurchase {
 impl Job for RefreshPurchase {
     const KIND: &'static str = "refresh_purchase";
 
-    fn ordering_key(&self) -> Option<String> {
+    fn build_ordering_key(&self) -> Option<String> {
         Some(format!("refresh-purchase:{}", self.token))
     }
 

@@ -33,7 +33,7 @@ pub trait Job: Serialize + DeserializeOwned + Send + Sync + 'static {
     const KIND: &'static str;
 
     /// Jobs that return the same key run one at a time, in the order of enqueueing.
-    fn ordering_key(&self) -> Option<String> {
+    fn build_ordering_key(&self) -> Option<String> {
         None
     }
 

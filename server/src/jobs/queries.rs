@@ -34,7 +34,7 @@ pub async fn insert_job<J: Job>(
         "SELECT FROM enqueue_job($1, $2, $3, $4)",
         J::KIND,
         Json(&job) as _,
-        job.ordering_key(),
+        job.build_ordering_key(),
         run_at
     )
     .execute(connection)

@@ -49,7 +49,7 @@ impl DeliverMessage {
 impl Job for DeliverMessage {
     const KIND: &'static str = "deliver_message";
 
-    fn ordering_key(&self) -> Option<String> {
+    fn build_ordering_key(&self) -> Option<String> {
         Some(format!("deliver:{}", self.0.conversation_id))
     }
 

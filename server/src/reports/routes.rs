@@ -21,7 +21,7 @@ pub async fn get_report(
     member: Member,
     ValidQuery(query): ValidQuery<ReportQuery>,
 ) -> ApiResult<Json<Report>> {
-    let scope = ReportScope::resolve(&state.pool, &member, &query).await?;
+    let scope = ReportScope::from_query(&state.pool, &member, &query).await?;
     Ok(Json(build_report(&state.pool, &scope).await?))
 }
 
@@ -37,7 +37,7 @@ pub async fn list_report_records(
     ValidQuery(page): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<Page<ReportRecord>>> {
     let record_query = RecordQuery {
-        scope: &ReportScope::resolve(&state.pool, &member, &query).await?,
+        scope: &ReportScope::from_query(&state.pool, &member, &query).await?,
         filter: &filter,
         visible_department_ids: &member.visible_department_ids,
         cursor: page.decode_cursor()?,
@@ -59,7 +59,7 @@ pub async fn export_report(
     ValidQuery(query): ValidQuery<ReportQuery>,
     ValidQuery(export_query): ValidQuery<ExportQuery>,
 ) -> ApiResult<HttpResponse> {
-    let scope = ReportScope::resolve(&state.pool, &member, &query).await?;
+    let scope = ReportScope::from_query(&state.pool, &member, &query).await?;
     let report = build_report(&state.pool, &scope).await?;
     let language = export_query.language.as_ref().unwrap_or(&member.workspace.default_lang);
     let header = build_csv_header(language);

@@ -41,7 +41,11 @@ pub struct ReportScope {
 }
 
 impl ReportScope {
-    pub async fn resolve(pool: &PgPool, member: &Member, query: &ReportQuery) -> ApiResult<Self> {
+    pub async fn from_query(
+        pool: &PgPool,
+        member: &Member,
+        query: &ReportQuery,
+    ) -> ApiResult<Self> {
         require_access(member.permissions.view_reports, "the viewReports permission")?;
         let (from, to) = (query.from.0, query.to.0);
         validate_range(from, to)?;

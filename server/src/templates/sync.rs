@@ -24,7 +24,7 @@ pub struct SyncTemplates {
 impl Job for SyncTemplates {
     const KIND: &'static str = "sync_templates";
 
-    fn ordering_key(&self) -> Option<String> {
+    fn build_ordering_key(&self) -> Option<String> {
         Some(format!("templates:{}", self.channel_id))
     }
 

@@ -661,6 +661,7 @@ const injectedRtkApi = api
             from: queryArg['from'],
             to: queryArg.to,
             departmentId: queryArg.departmentId,
+            language: queryArg.language,
           },
         }),
         providesTags: ['files'],
@@ -1769,6 +1770,9 @@ export type ExportReportApiArg = {
   to: LocalDate;
   /** By default, every department whose reports the member may see. */
   departmentId?: string;
+  /** The language of the labels, by default the workspace's. English replaces any but `es`, `pt`
+    and `tr`. */
+  language?: string;
 };
 export type ListFaqEntriesApiResponse = /** status 200 undefined */ PageFaqEntry;
 export type ListFaqEntriesApiArg = void;

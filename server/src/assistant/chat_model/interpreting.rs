@@ -137,7 +137,7 @@ fn merge_answer(
     built_in: Option<Answer>,
     question: Option<&Question>,
 ) -> Option<Answer> {
-    let option_numbers = 1..=question.map_or(0, Question::option_count);
+    let option_numbers = 1..=question.map_or(0, Question::count_options);
     match (built_in, output.answer.as_deref(), output.option) {
         (Some(Answer::No), ..) | (_, Some("no"), _) => Some(Answer::No),
         (.., Some(number)) if option_numbers.contains(&number) => Some(Answer::Choice(number - 1)),

@@ -37,7 +37,7 @@ impl TimePreference {
         self.date.or(self.earliest_date).unwrap_or(today).max(today)
     }
 
-    pub fn allows(&self, start: DateTime) -> bool {
+    pub fn allows_start(&self, start: DateTime) -> bool {
         let is_same_day = |date: Date| {
             date == start.date()
                 || (self.is_weekday_only

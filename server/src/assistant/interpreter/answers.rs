@@ -16,7 +16,7 @@ pub fn read_option_number(lexemes: &[Lexeme], state: &DialogueState) -> Option<A
         return None;
     };
     let index = usize::try_from(lexeme.number()? - 1).ok()?;
-    (index < question.option_count()).then_some(Answer::Choice(index))
+    (index < question.count_options()).then_some(Answer::Choice(index))
 }
 
 pub fn read_answer(lexemes: &[Lexeme], state: &DialogueState) -> Option<Answer> {
@@ -26,17 +26,17 @@ pub fn read_answer(lexemes: &[Lexeme], state: &DialogueState) -> Option<Answer> 
     {
         return Some(Answer::No);
     }
-    let option_count = state.question.as_ref().map_or(0, Question::option_count);
-    read_ordinal_choice(lexemes, option_count)
+    let count_options = state.question.as_ref().map_or(0, Question::count_options);
+    read_ordinal_choice(lexemes, count_options)
         .or_else(|| has_affirmation(lexemes).then_some(Answer::Yes))
 }
 
 /// "It's my first time" is no choice, so the message must be short and have no unknown word.
-fn read_ordinal_choice(lexemes: &[Lexeme], option_count: usize) -> Option<Answer> {
+fn read_ordinal_choice(lexemes: &[Lexeme], count_options: usize) -> Option<Answer> {
     const MAX_LEXEME_COUNT: usize = 10;
     let has_unrelated_question =
         |lexeme: &Lexeme| lexeme.is_unknown() || lexeme.tokens[0].is_question_mark();
-    if option_count < 2
+    if count_options < 2
         || lexemes.len() > MAX_LEXEME_COUNT
         || lexemes.iter().any(has_unrelated_question)
     {
@@ -44,12 +44,12 @@ fn read_ordinal_choice(lexemes: &[Lexeme], option_count: usize) -> Option<Answer
     }
     let position = lexemes.iter().find_map(|lexeme| {
         if lexeme.has_marker(Marker::Last) {
-            Some(option_count)
+            Some(count_options)
         } else {
             lexeme.find_value(Term::Ordinal).map(|ordinal| ordinal as usize)
         }
     })?;
-    (position <= option_count).then(|| Answer::Choice(position - 1))
+    (position <= count_options).then(|| Answer::Choice(position - 1))
 }
 
 /// The yes must precede every unknown word and question, and "is it good?" is not one.

@@ -145,7 +145,7 @@ impl Planner<'_> {
             && self.customer.appointments.iter().any(|appointment| {
                 interpretation
                     .preference
-                    .allows(to_local(&self.business.calendar.time_zone, appointment.start))
+                    .allows_start(to_local(&self.business.calendar.time_zone, appointment.start))
             });
         if interpretation.answer == Some(Answer::No) {
             Some(Intent::Reschedule)

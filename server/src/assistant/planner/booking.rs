@@ -80,7 +80,7 @@ impl Planner<'_> {
             return;
         };
         if !self.knowledge.settings.booking_enabled || self.state.has_multiple_booking_request {
-            return self.pass_booking_to_person();
+            return self.hand_off_booking();
         }
         if let Some(start) = self.find_accepted_start() {
             match self.business.calendar.find_slot(&self.build_slot_request(draft), start) {
@@ -136,7 +136,7 @@ impl Planner<'_> {
             .filter(|start| {
                 interpretation
                     .preference
-                    .allows(to_local(&self.business.calendar.time_zone, *start))
+                    .allows_start(to_local(&self.business.calendar.time_zone, *start))
             })
             .collect();
         let names_option = interpretation.preference.time.is_some()
@@ -178,13 +178,13 @@ impl Planner<'_> {
         let request = self.build_slot_request(draft);
         let starts = search_slots(self.business, &request, draft.preference);
         if starts.is_empty() || request.duration_min > MAX_DURATION_MIN {
-            return self.pass_booking_to_person();
+            return self.hand_off_booking();
         }
         if draft.moved_appointment_id.is_some() && self.appointment_id.is_some() {
             self.add_phrase("move-offer");
         }
         let first_start = to_local(&self.business.calendar.time_zone, starts[0]);
-        if !draft.preference.allows(first_start)
+        if !draft.preference.allows_start(first_start)
             || draft.preference.date.is_some_and(|date| date != first_start.date())
         {
             self.add_phrase("time-unavailable");
@@ -233,7 +233,7 @@ impl Planner<'_> {
         }
     }
 
-    fn pass_booking_to_person(&mut self) {
+    fn hand_off_booking(&mut self) {
         self.state.booking = None;
         self.hand_off(HandoffReason::BookingRequest);
     }

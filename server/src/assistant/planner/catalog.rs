@@ -214,7 +214,7 @@ impl<'a> Planner<'a> {
     /// Suggests, once per conversation, the cheapest package that contains all of `items`.
     fn suggest_package(&mut self, items: &[&CatalogItem]) {
         let requested_price: Decimal = items.iter().map(|item| item.price).sum();
-        let is_fitting = |package: &&CatalogItem| {
+        let is_eligible = |package: &&CatalogItem| {
             items
                 .iter()
                 .all(|item| package.contents.iter().any(|content| content.item_id == item.id))
@@ -222,7 +222,7 @@ impl<'a> Planner<'a> {
                     || package.price <= requested_price * Decimal::from(MAX_PACKAGE_PRICE_FACTOR))
         };
         let package =
-            self.knowledge.catalog.iter().filter(is_fitting).min_by_key(|package| package.price);
+            self.knowledge.catalog.iter().filter(is_eligible).min_by_key(|package| package.price);
         if let Some(package) = package.filter(|_| self.state.suggested_package_id.is_none()) {
             self.state.suggested_package_id = Some(package.id);
             self.statements.push(Statement::PackageSuggestion {

@@ -63,7 +63,7 @@ impl Planner<'_> {
         }
     }
 
-    pub(super) fn handle_unresolved(&mut self) {
+    pub(super) fn handle_unresolved_request(&mut self) {
         let is_answered = !self.statements.is_empty()
             || !self.actions.is_empty()
             || self.has_intent(Intent::Thanks);
@@ -115,6 +115,6 @@ impl Planner<'_> {
         }
         self.actions = vec![Action::HandOff(reason)];
         self.previous_question = None;
-        self.state.forget_topic();
+        self.state.clear_topic();
     }
 }

@@ -68,7 +68,7 @@ pub fn plan_reply<'a>(
     };
     if interpretation.has_intent(Intent::OptOut) {
         planner.add_phrase("opted-out");
-        planner.state.forget_topic();
+        planner.state.clear_topic();
     } else {
         planner.plan_answer();
         if !std::mem::replace(&mut planner.state.has_greeted, true) {
@@ -94,9 +94,9 @@ impl Planner<'_> {
             self.answer_payment_request();
             self.propose_next_step();
         }
-        self.handle_unresolved();
+        self.handle_unresolved_request();
         self.repeat_open_offer();
-        self.add_courtesy();
+        self.add_closing_phrase();
     }
 
     fn has_intent(&self, intent: Intent) -> bool {
@@ -176,7 +176,7 @@ impl Planner<'_> {
     }
 
     /// The follow-up notice comes last and only once; a turn without other content gets a courtesy.
-    fn add_courtesy(&mut self) {
+    fn add_closing_phrase(&mut self) {
         let is_handing_off = self.actions.iter().any(|action| matches!(action, Action::HandOff(_)));
         if self.asks_for_multiple_bookings() {
             self.add_phrase("multiple-bookings");

@@ -40,12 +40,12 @@ async fn requests_sync_after_other_instance_is_killed() {
     let server = &studio.server;
     let killed_process = ServerProcess::start(server).await;
     let process = ServerProcess::start(server).await;
-    let informed_monitors = "(SELECT query_start, max(backend_start) OVER () AS last_start
+    let updated_monitors_query = "(SELECT query_start, max(backend_start) OVER () AS last_start
         FROM pg_stat_activity
         WHERE datname = current_database() AND application_name = 'deskbell-peer-monitor') monitors
         WHERE query_start > last_start + interval '1 s'";
     wait_until("each instance has listed the other", async || {
-        server.count_rows(informed_monitors).await == 2
+        server.count_rows(updated_monitors_query).await == 2
     })
     .await;
     let mut socket = open_socket(&process.create_client(&studio.owner)).await;
