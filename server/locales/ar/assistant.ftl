@@ -64,6 +64,7 @@ assistant-offer-declined = لا مشكلة. أي يوم ووقت أنسب لك؟
 assistant-upcoming = موعدك ({ $service }) يوم { $time }.
 assistant-multiple-bookings = لا أستطيع حجز عدة مواعيد معًا، لذا سيرتبها معك أحد أعضاء الفريق قريبًا.
 assistant-move-offer = يمكنني تغيير موعدك الحالي.
+assistant-additional-offer = سيكون هذا موعدًا إضافيًا إلى جانب موعدك الحالي.
 assistant-ask-cancellation = هل ألغي موعدك ({ $service }) يوم { $time }؟
 
 assistant-payment-link = يمكنك دفع { $price } هنا: { $url }

@@ -64,6 +64,7 @@ assistant-offer-declined = Kein Problem. Welcher Tag und welche Uhrzeit passen b
 assistant-upcoming = Ihr Termin ({ $service }) ist am { $time } Uhr.
 assistant-multiple-bookings = Mehrere Termine auf einmal kann ich nicht buchen. Unser Team stimmt sie in Kürze mit Ihnen ab.
 assistant-move-offer = Ich kann Ihren bisherigen Termin verschieben.
+assistant-additional-offer = Das wäre zusätzlich zu Ihrem bisherigen Termin.
 assistant-ask-cancellation = Soll ich Ihren Termin ({ $service }) am { $time } Uhr absagen?
 
 assistant-payment-link = Hier können Sie { $price } bezahlen: { $url }

@@ -66,6 +66,7 @@ assistant-offer-declined = No problem. Which day and time would suit you better?
 assistant-upcoming = Your appointment ({ $service }) is on { $time }.
 assistant-multiple-bookings = I can't book several appointments at once, so a team member will arrange them with you shortly.
 assistant-move-offer = I can move your current appointment.
+assistant-additional-offer = This would be in addition to your current appointment.
 assistant-ask-cancellation = Shall I cancel your appointment ({ $service }) on { $time }?
 
 assistant-payment-link = You can pay { $price } here: { $url }

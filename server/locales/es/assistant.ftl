@@ -104,6 +104,7 @@ assistant-offer-declined = Sin problema. ¿Qué día y hora irían mejor?
 assistant-upcoming = La cita ({ $service }) es el { $time }.
 assistant-multiple-bookings = No puedo reservar varias citas a la vez, así que una persona del equipo las organizará en breve.
 assistant-move-offer = Puedo cambiar la cita actual.
+assistant-additional-offer = Sería una cita adicional a la actual.
 assistant-ask-cancellation = ¿Cancelo la cita ({ $service }) del { $time }?
 
 assistant-payment-link = Enlace para pagar { $price }: { $url }

@@ -64,6 +64,7 @@ assistant-offer-declined = Pas de souci. Quel jour et quelle heure vous iraient 
 assistant-upcoming = Votre rendez-vous ({ $service }) est prévu le { $time }.
 assistant-multiple-bookings = Je ne peux pas réserver plusieurs rendez-vous à la fois : un membre de l'équipe va les organiser avec vous sous peu.
 assistant-move-offer = Je peux déplacer votre rendez-vous actuel.
+assistant-additional-offer = Ce serait en plus de votre rendez-vous actuel.
 assistant-ask-cancellation = Dois-je annuler votre rendez-vous ({ $service }) du { $time } ?
 
 assistant-payment-link = Vous pouvez régler { $price } ici : { $url }

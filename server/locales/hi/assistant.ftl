@@ -64,6 +64,7 @@ assistant-offer-declined = कोई बात नहीं। कौन-सा 
 assistant-upcoming = आपका अपॉइंटमेंट ({ $service }): { $time }।
 assistant-multiple-bookings = मैं एक साथ कई अपॉइंटमेंट बुक नहीं कर सकता, इसलिए हमारी टीम जल्द ही आपके साथ इन्हें तय करेगी।
 assistant-move-offer = मैं आपके मौजूदा अपॉइंटमेंट का समय बदल सकता हूँ।
+assistant-additional-offer = यह आपके मौजूदा अपॉइंटमेंट के अलावा होगा।
 assistant-ask-cancellation = क्या मैं { $time } का आपका अपॉइंटमेंट ({ $service }) रद्द कर दूँ?
 
 assistant-payment-link = आप { $price } का भुगतान यहाँ कर सकते हैं: { $url }

@@ -64,6 +64,7 @@ assistant-offer-declined = Tidak apa-apa. Hari dan jam berapa yang lebih cocok?
 assistant-upcoming = Janji temu Anda ({ $service }) pada { $time }.
 assistant-multiple-bookings = Saya tidak bisa membuat beberapa janji temu sekaligus, jadi tim kami akan segera mengaturnya dengan Anda.
 assistant-move-offer = Saya bisa memindahkan janji temu Anda yang sekarang.
+assistant-additional-offer = Ini akan menjadi tambahan di luar janji temu Anda yang sekarang.
 assistant-ask-cancellation = Batalkan janji temu Anda ({ $service }) pada { $time }?
 
 assistant-payment-link = Anda bisa membayar { $price } di sini: { $url }

@@ -104,6 +104,7 @@ assistant-offer-declined = Nessun problema. Che giorno e ora andrebbero meglio?
 assistant-upcoming = L'appuntamento ({ $service }) è { $time }.
 assistant-multiple-bookings = Non posso prenotare più appuntamenti insieme: li organizzerà a breve una persona del team.
 assistant-move-offer = Posso spostare l'appuntamento attuale.
+assistant-additional-offer = Sarebbe in aggiunta all'appuntamento attuale.
 assistant-ask-cancellation = Annullo l'appuntamento ({ $service }) di { $time }?
 
 assistant-payment-link = Link per pagare { $price }: { $url }

@@ -88,6 +88,7 @@ assistant-offer-declined = Geen probleem. Welke dag en tijd komen beter uit?
 assistant-upcoming = De afspraak ({ $service }) is op { $time }.
 assistant-multiple-bookings = Ik kan niet meerdere afspraken tegelijk boeken, dus iemand van het team regelt ze zo snel mogelijk.
 assistant-move-offer = Ik kan de huidige afspraak verzetten.
+assistant-additional-offer = Dit wordt dan een extra afspraak naast de huidige.
 assistant-ask-cancellation = Zal ik de afspraak ({ $service }) op { $time } annuleren?
 
 assistant-payment-link = Link om { $price } te betalen: { $url }

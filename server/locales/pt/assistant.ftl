@@ -64,6 +64,7 @@ assistant-offer-declined = Sem problema. Que dia e horário ficam melhores?
 assistant-upcoming = Seu horário ({ $service }) é { $time }.
 assistant-multiple-bookings = Não consigo marcar vários horários de uma vez, então alguém da equipe vai combinar com você em breve.
 assistant-move-offer = Posso remarcar seu horário atual.
+assistant-additional-offer = Seria um horário a mais, além do atual.
 assistant-ask-cancellation = Posso cancelar seu horário ({ $service }) de { $time }?
 
 assistant-payment-link = Você pode pagar { $price } aqui: { $url }

@@ -64,6 +64,7 @@ assistant-offer-declined = Хорошо. Какой день и время ва�
 assistant-upcoming = Ваша запись ({ $service }): { $time }.
 assistant-multiple-bookings = Я не могу оформить несколько записей сразу, поэтому их скоро согласует с вами сотрудник.
 assistant-move-offer = Могу перенести вашу текущую запись.
+assistant-additional-offer = Это будет ещё одна запись, помимо текущей.
 assistant-ask-cancellation = Отменить вашу запись ({ $service }): { $time }?
 
 assistant-payment-link = Оплатить { $price } можно здесь: { $url }

@@ -64,6 +64,7 @@ assistant-offer-declined = Sorun değil. Hangi gün ve saat size daha uygun?
 assistant-upcoming = Randevunuz ({ $service }): { $time }.
 assistant-multiple-bookings = Aynı anda birden fazla randevu oluşturamıyorum; ekibimizden biri kısa süre içinde sizinle ayarlayacak.
 assistant-move-offer = Mevcut randevunuzu değiştirebilirim.
+assistant-additional-offer = Bu, mevcut randevunuza ek bir randevu olur.
 assistant-ask-cancellation = { $time } randevunuzu ({ $service }) iptal edeyim mi?
 
 assistant-payment-link = { $price } tutarını buradan ödeyebilirsiniz: { $url }

@@ -74,7 +74,9 @@ impl Planner<'_> {
     }
 
     pub(super) fn manage_appointments(&mut self) {
-        let Some(intent) = self.find_appointment_intent() else { return };
+        let Some(intent) = self.find_appointment_intent() else {
+            return self.end_move_for_other_service();
+        };
         let has_open_offer = matches!(self.previous_question, Some(Question::Slots(_)));
         if has_open_offer
             && intent == Intent::Reschedule
@@ -127,20 +129,23 @@ impl Planner<'_> {
     /// From a customer with an appointment, a time by itself adds no second one: "Friday at 3,
     /// right?" asks about that appointment, and "can we do 4?" moves it.
     fn infer_appointment_intent(&self) -> Option<Intent> {
+        let interpretation = self.interpretation;
+        let asks_other_time = (self.has_intent(Intent::Earlier) || self.has_intent(Intent::Later))
+            && (interpretation.is_question || interpretation.has_interrogative)
+            && interpretation.unresolved.is_none();
         if self.customer.appointments.is_empty()
             || self.previous_question.is_some()
             || self.have_items_changed
-            || !self.has_time_request()
+            || !(self.has_time_request() || asks_other_time)
         {
             return None;
         }
-        let interpretation = self.interpretation;
-        let is_time_only = !self.has_previous_draft
-            && !interpretation.has_buying_intent()
-            && (self.state.item_ids.is_empty() || self.has_booked_selected_item());
-        let asks_change = interpretation.member_id.is_some()
-            || self.has_intent(Intent::Earlier)
-            || self.has_intent(Intent::Later);
+        let has_day =
+            interpretation.preference.date.or(interpretation.preference.earliest_date).is_some();
+        let asks_new_booking = has_day && interpretation.has_buying_intent();
+        let is_time_only =
+            !self.has_previous_draft && !asks_new_booking && self.is_about_booked_service();
+        let asks_change = asks_other_time || interpretation.member_id.is_some();
         let matches_appointment = !asks_change
             && self.customer.appointments.iter().any(|appointment| {
                 interpretation
@@ -154,6 +159,25 @@ impl Planner<'_> {
             Some(Intent::AppointmentQuery)
         } else {
             is_time_only.then_some(Intent::Reschedule)
+        }
+    }
+
+    /// The customer has an appointment, and no other service is under discussion.
+    pub(super) fn is_about_booked_service(&self) -> bool {
+        self.has_booked_selected_item()
+            || (self.state.item_ids.is_empty() && !self.customer.appointments.is_empty())
+    }
+
+    /// Naming another service during a move asks for a new appointment.
+    fn end_move_for_other_service(&mut self) {
+        let Some(draft) = self.state.booking else { return };
+        let moved_item_id = self
+            .find_appointment(draft.moved_appointment_id)
+            .and_then(|appointment| appointment.catalog_item_id);
+        if self.has_named_items
+            && moved_item_id.is_some_and(|item_id| !self.state.item_ids.contains(&item_id))
+        {
+            self.state.booking = Some(BookingDraft { moved_appointment_id: None, ..draft });
         }
     }
 
@@ -186,6 +210,7 @@ impl Planner<'_> {
             earliest_date: Some(
                 to_local(&self.business.calendar.time_zone, appointment.start).date(),
             ),
+            window: self.find_relative_window(appointment.start, appointment.start),
             ..TimePreference::default()
         };
         self.appointment_id = Some(appointment.id);

@@ -58,21 +58,29 @@ impl Planner<'_> {
         if let Some(Question::Slots(starts)) = &self.previous_question
             && self.interpretation.preference.is_empty()
         {
-            let get_time = |start: Timestamp, offset_minutes| {
-                to_local(&self.business.calendar.time_zone, start)
-                    .time()
-                    .saturating_add(SignedDuration::from_mins(offset_minutes))
-            };
-            let window = if self.has_intent(Intent::Earlier) {
-                Some((Time::MIN, get_time(starts[0], -1)))
-            } else {
-                self.has_intent(Intent::Later)
-                    .then(|| (get_time(starts[starts.len() - 1], 1), Time::MAX))
-            };
+            let window = self.find_relative_window(starts[0], starts[starts.len() - 1]);
             draft.preference =
                 draft.preference.merge(TimePreference { window, ..TimePreference::default() });
         }
         self.state.booking = Some(draft);
+    }
+
+    /// The times before `first_start` for "earlier", or those after `last_start` for "later".
+    pub(super) fn find_relative_window(
+        &self,
+        first_start: Timestamp,
+        last_start: Timestamp,
+    ) -> Option<(Time, Time)> {
+        let get_time = |start: Timestamp, offset_minutes| {
+            to_local(&self.business.calendar.time_zone, start)
+                .time()
+                .saturating_add(SignedDuration::from_mins(offset_minutes))
+        };
+        if self.has_intent(Intent::Earlier) {
+            Some((Time::MIN, get_time(first_start, -1)))
+        } else {
+            self.has_intent(Intent::Later).then(|| (get_time(last_start, 1), Time::MAX))
+        }
     }
 
     pub(super) fn continue_booking(&mut self) {
@@ -180,8 +188,10 @@ impl Planner<'_> {
         if starts.is_empty() || request.duration_min > MAX_DURATION_MIN {
             return self.hand_off_booking();
         }
-        if draft.moved_appointment_id.is_some() && self.appointment_id.is_some() {
+        if draft.moved_appointment_id.is_some() {
             self.add_phrase("move-offer");
+        } else if !self.has_previous_draft && self.is_about_booked_service() {
+            self.add_phrase("additional-offer");
         }
         let first_start = to_local(&self.business.calendar.time_zone, starts[0]);
         if !draft.preference.allows_start(first_start)

@@ -146,3 +146,12 @@ async fn states_that_offer_moves_existing_appointment() {
 
     assert!(get_last_reply(&studio).await.starts_with("I can move your current appointment."));
 }
+
+#[tokio::test]
+async fn states_that_offer_adds_second_appointment() {
+    let studio = start_studio().await;
+
+    send_texts(&studio, &[REQUEST, "yes", "can I book thursday at 11"]).await;
+
+    assert!(get_last_reply(&studio).await.starts_with("This would be in addition"));
+}
