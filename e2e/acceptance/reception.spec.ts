@@ -52,7 +52,7 @@ test('a receptionist’s booking goes to the member who is free', async ({ page,
   await getButton(page, 'New appointment').click();
   await getButton(page, /^Customer: /).click();
   await getButton(page, /Petra Klein/).click();
-  await getButton(page, 'With: Anyone who is free').waitFor();
+  await getButton(page, 'With: Anyone').waitFor();
 
   await getButton(page, '11:00').click();
   await getButton(page, 'Book appointment').click();

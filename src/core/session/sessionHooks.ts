@@ -38,6 +38,10 @@ export function useMembers(): User[] {
   return members;
 }
 
+export function useActiveMembers(): User[] {
+  return useMembers().filter(member => member.active);
+}
+
 export function useMember(userId: string | null | undefined): User | undefined {
   return useMembers().find(member => member.id === userId);
 }

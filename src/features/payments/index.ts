@@ -7,6 +7,7 @@ import { PaymentMethodsScreen } from './screens/PaymentMethodsScreen';
 
 export { PaymentLinkCard } from './components/PaymentLinkCard';
 export { PaymentLinkRow } from './components/PaymentLinkRow';
+export { SendDestinationField } from './components/SendDestinationField';
 export { useHasPaymentMethod } from './hooks/useHasPaymentMethod';
 
 export const paymentScreens: ScreenRegistry = {

@@ -8,7 +8,7 @@ import { PressableSurface, Text } from '@shared/components';
 import { RADII, SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';
 
-import { useToday } from '../hooks/useAgenda';
+import { useToday } from '../hooks/useToday';
 
 interface DayPickerProps {
   days: DaySlots[];

@@ -43,7 +43,7 @@ export const FreeTimes: React.FC<FreeTimesProps> = ({ values, movedAppointmentId
     return (
       <SlotGrid
         day={day}
-        isSelected={slot => getTime(slot) === values.start}
+        isSelected={slot => values.ownerId !== '' && getTime(slot) === values.start}
         onSelect={slot => onSelect(getTime(slot), slot.ownerId)}
       />
     );

@@ -21,7 +21,7 @@ import {
 } from '@shared/components';
 import { getFirstName } from '@shared/utils';
 
-import { useToday } from '../hooks/useAgenda';
+import { useToday } from '../hooks/useToday';
 import { useAppointmentActions } from '../hooks/useAppointmentActions';
 import { addDays } from '../services/gridLayout';
 import { DayPicker } from './DayPicker';

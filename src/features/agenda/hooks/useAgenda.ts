@@ -4,18 +4,14 @@ import { useGetAgendaQuery } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { DATE_FORMAT } from '@core/services/dateTimePicker';
 import { useAccount, useMembers, useWorkspace } from '@core/session/sessionHooks';
-import { useCurrentTime } from '@shared/hooks';
 
 import { addDays, buildGridColumn, getWeekStart, listWeekDates } from '../services/gridLayout';
+import { useToday } from './useToday';
 import { useUnbookableMemberIds } from './useUnbookableMemberIds';
 
 export type AgendaView = 'day' | 'week';
 
 const MAX_DAY_COLUMN_COUNT = 3;
-
-export function useToday(): string {
-  return useFormatters().toWorkspaceTime(useCurrentTime()).format(DATE_FORMAT);
-}
 
 function useWeekQuery(date: string) {
   return useGetAgendaQuery({ from: getWeekStart(date), dayCount: 7 });

@@ -1,15 +1,13 @@
 import React from 'react';
 
-import { useMembers } from '@core/session/sessionHooks';
+import { useActiveMembers } from '@core/session/sessionHooks';
 import { MemberAvatar } from '@shared/components';
 import type { Option } from '@shared/components';
 
 export function useOwnerOptions(): Option<string>[] {
-  return useMembers()
-    .filter(member => member.active)
-    .map(member => ({
-      value: member.id,
-      label: member.name,
-      leading: <MemberAvatar member={member} size={32} />,
-    }));
+  return useActiveMembers().map(member => ({
+    value: member.id,
+    label: member.name,
+    leading: <MemberAvatar member={member} size={32} />,
+  }));
 }

@@ -9,7 +9,8 @@ import { AgendaHeader } from '../components/AgendaHeader';
 import { GridSkeleton } from '../components/GridSkeleton';
 import { OwnerHeadings } from '../components/OwnerHeadings';
 import { TimeGrid } from '../components/TimeGrid';
-import { useAgenda, useToday } from '../hooks/useAgenda';
+import { useAgenda } from '../hooks/useAgenda';
+import { useToday } from '../hooks/useToday';
 import { addDays } from '../services/gridLayout';
 
 export const AgendaScreen: React.FC = () => {

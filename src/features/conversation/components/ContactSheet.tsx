@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useMembers } from '@core/session/sessionHooks';
+import { useActiveMembers } from '@core/session/sessionHooks';
 import { CustomerPickerSheet } from '@features/customers';
 import {
   Button,
@@ -24,7 +24,7 @@ const EMPTY_CONTACT = { name: '', phone: '', email: '' };
 
 export const ContactSheet: React.FC<SendSheetProps> = ({ platform, onSend, ...sheetProps }) => {
   const { t } = useTranslation('conversation');
-  const members = useMembers().filter(member => member.active);
+  const members = useActiveMembers();
   const customerSheet = useSheetState();
   const memberSheet = useSheetState();
   const form = useForm({ defaultValues: EMPTY_CONTACT });

@@ -1,12 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import React from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useCreatePaymentLinkMutation, useGetCustomerQuery } from '@core/api';
-import type { Deal, Quote } from '@core/api';
-import { useSendDestination } from '@core/conversations/useSendDestination';
+import { useGetCustomerQuery } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
 import { DealField } from '@features/pipeline';
 import {
@@ -21,83 +17,24 @@ import {
   Row,
   ScreenFooter,
   ScreenScrollView,
-  SelectField,
 } from '@shared/components';
 import { SPACING } from '@shared/constants';
-import { useDiscardGuard, useFormSubmit, useToast } from '@shared/hooks';
 import { parseAmount } from '@shared/utils';
 
+import { usePaymentLinkForm } from '../hooks/usePaymentLinkForm';
+import type { PaymentLinkFormOptions } from '../hooks/usePaymentLinkForm';
 import { MissingMethodBanner } from './MissingMethodBanner';
-
-interface PaymentLinkFormProps {
-  customerId: string;
-  conversationId: string | undefined;
-  deals: Deal[];
-  quote: Quote | undefined;
-}
+import { SendDestinationField } from './SendDestinationField';
 
 const PRESET_PERCENTAGES = [100, 50, 25];
 
-export const PaymentLinkForm: React.FC<PaymentLinkFormProps> = ({
-  customerId,
-  conversationId,
-  deals,
-  quote,
-}) => {
-  const { t } = useTranslation(['payments', 'common']);
-  const navigation = useNavigation();
+export const PaymentLinkForm: React.FC<PaymentLinkFormOptions> = props => {
+  const { customerId, deals, quote } = props;
+  const { t } = useTranslation('payments');
   const { currency } = useWorkspace();
-  const { showSuccess } = useToast();
-  const destination = useSendDestination(customerId, conversationId);
   const { data: customer } = useGetCustomerQuery({ id: customerId });
-  const [createLink] = useCreatePaymentLinkMutation();
-
-  const computeBalance = (deal?: Deal) =>
-    Math.max(
-      0,
-      Number(quote?.total ?? deal?.value ?? 0) - Number((quote ?? deal)?.paidAmount ?? 0),
-    );
-  const initialDeal = deals.find(deal =>
-    quote ? deal.id === quote.dealId : deal.status === 'open',
-  );
-  const initialBalance = computeBalance(initialDeal);
-  const form = useForm({
-    defaultValues: {
-      amount: initialBalance > 0 ? initialBalance.toFixed(2) : '',
-      description: quote ? '' : (initialDeal?.title ?? ''),
-      isDeposit: false,
-      dealId: initialDeal?.id ?? null,
-    },
-  });
+  const { form, destination, balance, handleCreate, handleSend } = usePaymentLinkForm(props);
   const { control } = form;
-  const values = form.watch();
-  const balance = computeBalance(deals.find(deal => deal.id === values.dealId));
-  useDiscardGuard(form.formState);
-
-  const submitLink = (destinationId?: string) =>
-    createLink({
-      createPaymentLinkRequest: {
-        ...values,
-        customerId,
-        quoteId: quote?.id,
-        amount: parseAmount(values.amount),
-        description: values.description || undefined,
-        conversationId: destinationId,
-      },
-    }).unwrap();
-  const handleCreate = useFormSubmit(form, async () => {
-    const { id } = await submitLink();
-    navigation.dispatch(StackActions.replace('PaymentLink', { paymentLinkId: id }));
-  });
-  const handleSend = useFormSubmit(form, async () => {
-    const { id } = await submitLink(destination.conversation?.id);
-    showSuccess(t('sentToast'));
-    navigation.dispatch(
-      conversationId
-        ? StackActions.popTo('Conversation', { conversationId })
-        : StackActions.replace('PaymentLink', { paymentLinkId: id }),
-    );
-  });
 
   const renderPreset = (percentage: number) => {
     const amount = (Math.round(balance * percentage) / 100).toFixed(2);
@@ -110,7 +47,7 @@ export const PaymentLinkForm: React.FC<PaymentLinkFormProps> = ({
       <Chip
         key={percentage}
         label={isDeposit ? t('editor.share', { percentage }) : t('editor.fullAmount')}
-        isSelected={parseAmount(values.amount) === amount}
+        isSelected={parseAmount(form.watch('amount')) === amount}
         onPress={handlePress}
       />
     );
@@ -161,14 +98,7 @@ export const PaymentLinkForm: React.FC<PaymentLinkFormProps> = ({
             emptyLabel={t('editor.noDeal')}
             hint={t('editor.dealHint')}
           />
-          {destination.options.length > 1 && (
-            <SelectField
-              label={t('common:sendOn')}
-              options={destination.options}
-              value={destination.conversation?.id}
-              onChange={destination.selectConversation}
-            />
-          )}
+          <SendDestinationField destination={destination} />
         </Card>
         <Card>
           <FormSwitchItem

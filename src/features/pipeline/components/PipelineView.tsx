@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useGetPipelineQuery } from '@core/api';
 import type { Deal } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
-import { useMember, useMembers } from '@core/session/sessionHooks';
+import { useActiveMembers, useMember } from '@core/session/sessionHooks';
 import {
   Chip,
   ContentPlaceholder,
@@ -37,9 +37,10 @@ export const PipelineView: React.FC<PipelineViewProps> = ({ onAddPress }) => {
   const { formatMoney } = useFormatters();
   const [ownerId, setOwnerId] = useState<string>();
   const owner = useMember(ownerId);
-  const memberOptions = useMembers()
-    .filter(member => member.active)
-    .map(member => ({ value: member.id, label: member.name }));
+  const memberOptions = useActiveMembers().map(member => ({
+    value: member.id,
+    label: member.name,
+  }));
   const ownerSheet = useSheetState();
   const dealSheet = useSheetState<Deal>();
   const pipelineQuery = useGetPipelineQuery({ ownerId });

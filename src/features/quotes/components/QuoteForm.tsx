@@ -8,7 +8,7 @@ import type { Customer, Deal } from '@core/api';
 import { useMediaSource } from '@core/api/useMediaSource';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { useHasPaymentMethod } from '@features/payments';
+import { SendDestinationField, useHasPaymentMethod } from '@features/payments';
 import { DealField } from '@features/pipeline';
 import {
   AppBar,
@@ -182,14 +182,7 @@ export const QuoteForm: React.FC<QuoteFormProps> = ({
             value={values.validityDays}
             onChange={days => form.setValue('validityDays', days, { shouldDirty: true })}
           />
-          {destination.options.length > 1 && (
-            <SelectField
-              label={t('common:sendOn')}
-              options={destination.options}
-              value={destination.conversation?.id}
-              onChange={destination.selectConversation}
-            />
-          )}
+          <SendDestinationField destination={destination} />
           <DealField
             control={control}
             name="dealId"

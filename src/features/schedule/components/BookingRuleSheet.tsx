@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useSetBookingRuleMutation } from '@core/api';
 import type { BookingRule } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
-import { useMembers } from '@core/session/sessionHooks';
+import { useActiveMembers } from '@core/session/sessionHooks';
 import { Button, Chip, FormSheet, MemberAvatar, Row, SectionHeader } from '@shared/components';
 import { SPACING } from '@shared/constants';
 import { useToast } from '@shared/hooks';
@@ -28,7 +28,7 @@ export const BookingRuleSheet: React.FC<BookingRuleSheetProps> = ({
   const { t } = useTranslation(['schedule', 'common']);
   const { showApiError } = useToast();
   const { formatDuration } = useFormatters();
-  const members = useMembers().filter(member => member.active);
+  const members = useActiveMembers();
   const [setBookingRule, { isLoading }] = useSetBookingRuleMutation();
   const form = useForm({
     defaultValues: {

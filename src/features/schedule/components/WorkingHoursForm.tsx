@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSetWorkingHoursMutation } from '@core/api';
 import type { WorkingHours } from '@core/api';
-import { useMembers } from '@core/session/sessionHooks';
+import { useActiveMembers } from '@core/session/sessionHooks';
 import {
   Card,
   FormBody,
@@ -28,7 +28,7 @@ interface WorkingHoursFormProps {
 export const WorkingHoursForm: React.FC<WorkingHoursFormProps> = ({ hours, userId }) => {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
-  const members = useMembers().filter(member => member.active);
+  const members = useActiveMembers();
   const [setWorkingHours] = useSetWorkingHoursMutation();
   const findOwnIntervals = (memberId: string | undefined) =>
     hours.members.find(member => member.userId === memberId)?.intervals;

@@ -7,18 +7,16 @@ import { StyleSheet } from 'react-native';
 import { useCreateTimeOffMutation } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { DATE_FORMAT } from '@core/services/dateTimePicker';
-import { useAccount, useMembers } from '@core/session/sessionHooks';
+import { useAccount, useActiveMembers } from '@core/session/sessionHooks';
 import { DateTimeField } from '@features/appointments';
 import {
   AppBar,
-  Button,
   Card,
   FieldRow,
+  FormBody,
   FormTextField,
   Row,
   ScreenContainer,
-  ScreenFooter,
-  ScreenScrollView,
   SelectField,
   Switch,
   Text,
@@ -33,7 +31,7 @@ const BOUNDS = ['start', 'end'] as const;
 export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ navigation }) => {
   const { t } = useTranslation(['schedule', 'common']);
   const { user } = useAccount();
-  const members = useMembers().filter(member => member.active);
+  const members = useActiveMembers();
   const [createTimeOff] = useCreateTimeOffMutation();
   const tomorrow = useFormatters().toWorkspaceTime(Date.now()).add(1, 'day').format(DATE_FORMAT);
   const form = useForm({
@@ -73,7 +71,10 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
 
   return (
     <ScreenContainer header={<AppBar title={t('timeOff.add')} />}>
-      <ScreenScrollView>
+      <FormBody
+        submitLabel={t('common:save')}
+        isSubmitting={form.formState.isSubmitting}
+        onSubmit={handleSave}>
         <Card isPadded>
           {user.role !== 'agent' && (
             <Controller
@@ -142,14 +143,7 @@ export const TimeOffEditorScreen: React.FC<ScreenProps<'TimeOffEditor'>> = ({ na
           ))}
           <FormTextField control={control} name="note" label={t('timeOff.note')} maxLength={200} />
         </Card>
-      </ScreenScrollView>
-      <ScreenFooter>
-        <Button
-          label={t('common:save')}
-          isLoading={form.formState.isSubmitting}
-          onPress={handleSave}
-        />
-      </ScreenFooter>
+      </FormBody>
     </ScreenContainer>
   );
 };
