@@ -19,6 +19,15 @@ const layerZones = [
   })),
 ];
 
+/** The `lib` of tsconfig.json excludes the other APIs that Hermes lacks. */
+const INTL_APIS_MISSING_FROM_HERMES = [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'RelativeTimeFormat',
+  'Segmenter',
+];
+
 module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
@@ -35,6 +44,14 @@ module.exports = {
       rules: {
         '@typescript-eslint/consistent-type-imports': 'error',
         '@typescript-eslint/no-explicit-any': 'error',
+        'no-restricted-properties': [
+          'error',
+          ...INTL_APIS_MISSING_FROM_HERMES.map(property => ({
+            object: 'Intl',
+            property,
+            message: 'Hermes does not implement it.',
+          })),
+        ],
         '@typescript-eslint/no-restricted-imports': [
           'error',
           { patterns: [{ group: ['@store/*'], allowTypeImports: true }] },

@@ -2,7 +2,6 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import type { InitialState } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import React from 'react';
-import { Portal } from 'react-native-paper';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useAppSelector } from '@core/storeHooks';
@@ -24,6 +23,7 @@ import { reportScreens } from '@features/reports';
 import { spreadsheetScreens } from '@features/spreadsheets';
 import { scheduleScreens } from '@features/schedule';
 import { teamScreens } from '@features/team';
+import { SheetHost } from '@shared/components';
 import { useColors, useIsDarkTheme } from '@shared/hooks';
 import type { RootRoutes, ScreenRegistry } from '@shared/types/navigation';
 import type { RootState } from '@store/types';
@@ -81,7 +81,7 @@ export const RootNavigator: React.FC<RootNavigatorProps> = ({ initialState }) =>
       theme={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
       {/* Sheets render in this host, outside their screen, so it has its own error boundary. */}
       <ScreenErrorBoundary>
-        <Portal.Host>
+        <SheetHost>
           <Stack.Navigator
             screenLayout={renderScreenLayout}
             screenOptions={{ headerShown: false, animation }}>
@@ -93,7 +93,7 @@ export const RootNavigator: React.FC<RootNavigatorProps> = ({ initialState }) =>
               />
             ))}
           </Stack.Navigator>
-        </Portal.Host>
+        </SheetHost>
       </ScreenErrorBoundary>
     </NavigationContainer>
   );

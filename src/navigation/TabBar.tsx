@@ -21,7 +21,7 @@ const TAB_ICONS = {
 const MIN_REGULAR_WIDTH = 360;
 
 export const TabBar: React.FC<BottomTabBarProps> = ({ state, descriptors, navigation, insets }) => {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'inbox']);
   const colors = useColors();
   const haptics = useHaptics();
   const { width } = useWindowDimensions();
@@ -61,6 +61,9 @@ export const TabBar: React.FC<BottomTabBarProps> = ({ state, descriptors, naviga
             role="tab"
             aria-label={t(`tabs.${name}`)}
             aria-selected={isActive}
+            aria-valuetext={
+              badgeCount > 0 ? `${t('inbox:filters.unread')}: ${badgeCount}` : undefined
+            }
             onPress={() => handleTabPress(route)}
             style={styles.tab}>
             <View>

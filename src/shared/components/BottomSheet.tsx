@@ -19,10 +19,12 @@ import {
   useBackHandler,
   useColors,
   useDiscardConfirmation,
+  useRequiredContext,
 } from '../hooks';
 import { FieldGroup } from './FieldGroup';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SheetHostContext } from './SheetHost';
 import { Text } from './Text';
 
 interface BottomSheetProps extends React.PropsWithChildren {
@@ -68,6 +70,7 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   const screenNavigation = useContext(NavigationContext);
+  const registerOpenSheet = useRequiredContext(SheetHostContext, 'SheetHostContext');
   const confirmDiscard = useDiscardConfirmation();
   const [isDirty, setIsDirty] = useState(false);
   const offset = useSharedValue(height);
@@ -75,6 +78,7 @@ const SheetLayout: React.FC<BottomSheetProps> = ({
   const scrimStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / height }));
 
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => (isVisible ? registerOpenSheet() : undefined), [isVisible, registerOpenSheet]);
 
   useEffect(() => {
     const duration = isVisible ? MOTION.SHEET_ENTER_MS : MOTION.SHEET_EXIT_MS;

@@ -7,6 +7,7 @@ import { RADII, SPACING } from '../constants';
 import { ConfirmationContext, useColors } from '../hooks';
 import type { Confirmation } from '../hooks';
 import { Button } from './Button';
+import { ModalBackground } from './ModalBackground';
 import { Text } from './Text';
 
 interface PendingConfirmation extends Confirmation {
@@ -30,7 +31,7 @@ export const ConfirmationProvider: React.FC<React.PropsWithChildren> = ({ childr
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {children}
+      <ModalBackground isCovered={pendingConfirmation !== null}>{children}</ModalBackground>
       {pendingConfirmation && (
         <Portal>
           <Dialog

@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '../constants';
-import { useColors } from '../hooks';
+import { useColors, useIsLargeText } from '../hooks';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Row } from './Row';
@@ -21,6 +21,7 @@ export const FieldFrame: React.FC<
   React.PropsWithChildren<FieldFrameProps & { isFocused?: boolean }>
 > = ({ label, icon, trailing, hint, errorMessage, isFocused, children }) => {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const labelColor = isFocused ? 'primaryText' : 'textTertiary';
   const borderColor = isFocused ? colors.primary : colors.outline;
   const message = errorMessage ?? hint;
@@ -43,7 +44,7 @@ export const FieldFrame: React.FC<
             variant="caption"
             weight={isFocused ? '600' : '400'}
             color={errorMessage ? 'error' : labelColor}
-            numberOfLines={1}>
+            numberOfLines={isLargeText ? 2 : 1}>
             {label}
           </Text>
           {children}

@@ -23,7 +23,7 @@ interface ListItemProps {
   hasChevron?: boolean;
 }
 
-const MIN_TITLE_WIDTH = 100;
+const MIN_TITLE_WIDTH = 104;
 
 export const ListItem: React.FC<ListItemProps> = ({
   title,

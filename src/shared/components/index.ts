@@ -56,6 +56,7 @@ export * from './SearchBar';
 export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';
+export * from './SheetHost';
 export * from './SheetScrollView';
 export * from './Skeleton';
 export * from './Switch';

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
@@ -8,6 +8,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { ActivityIndicator } from 'react-native-paper';
 import Animated, {
   clamp,
   useAnimatedStyle,
@@ -16,6 +17,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import type { MediaSource } from '@core/services/types';
+import { DARK_COLORS } from '@shared/constants';
 
 interface ZoomableImageProps {
   source: MediaSource;
@@ -28,6 +30,7 @@ const DOUBLE_TAP_SCALE = 2.5;
 
 export const ZoomableImage: React.FC<ZoomableImageProps> = ({ source, label, onError }) => {
   const { width, height } = useWindowDimensions();
+  const [isLoaded, setIsLoaded] = useState(false);
   const scale = useSharedValue(1);
   const offset = useSharedValue({ x: 0, y: 0 });
 
@@ -74,10 +77,14 @@ export const ZoomableImage: React.FC<ZoomableImageProps> = ({ source, label, onE
             source={source}
             accessibilityLabel={label}
             contentFit="contain"
+            onLoad={() => setIsLoaded(true)}
             onError={onError}
             style={styles.fill}
           />
         </Animated.View>
+        {!isLoaded && (
+          <ActivityIndicator color={DARK_COLORS.textPrimary} style={StyleSheet.absoluteFill} />
+        )}
       </View>
     </GestureDetector>
   );

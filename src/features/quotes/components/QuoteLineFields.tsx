@@ -30,8 +30,9 @@ interface QuoteLineFieldsProps {
 
 const MAX_QUANTITY = 99_999;
 const DIGIT_WIDTH = 9;
+const MIN_DIGIT_COUNT = 4;
 /** The padding of the price input, plus the remove button. */
-const EMPTY_PRICE_GROUP_WIDTH = 64;
+const EMPTY_PRICE_GROUP_WIDTH = 68;
 
 export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
   control,
@@ -53,7 +54,8 @@ export const QuoteLineFields: React.FC<QuoteLineFieldsProps> = ({
   });
   const { inputRef, returnKeyProps } = useFieldGroup();
   useImperativeHandle(unitPrice.ref, () => inputRef.current);
-  const priceGroupWidth = EMPTY_PRICE_GROUP_WIDTH + DIGIT_WIDTH * (unitPrice.value ?? '').length;
+  const priceGroupWidth =
+    EMPTY_PRICE_GROUP_WIDTH + DIGIT_WIDTH * Math.max(MIN_DIGIT_COUNT, unitPrice.value?.length ?? 0);
   return (
     <View style={styles.line}>
       <Row style={styles.wrappingRow}>

@@ -78,6 +78,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     minHeight: MIN_TOUCH_TARGET,
     marginVertical: -SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   label: { flex: 1 },
 });

@@ -57,7 +57,7 @@ export const ReportDashboard: React.FC = () => {
   const queryString = `from=${scope.from}&to=${scope.to}${scope.departmentId ? `&departmentId=${scope.departmentId}` : ''}`;
 
   // Each scope has its own scroll view, which starts at the top.
-  useEffect(expandHeader, [expandHeader, queryString]);
+  useEffect(expandHeader, [canCollapse, expandHeader, queryString]);
 
   const handleExport = () =>
     shareFile(

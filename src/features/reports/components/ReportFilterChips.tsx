@@ -26,7 +26,8 @@ export const ReportFilterChips: React.FC<ReportFilterChipsProps> = ({
 }) => {
   const { t } = useTranslation('reports');
   const { formatRange } = useReportFormatters();
-  const hasIcons = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_ICONS && !isInline;
+  const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICONS && !isInline;
   const departmentSheet = useSheetState();
   const allLabel = t(useIsOwner() ? 'filters.allDepartments' : 'filters.myDepartments');
   const rangeLabel = filters.preset ? t(`presets.${filters.preset}`) : formatRange(filters.range);

@@ -46,7 +46,13 @@ export const ShareRow: React.FC<ShareRowProps> = ({
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: MIN_TOUCH_TARGET },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: MIN_TOUCH_TARGET,
+    paddingVertical: SPACING.xs,
+  },
   label: { flex: 1 },
   count: { flexShrink: 0, minWidth: 26 },
   share: { flexShrink: 0, minWidth: 38 },
