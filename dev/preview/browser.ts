@@ -1,5 +1,5 @@
 export interface BrowserElement {
-  style: { setProperty(name: string, value: string): void };
+  style: { fontSize: string; setProperty(name: string, value: string): void };
   closest(selector: string): BrowserElement;
 }
 

@@ -9,19 +9,18 @@ import { readComponentProps } from './componentProps';
 const TEXT_SELECTOR = '[dir="auto"]';
 
 let fontScale = 1;
-const scaledElements = new WeakSet<BrowserElement>();
 
 function readMaxMultiplier(element: BrowserElement): number {
   const props: TextProps = readComponentProps(element.closest(TEXT_SELECTOR));
   return props.allowFontScaling === false ? 1 : props.maxFontSizeMultiplier || Infinity;
 }
 
-/** Makes the size of each new text depend on the CSS variable `--font-scale`. */
+/** Makes the size of each new or restyled text depend on the CSS variable `--font-scale`. */
 function scaleNewText() {
   const measurements = [
     ...browser.document.querySelectorAll(`${TEXT_SELECTOR}, ${TEXT_SELECTOR} *`),
   ]
-    .filter(element => !scaledElements.has(element))
+    .filter(element => !element.style.fontSize.startsWith('calc'))
     .map(element => {
       const { fontSize, lineHeight } = browser.getComputedStyle(element);
       return { element, fontSize, lineHeight };
@@ -30,7 +29,6 @@ function scaleNewText() {
     const multiplier = `min(var(--font-scale), ${readMaxMultiplier(element)})`;
     element.style.setProperty('font-size', `calc(${fontSize} * ${multiplier})`);
     element.style.setProperty('line-height', `calc(${lineHeight} * ${multiplier})`);
-    scaledElements.add(element);
   }
 }
 
@@ -46,7 +44,11 @@ export function createFontScaleSetting() {
     fontScale = scale;
     browser.document.body.style.setProperty('--font-scale', String(scale));
     scaleNewText();
-    observer.observe(browser.document.body, { childList: true, subtree: true });
+    observer.observe(browser.document.body, {
+      childList: true,
+      attributeFilter: ['style'],
+      subtree: true,
+    });
     browser.visualViewport.dispatchEvent(new browser.Event('resize'));
   };
 }

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { setDisplay } from '../support/displays';
 import { config, servePreviewBundle } from '../support/fixtures';
 import { FAKE_MICROPHONE_OPTIONS } from '../support/messaging';
+import { installRequestTracking } from './requestTracking';
 
 const { launchOptions, permissions } = FAKE_MICROPHONE_OPTIONS;
 
@@ -23,6 +24,7 @@ export const test = baseTest.extend<object, { workerPage: Page }>({
       });
       const page = await context.newPage();
       await servePreviewBundle(page);
+      await installRequestTracking(page);
       await page.goto(config.previewUrl);
       await page.getByRole('button').first().waitFor();
       await provide(page);

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 
-import type { Page, Request } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 import type { PreviewControls } from '../../dev/preview/PreviewApp';
 import { CREDENTIALS_KEY } from '../../src/core/session/credentials';
 import { getButton } from '../support/app';
-import { waitForRendering } from '../support/waitForRendering';
 import type { NamedScene } from '.';
-import { expect } from './fixtures';
+import { resetRequestTracking, waitUntilIdle } from './requestTracking';
 import type { SceneData } from './seed/seedScenes';
+import type { Step } from './types';
 
 declare const preview: PreviewControls;
 
@@ -33,6 +33,7 @@ export async function launchApp(page: Page, { routeName, user = 'owner', getPara
       : { name: routeName, params: getParams?.(records) },
     storedValues: user === 'signedOut' ? {} : buildStoredSession(sessions[user]),
   };
+  await resetRequestTracking(page);
   await page.evaluate(async ({ route, storedValues }) => {
     const findControl = () => document.querySelector('[role=button], [role=tab]');
     const previousControl = findControl();
@@ -43,32 +44,17 @@ export async function launchApp(page: Page, { routeName, user = 'owner', getPara
   }, launch);
 }
 
+export function runStep(page: Page, step: Step) {
+  // A sheet's buttons follow its screen's.
+  return typeof step === 'function' ? step(page) : getButton(page, step).last().click();
+}
+
 /** Launches the app, runs the scene's steps and waits until the result is rendered. */
 export async function openScene(page: Page, scene: NamedScene) {
-  const pendingRequests = new Set<Request>();
-  const addRequest = (request: Request) =>
-    request.resourceType() === 'fetch' && pendingRequests.add(request);
-  const removeRequest = (request: Request) => pendingRequests.delete(request);
-  const countPendingRequests = async () => {
-    const initialCount = pendingRequests.size;
-    await waitForRendering(page);
-    return initialCount + pendingRequests.size;
-  };
-  const waitUntilIdle = () => expect.poll(countPendingRequests, { intervals: [20] }).toBe(0);
-
-  page
-    .on('request', addRequest)
-    .on('requestfinished', removeRequest)
-    .on('requestfailed', removeRequest);
   await launchApp(page, scene);
-  await waitUntilIdle();
+  await waitUntilIdle(page);
   for (const step of scene.steps ?? []) {
-    // A sheet's buttons follow its screen's.
-    await (typeof step === 'function' ? step(page) : getButton(page, step).last().click());
-    await waitUntilIdle();
+    await runStep(page, step);
+    await waitUntilIdle(page);
   }
-  page
-    .off('request', addRequest)
-    .off('requestfinished', removeRequest)
-    .off('requestfailed', removeRequest);
 }

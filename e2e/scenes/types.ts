@@ -14,6 +14,8 @@ export interface Scene<Params = object | undefined> {
   user?: keyof SceneData['sessions'] | 'signedOut';
   getParams?(records: SceneData['records']): Params;
   steps?: Step[];
+  /** True if the last step loads data, which gives the scene a loading, error and offline state. */
+  hasOwnQuery?: boolean;
   /** Matches the accessibility violations that are intended. */
   allowedViolations?: RegExp;
 }

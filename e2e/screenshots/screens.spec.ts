@@ -1,10 +1,11 @@
 import type { Page, Route } from '@playwright/test';
 
 import { SCREENS, SECONDARY_SCENES } from '../scenes';
-import { test } from '../scenes/fixtures';
-import { launchApp, openScene } from '../scenes/openScene';
+import { expect, test } from '../scenes/fixtures';
+import { launchApp, openScene, runStep } from '../scenes/openScene';
 import { captureScreen } from '../support/captureScreen';
 import { config } from '../support/fixtures';
+import { waitForRendering } from '../support/waitForRendering';
 
 function interceptApi(page: Page, handleRoute: (route: Route) => unknown) {
   return page.context().route(url => Number(url.port) === config.ports.previewProxy, handleRoute);
@@ -33,22 +34,38 @@ for (const screen of SCREENS) {
   });
 }
 
-for (const screen of SCREENS.filter(({ isStatic }) => !isStatic)) {
-  for (const [state, setUpNetwork] of Object.entries(NETWORK_STATES)) {
-    test(`${screen.routeName}.${state}`, async ({ page }, { title }) => {
-      await setUpNetwork(page);
-      await launchApp(page, screen);
-      if (state !== 'loading') {
-        await page.getByRole('progressbar').waitFor({ state: 'hidden' });
-      }
-      await captureScreen(page, title, { hasLargeText: false });
-    });
-  }
-}
-
 for (const scene of SECONDARY_SCENES) {
   test(scene.name, async ({ page }) => {
     await openScene(page, scene);
     await captureScreen(page, scene.name);
   });
+}
+
+for (const [state, setUpNetwork] of Object.entries(NETWORK_STATES)) {
+  const captureState = async (page: Page, name: string) => {
+    await waitForRendering(page);
+    if (state !== 'loading') {
+      await expect(page.getByRole('progressbar')).toHaveCount(0);
+    }
+    await captureScreen(page, name, { hasLargeText: false });
+  };
+
+  for (const screen of SCREENS.filter(({ isStatic }) => !isStatic)) {
+    test(`${screen.routeName}.${state}`, async ({ page }, { title }) => {
+      await setUpNetwork(page);
+      await launchApp(page, screen);
+      await captureState(page, title);
+    });
+  }
+
+  for (const { steps = [], ...scene } of SECONDARY_SCENES.filter(
+    ({ hasOwnQuery }) => hasOwnQuery,
+  )) {
+    test(`${scene.name}-${state}`, async ({ page }, { title }) => {
+      await openScene(page, { ...scene, steps: steps.slice(0, -1) });
+      await setUpNetwork(page);
+      await runStep(page, steps.at(-1)!);
+      await captureState(page, title);
+    });
+  }
 }

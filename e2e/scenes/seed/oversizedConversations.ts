@@ -101,17 +101,21 @@ export async function seedOversizedConversations({ owner, manager, department }:
     await createCustomerOn(owner, 'instagram', 'Nora Weiss-Schwarzenberg zu Liechtenstein'),
     'How much is a keratin treatment?',
   );
-  await startConversation(
+  const duplicate = await startConversation(
     owner,
     await createCustomerOn(owner, 'messenger', 'Jonas Berger'),
     'Do you have parking?',
   );
+  await owner.api.post(`/customers/${handoff.customerId}/merge`, {
+    duplicateId: duplicate.customerId,
+  });
   await seedLocationAndSticker(owner);
   return {
     conversationId: id,
     customerId,
     channelId,
     handoffConversationId: handoff.id,
+    mergedCustomerId: handoff.customerId,
     messageTypesConversationId: await seedMessageTypes(owner, customer.accountId),
     ...(await seedMedia(owner, customer.accountId)),
   };

@@ -1,5 +1,5 @@
 import type { AgendaRoutes } from '../../../src/shared/types/agendaRoutes';
-import { EMPTY, selectRadio, WITHOUT_PARAMS } from '../steps';
+import { EMPTY, selectRadio, waitForText, WITHOUT_PARAMS } from '../steps';
 import type { ScreenTable } from '../types';
 
 export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
@@ -14,7 +14,10 @@ export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
   },
   Appointment: {
     getParams: ({ appointmentId }) => ({ appointmentId }),
-    scenes: { cancelDialog: { steps: ['Cancel appointment'] } },
+    scenes: {
+      cancelDialog: { steps: ['Cancel appointment'] },
+      paidDialog: { steps: ['Done and paid'] },
+    },
   },
   AppointmentEditor: {
     getParams: ({ appointmentId }) => ({ appointmentId }),
@@ -22,6 +25,14 @@ export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
       empty: WITHOUT_PARAMS,
       serviceSheet: { steps: [/^Service:/] },
       ownerSheet: { steps: [/^With:/] },
+      overrideDialog: {
+        getParams: ({ customerId, appointmentDate }) => ({
+          customerId,
+          date: appointmentDate,
+          time: '22:00',
+        }),
+        steps: ['Book appointment', waitForText('Book anyway')],
+      },
       overlap: {
         getParams: ({ customerId, managerId, appointmentDate }) => ({
           customerId,
@@ -33,7 +44,10 @@ export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
       },
     },
   },
-  Reschedule: { getParams: ({ appointmentId }) => ({ appointmentId }) },
+  Reschedule: {
+    getParams: ({ appointmentId }) => ({ appointmentId }),
+    scenes: { ownerSheet: { steps: [/Venkatanarasimha/] } },
+  },
   WorkingHours: {
     ...WITHOUT_PARAMS,
     scenes: { member: { getParams: ({ managerId }) => ({ userId: managerId }) } },

@@ -25,5 +25,11 @@ export const ASSISTANT_SCREENS: ScreenTable<keyof AssistantRoutes> = {
       deleteDialog: { steps: ['Delete question'] },
     },
   },
-  UnansweredQuestions: { scenes: { empty: EMPTY, noPermission: NO_PERMISSION } },
+  UnansweredQuestions: {
+    scenes: {
+      empty: EMPTY,
+      noPermission: NO_PERMISSION,
+      catalogSheet: { steps: ['We already offer it'] },
+    },
+  },
 };

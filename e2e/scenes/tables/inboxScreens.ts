@@ -7,13 +7,25 @@ import type { InboxRoutes } from '../../../src/shared/types/inboxRoutes';
 import { getVisibleText, sendReply } from '../../support/app';
 import { chooseFile, openSignInPage, swipeRow } from '../../support/messaging';
 import { EMPTY, fillField, NO_PERMISSION, searchFor, waitForText, WITHOUT_PARAMS } from '../steps';
-import type { ScreenTable } from '../types';
+import type { Scene, ScreenTable } from '../types';
 
 async function completeMetaSignIn(page: Page) {
   const signInPage = await openSignInPage(page);
   await signInPage.getByText('Continue with').click();
   await signInPage.getByRole('link', { name: 'Return to Deskbell' }).dispatchEvent('click');
   await getVisibleText(page, 'Choose an account').waitFor();
+}
+
+/** Opens the Paywall again, with `plansExpression` as the store's answer. */
+function buildPaywallScene(plansExpression: string): Scene<undefined> {
+  return {
+    user: 'expiredOwner',
+    steps: [
+      'View inbox',
+      page => page.evaluate(`void (deskbell.billing.getPlans = () => ${plansExpression})`),
+      'See plans',
+    ],
+  };
 }
 
 export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
@@ -30,7 +42,7 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
       },
       search: { user: 'sampleOwner', steps: [searchFor('invoice'), waitForText('Earlier')] },
       emptySearch: { steps: [searchFor('zebra'), waitForText(/^Nothing found/)] },
-      customerSheet: { steps: ['New conversation'] },
+      customerSheet: { hasOwnQuery: true, steps: ['New conversation'] },
       newCustomerSheet: { steps: ['New conversation', 'Add a new customer'] },
       windowClosedThread: { user: 'sampleOwner', steps: [/Greta Lind/] },
       templateSheet: { user: 'sampleOwner', steps: [/Greta Lind/, 'Send a template'] },
@@ -42,6 +54,8 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
         user: 'overdueOwner',
         steps: [/Needs a person/, 'Add to conversation', 'Sticker'],
       },
+      plansLoading: buildPaywallScene('new Promise(() => {})'),
+      plansError: buildPaywallScene("Promise.reject(new Error('The store is unreachable'))"),
       expiredThread: { user: 'expiredOwner', steps: ['View inbox', /Nora Weiss/] },
       authorizedChannels: {
         ...EMPTY,
@@ -52,6 +66,8 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
   Conversation: {
     getParams: ({ conversationId }) => ({ conversationId }),
     scenes: {
+      // Without its parameters, the screen throws.
+      renderError: { getParams: undefined },
       noPermission: NO_PERMISSION,
       handoff: { getParams: records => ({ conversationId: records.handoffConversationId }) },
       messageTypes: {
@@ -68,7 +84,7 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
           page => sendReply(page, 'Does Friday at 10:00 work?'),
         ],
       },
-      quickReplies: { steps: [fillField('Message', '/')] },
+      quickReplies: { hasOwnQuery: true, steps: [fillField('Message', '/')] },
       recording: { steps: ['Record a voice note', waitForText('Recording')] },
       note: {
         steps: ['Add to conversation', 'Internal note', fillField('Internal note', 'Thanks @')],
@@ -81,13 +97,13 @@ export const INBOX_SCREENS: ScreenTable<'Inbox' | keyof InboxRoutes> = {
       },
       addSheet: { steps: ['Add to conversation'] },
       fileSheet: { steps: ['Add to conversation', 'Photo or file'] },
-      locationSheet: { steps: ['Add to conversation', 'Location'] },
+      locationSheet: { hasOwnQuery: true, steps: ['Add to conversation', 'Location'] },
       locationFormSheet: { steps: ['Add to conversation', 'Location', /^Edit Hohenberg/] },
       deleteLocationDialog: {
         steps: ['Add to conversation', 'Location', /^Edit Hohenberg/, /^Delete/],
       },
       contactSheet: { steps: ['Add to conversation', 'Contact'] },
-      stickerSheet: { steps: ['Add to conversation', 'Sticker'] },
+      stickerSheet: { hasOwnQuery: true, steps: ['Add to conversation', 'Sticker'] },
       deleteStickerDialog: {
         steps: ['Add to conversation', 'Sticker', 'Delete stickers', 'Delete sticker 1'],
       },

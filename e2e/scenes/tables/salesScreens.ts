@@ -27,7 +27,7 @@ export const SALES_SCREENS: ScreenTable<'Customers' | keyof SalesRoutes> = {
       emptySearch: { steps: [searchFor('zebra'), waitForText('No customers found')] },
       tagSheet: { steps: ['Tag'] },
       actionSheet: { steps: ['More actions'] },
-      pipeline: { steps: [openPipeline] },
+      pipeline: { hasOwnQuery: true, steps: [openPipeline] },
       emptyPipeline: { ...EMPTY, steps: [openPipeline] },
       samplePipeline: { user: 'sampleOwner', steps: [openPipeline] },
       sampleCard: { user: 'sampleOwner', steps: [/Amira Haddad/] },
@@ -46,6 +46,10 @@ export const SALES_SCREENS: ScreenTable<'Customers' | keyof SalesRoutes> = {
       notes: buildTabScene('Notes'),
       sales: buildTabScene('Sales'),
       visits: buildTabScene('Visits'),
+      conversationSheet: {
+        getParams: records => ({ customerId: records.mergedCustomerId }),
+        steps: ['Message'],
+      },
       scoreSheet: { steps: [/set by AI/] },
       tagSheet: { steps: ['Edit tags'] },
       noteSheet: { steps: [selectTab('Notes'), 'Edit note'] },
@@ -60,7 +64,9 @@ export const SALES_SCREENS: ScreenTable<'Customers' | keyof SalesRoutes> = {
     getParams: ({ customerId }) => ({ customerId }),
     scenes: { empty: WITHOUT_PARAMS },
   },
-  Catalog: { scenes: { empty: EMPTY, agent: { user: 'agent' } } },
+  Catalog: {
+    scenes: { expired: { user: 'expiredOwner' }, empty: EMPTY, agent: { user: 'agent' } },
+  },
   CatalogItemEditor: {
     getParams: ({ itemId }) => ({ itemId }),
     scenes: {
