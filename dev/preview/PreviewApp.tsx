@@ -9,6 +9,7 @@ import { createDevelopmentServices } from '../createDevelopmentServices';
 import { createMemoryStorage } from '../memoryStorage';
 import { readComponentProps } from './componentProps';
 import { createFontScaleSetting } from './fontScale';
+import type { PreviewControls } from './previewControls';
 
 interface Launch {
   key: number;
@@ -20,11 +21,12 @@ const NOTCHED_PHONE_INSETS = { top: 47, bottom: 34, left: 0, right: 0 };
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0, left: 0, right: 0 };
 const MIN_NOTCHED_PHONE_HEIGHT = 780;
 
-function createPreviewControls(setLaunch: React.Dispatch<React.SetStateAction<Launch>>) {
+function createPreviewControls(
+  setLaunch: React.Dispatch<React.SetStateAction<Launch>>,
+): PreviewControls {
   return {
     readComponentProps,
     setFontScale: createFontScaleSetting(),
-    /** Starts the app again without loading the bundle, with only `storedValues` in its storage. */
     restartApp(navigationState: InitialState, storedValues: Record<string, string>) {
       const storage = createMemoryStorage(storedValues);
       const services = { ...createDevelopmentServices(), storage, secureStorage: storage };
@@ -33,15 +35,12 @@ function createPreviewControls(setLaunch: React.Dispatch<React.SetStateAction<La
   };
 }
 
-export type PreviewControls = ReturnType<typeof createPreviewControls>;
-
 /** The app inside the safe area of a phone that has the window's size. */
 export const PreviewApp: React.FC<{ services: Services }> = ({ services }) => {
   const [launch, setLaunch] = useState<Launch>({ key: 0, services });
   const [controls] = useState(() => createPreviewControls(setLaunch));
   const isNotched = useWindowDimensions().height >= MIN_NOTCHED_PHONE_HEIGHT;
 
-  // For the debugger's console and the end-to-end tests: `preview.setFontScale(2)`.
   useEffect(() => {
     Object.assign(globalThis, { preview: controls });
   }, [controls]);

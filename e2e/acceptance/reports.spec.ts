@@ -59,7 +59,7 @@ test('the report is exported as CSV', async ({ page, owner }) => {
 for (const [lastDay, expectedMessage] of [
   ['2020-01-01', 'The last day can’t be before the first day.'],
   ['2099-01-01', 'Choose a range of 2 years or less.'],
-]) {
+] as const) {
   test(`a range that ends on ${lastDay} is refused with its cause`, async ({ page, owner }) => {
     await openReports(page, owner.email);
 

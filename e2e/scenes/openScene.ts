@@ -2,8 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import type { PreviewControls } from '../../dev/preview/PreviewApp';
-import { CREDENTIALS_KEY } from '../../src/core/session/credentials';
+import type { PreviewControls } from '../../dev/preview/previewControls';
 import { getButton } from '../support/app';
 import type { NamedScene } from '.';
 import { resetRequestTracking, waitUntilIdle } from './requestTracking';
@@ -19,7 +18,7 @@ const TAB_NAMES = ['Inbox', 'Customers', 'Agenda', 'Reports', 'Settings'];
 function buildStoredSession({ token, account }: SceneData['sessions']['owner']) {
   const userId = account.user.id;
   return {
-    [CREDENTIALS_KEY]: JSON.stringify({ token, userId }),
+    'deskbell.v1.credentials': JSON.stringify({ token, userId }),
     [`deskbell.${userId}.account.v1`]: JSON.stringify(account),
   };
 }

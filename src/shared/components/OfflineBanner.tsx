@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FONT_SCALE, RADII, SPACING } from '../constants';
-import { useColors, useConnection } from '../hooks';
+import { useColors, useConnection, useIsShortWindow } from '../hooks';
 import { Icon } from './Icon';
 import { PressableSurface } from './PressableSurface';
 import { Row } from './Row';
@@ -12,6 +12,7 @@ import { MaxFontScaleContext, Text } from './Text';
 export const OfflineBanner: React.FC = () => {
   const { t } = useTranslation();
   const colors = useColors();
+  const isShortWindow = useIsShortWindow();
   const { queuedMessageCount, reconnect } = useConnection();
   return (
     <MaxFontScaleContext value={FONT_SCALE.MAX_COMPACT}>
@@ -21,11 +22,13 @@ export const OfflineBanner: React.FC = () => {
           <Text variant="bodySmall" weight="600" color="surface">
             {t('offline.title')}
           </Text>
-          <Text variant="label" color="surface">
-            {queuedMessageCount > 0
-              ? t('offline.queued', { count: queuedMessageCount })
-              : t('offline.cached')}
-          </Text>
+          {(queuedMessageCount > 0 || !isShortWindow) && (
+            <Text variant="label" color="surface">
+              {queuedMessageCount > 0
+                ? t('offline.queued', { count: queuedMessageCount })
+                : t('offline.cached')}
+            </Text>
+          )}
         </View>
         <PressableSurface hitSlop={14} onPress={reconnect}>
           <Text variant="bodySmall" weight="600" color="surface" style={styles.action}>

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -25,6 +25,9 @@ interface QueryBoundaryProps<Data> {
   children(data: Data): React.ReactNode;
 }
 
+/** True inside a boundary, which already shows the offline banner. */
+const NestedBoundaryContext = createContext(false);
+
 /** Draws the loading, error, offline and no-permission states. A failure never hides cached data. */
 export function QueryBoundary<Data>({
   query,
@@ -33,6 +36,7 @@ export function QueryBoundary<Data>({
 }: QueryBoundaryProps<Data>) {
   const { t } = useTranslation();
   const { isOffline } = useConnection();
+  const isNested = useContext(NestedBoundaryContext);
   const { describeError } = useErrorMessages();
   const errorCode = query.error ? parseApiError(query.error).code : undefined;
   const retryAction = { label: t('tryAgain'), onPress: () => query.refetch() };
@@ -75,7 +79,7 @@ export function QueryBoundary<Data>({
 
   return (
     <View style={styles.container}>
-      {(isOffline || errorCode !== undefined) && (
+      {(isOffline ? !isNested : errorCode !== undefined) && (
         <View style={styles.banner}>
           {isOffline ? (
             <OfflineBanner />
@@ -90,7 +94,7 @@ export function QueryBoundary<Data>({
           )}
         </View>
       )}
-      {children(query.data)}
+      <NestedBoundaryContext value>{children(query.data)}</NestedBoundaryContext>
       {query.isFetching && !isOffline && <RefreshIndicator />}
     </View>
   );

@@ -22,6 +22,7 @@ import {
   IconTile,
   ListGroup,
   ListItem,
+  OfflineBanner,
   OptionSheet,
   Row,
   ScreenContainer,
@@ -31,7 +32,7 @@ import {
   SelectField,
 } from '@shared/components';
 import { CUSTOMER_LANGUAGE_OPTIONS, CUSTOMER_LANGUAGES, SPACING } from '@shared/constants';
-import { useSheetState } from '@shared/hooks';
+import { useConnection, useSheetState } from '@shared/hooks';
 import { getLocalizedText, parseAmount } from '@shared/utils';
 
 import { useQuoteForm } from '../hooks/useQuoteForm';
@@ -57,6 +58,7 @@ export const QuoteForm: React.FC<QuoteFormProps> = ({
 }) => {
   const { t } = useTranslation(['quotes', 'common']);
   const navigation = useNavigation();
+  const { isOffline } = useConnection();
   const { defaultLang } = useWorkspace();
   const { formatDate, toWorkspaceTime } = useFormatters();
   const avatarSource = useMediaSource(customer.avatarUrl);
@@ -90,6 +92,7 @@ export const QuoteForm: React.FC<QuoteFormProps> = ({
         />
       }>
       <ScreenScrollView>
+        {isOffline && <OfflineBanner />}
         <ListGroup>
           <View style={styles.customer}>
             <ListItem
