@@ -37,6 +37,9 @@ for (const screen of SCREENS) {
 for (const scene of SECONDARY_SCENES) {
   test(scene.name, async ({ page }) => {
     await openScene(page, scene);
+    if (/(Sheet|Dialog)$/.test(scene.name)) {
+      await expect(page.locator('[role$=dialog]').last()).toBeVisible();
+    }
     await captureScreen(page, scene.name);
   });
 }

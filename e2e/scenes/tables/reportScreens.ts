@@ -25,7 +25,7 @@ export const REPORT_SCREENS: ScreenTable<'Reports' | keyof ReportRoutes> = {
       rangeSheet: { steps: [/^Date range:/] },
       customRangeSheet: { steps: [page => chooseLastDay(page, '2020-01-01')] },
       departmentSheet: { steps: [/^Department:/] },
-      definitionSheet: { steps: [/^How “Team”/] },
+      definitionSheet: { steps: [scrollToText(/^Team$/), /^How “Team”/] },
     },
   },
   ReportRecords: {

@@ -21,7 +21,7 @@ export const ThemeProvider: React.FC<React.PropsWithChildren> = ({ children }) =
         ...colors,
         onSurface: colors.textPrimary,
         onSurfaceVariant: colors.textSecondary,
-        backdrop: colors.scrim,
+        backdrop: colors.dialogScrim,
       },
     };
   }, [colors, isDark]);

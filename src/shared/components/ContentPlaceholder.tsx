@@ -71,7 +71,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.xl,
   },
-  shortPlaceholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  shortPlaceholder: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   circle: { padding: 18, borderRadius: RADII.full },
   smallCircle: { padding: 10 },
   title: { maxWidth: 280, marginTop: SPACING.sm },

@@ -45,7 +45,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => handlePress(segment.value)}
             style={[
               styles.segment,
-              isSelected && { backgroundColor: colors.surface, boxShadow: SHADOWS.card },
+              isSelected && { backgroundColor: colors.selectedSegment, boxShadow: SHADOWS.card },
             ]}>
             <Text
               variant="bodySmall"

@@ -33,6 +33,8 @@ export const LIGHT_COLORS = {
   channelInstagram: '#D62976',
   channelMessenger: '#0878F2',
   scrim: '#0B101866',
+  dialogScrim: '#0B101866',
+  selectedSegment: '#FFFFFF',
   searchHighlight: '#FDE68A',
   onSearchHighlight: '#111827',
 };
@@ -74,6 +76,8 @@ export const DARK_COLORS: Record<ColorToken, string> = {
   channelInstagram: '#E0407F',
   channelMessenger: '#0878F2',
   scrim: '#0000003D',
+  dialogScrim: '#00000099',
+  selectedSegment: '#3A455A',
   searchHighlight: '#FDE68A',
   onSearchHighlight: '#111827',
 };

@@ -33,7 +33,7 @@ export const CustomerProfile: React.FC<CustomerProfileProps> = ({ customer }) =>
       t('spentAmount', { amount: formatMoney(totalSpent, { isCompact: true }) }),
   ];
   const renderContact = (text: string, { icon, color }: { icon: IconName; color?: ColorToken }) => (
-    <Row key={icon} gap="xs">
+    <Row key={icon} gap="xs" style={styles.shrinking}>
       <Icon name={icon} size={16} color={color} />
       <Text variant="label" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
         {text}

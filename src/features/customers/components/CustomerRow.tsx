@@ -39,7 +39,7 @@ export const CustomerRow: React.FC<CustomerRowProps> = ({ customer, onPress }) =
       <Row gap="md" style={styles.row}>
         <CustomerAvatar customer={customer} />
         <Row style={styles.body}>
-          <FlexibleColumn minWidth={140} style={styles.titles}>
+          <FlexibleColumn minWidth={112} style={styles.titles}>
             <Row gap="xs">
               <Text variant="titleSmall" numberOfLines={1} style={styles.name}>
                 {customer.name}

@@ -29,12 +29,15 @@ const COLUMNS = [
 const CELLS_WIDTH = COLUMNS.reduce((sum, { flex }) => sum + flex, 0);
 /** Below this window width, divided by the font scale, each name has its own line. */
 const MIN_INLINE_WIDTH = 360;
+const MAX_INLINE_AMOUNT_LENGTH = 9;
 
 export const TeamTable: React.FC<TeamTableProps> = ({ rows, onRecordsOpen }) => {
   const { t } = useTranslation('reports');
   const { formatAmount, formatCount, formatSeconds } = useReportFormatters();
   const { width, fontScale } = useWindowDimensions();
-  const isInline = width / fontScale >= MIN_INLINE_WIDTH;
+  const isInline =
+    width / fontScale >= MIN_INLINE_WIDTH &&
+    rows.every(row => formatAmount(row.revenue).length <= MAX_INLINE_AMOUNT_LENGTH);
   const cellsStyle = [styles.cells, isInline && styles.inlineCells];
 
   const renderCells = (row: TeamTableRow) => {
