@@ -236,6 +236,11 @@ export async function seedConversations(config: StackConfig, team: SampleTeam): 
   for (const [shortcut, text] of Object.entries(SAMPLE_QUICK_REPLIES)) {
     await team.lena.api.post('/quick-replies', { shortcut, text });
   }
+  await team.lena.api.post('/locations', {
+    name: 'Studio Lumen',
+    address: 'Lindenhof 12, 1070 Vienna',
+    mapLink: '48.2016, 16.3487',
+  });
   const conversations = await Promise.all(
     SAMPLE_CONVERSATIONS.map(async (sample, index) => ({
       ...sample,

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { buildAccessToken } from '../../dev/mock-server/meta/credentials';
 import { PAIR_RATE_LIMIT } from '../../dev/mock-server/meta/MetaSimulator';
 import {
@@ -16,6 +18,15 @@ import { mockServer } from '../support/MockCustomer';
 
 /** Longer than the assistant takes to answer. */
 const ASSISTANT_TIMEOUT_MS = 3000;
+
+async function connectThroughSignIn(page: Page, buttonName: string) {
+  await openSetting(page, 'Channels');
+  await getButton(page, buttonName).click();
+  const signInPage = await openSignInPage(page);
+  await signInPage.getByText('Continue with').click();
+  await signInPage.getByRole('link', { name: 'Return to Deskbell' }).dispatchEvent('click');
+  await getButton(page, 'Connect').click();
+}
 
 for (const platform of ['instagram', 'messenger'] as const) {
   test(`on ${platform}, the AI states the price until a person replies`, async ({
@@ -46,17 +57,22 @@ for (const [buttonName, expectedName] of [
 ] as const) {
   test(`"${buttonName}" connects through Meta’s sign-in`, async ({ page, owner }) => {
     await signIn(page, owner.email);
-    await openSetting(page, 'Channels');
-    await getButton(page, buttonName).click();
 
-    const signInPage = await openSignInPage(page);
-    await signInPage.getByText('Continue with').click();
-    await signInPage.getByRole('link', { name: 'Return to Deskbell' }).dispatchEvent('click');
-    await getButton(page, 'Connect').click();
+    await connectThroughSignIn(page, buttonName);
 
     await expect(getButton(page, expectedName)).toBeVisible();
   });
 }
+
+test('a number kept in the WhatsApp Business app imports its chats', async ({ page, owner }) => {
+  await signIn(page, owner.email);
+  await connectThroughSignIn(page, 'Connect a number');
+  await getButton(page, /^\+43 1 555 \d+ Connected/).waitFor();
+
+  await page.reload();
+
+  await expect(getButton(page, /it’s at the front desk/)).toBeVisible();
+});
 
 test('an expired token holds a reply until the owner reconnects', async ({
   page,

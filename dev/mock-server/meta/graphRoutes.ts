@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import type { ErrorRequestHandler, Request } from 'express';
 
+import { buildImportWebhook } from './businessAppImport';
 import {
   buildAccessToken,
   getAccountPlatform,
@@ -95,13 +96,17 @@ export function createGraphRouter(meta: MetaSimulator): Router {
     }
   });
 
-  router.post(
-    ['/:nodeId/subscribed_apps', '/:nodeId/register', '/:nodeId/smb_app_data'],
-    (request, response) => {
-      authenticateRequest(request);
-      response.json({ success: true });
-    },
-  );
+  router.post(['/:nodeId/subscribed_apps', '/:nodeId/register'], (request, response) => {
+    authenticateRequest(request);
+    response.json({ success: true });
+  });
+
+  router.post('/:nodeId/smb_app_data', async (request, response) => {
+    await meta.postWebhook(
+      buildImportWebhook(authenticateRequest(request), request.body.sync_type),
+    );
+    response.json({ success: true });
+  });
 
   router.get('/:ownerId/message_templates', (request, response) => {
     response.json({ data: meta.templates.listTemplates(authenticateRequest(request)) });

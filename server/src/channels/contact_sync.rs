@@ -12,7 +12,7 @@ use crate::transaction::Transaction;
 
 /// How long after connecting a channel its chat history is expected.
 const IMPORT_PERIOD: SignedDuration = SignedDuration::from_hours(24);
-const MIN_RETRY_DELAY: SignedDuration = SignedDuration::from_mins(2);
+const MIN_RETRY_DELAY: SignedDuration = SignedDuration::from_secs(30);
 
 #[derive(Serialize, Deserialize)]
 pub struct RetryContactSync {

@@ -77,6 +77,13 @@ mod tests {
     }
 
     #[test]
+    fn keeps_animated_webp_of_sticker_size() {
+        let webp = include_bytes!("../../tests/fixtures/animated_sticker.webp");
+
+        assert_eq!(encode_sticker(webp).unwrap().webp, webp);
+    }
+
+    #[test]
     fn compresses_detailed_picture_below_size_limit() {
         let pattern =
             RgbImage::from_fn(512, 512, |x, y| Rgb([(x * x + 3 * x * y + y * y * y / 7) as u8; 3]));

@@ -33,6 +33,9 @@ async fn sends_retried_message_once() {
 
     socket.send_command(&command).await;
     let first_ack = socket.wait_for_event("message:ack").await;
+    studio.server.run_due_jobs().await;
+    studio.server.advance_time(SignedDuration::from_secs(12));
+    socket = open_socket(&studio.owner).await;
     socket.send_command(&command).await;
     let second_ack = socket.wait_for_event("message:ack").await;
     studio.server.run_due_jobs().await;

@@ -25,6 +25,18 @@ async fn matches_brazilian_number_variants() {
 }
 
 #[tokio::test]
+async fn matches_echo_to_brazilian_number_without_ninth_digit() {
+    let studio = start_studio_without_ai().await;
+    studio.post_customer_text("5541988880001", "Oi").await;
+
+    let echoes =
+        json!({ "message_echoes": [studio.build_whatsapp_event(json!({ "to": "554188880001" }))] });
+    studio.post_webhook(&build_field_webhook("smb_message_echoes", echoes)).await.expect_success();
+
+    assert_eq!(studio.list_messages().await.len(), 2);
+}
+
+#[tokio::test]
 async fn keeps_brazilian_landline_separate() {
     let studio = start_studio_without_ai().await;
 

@@ -118,3 +118,16 @@ async fn requires_address_without_map_link() {
 
     assert_eq!(response.body["fields"]["address"], "required");
 }
+
+#[tokio::test]
+async fn refuses_location_above_limit_of_50() {
+    let studio = start_studio().await;
+    for _ in 0..50 {
+        save_location(&studio, "").await;
+    }
+
+    let response =
+        studio.owner.post("/locations", json!({ "name": "Depot", "address": "Dock 4" })).await;
+
+    assert_eq!(response.body["code"], "location_limit_reached");
+}
