@@ -1,8 +1,6 @@
-import { waitFor } from '@testing-library/react-native';
-
 import { buildConversation, buildMessage } from './builders';
 import { startFakeBackend } from './fakeBackend';
-import { renderApp } from './renderApp';
+import { renderApp, waitUntilSynced } from './renderApp';
 
 const CONVERSATION_COUNT = 5000;
 const LATEST_MESSAGE_TIME_MS = Date.parse('2027-01-05T10:00:00Z');
@@ -22,13 +20,7 @@ export async function renderLargeInbox(lastMessageText = 'Hello') {
   );
   const backend = await startFakeBackend({ conversations, messages });
   const { store, services } = await renderApp(backend);
-  const waitForRequests = () =>
-    waitFor(() =>
-      expect(Object.values(store.getState().api.queries).map(query => query?.status)).not.toContain(
-        'pending',
-      ),
-    );
-  await waitFor(() => expect(store.getState().conversations.syncCursor).not.toBeNull());
+  const waitForRequests = () => waitUntilSynced(store);
   await waitForRequests();
   expect(store.getState().conversations.ids).toHaveLength(CONVERSATION_COUNT);
   return { backend, store, services, waitForRequests };

@@ -1,7 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { clearAllListeners } from '@reduxjs/toolkit';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import React from 'react';
 
 import { api } from '@core/api';
@@ -14,6 +14,8 @@ import { createStore } from '@store/createStore';
 import { createTestServices } from './createTestServices';
 import type { FakeBackend } from './fakeBackend';
 
+type TestStore = ReturnType<typeof createStore>;
+
 const teardownCallbacks: (() => Promise<void>)[] = [];
 
 afterEach(async () => {
@@ -21,7 +23,7 @@ afterEach(async () => {
 });
 
 /** A query that settled after the reset would start a cache timer, which keeps Jest running. */
-async function stopStore({ dispatch }: ReturnType<typeof createStore>) {
+async function stopStore({ dispatch }: TestStore) {
   dispatch(disconnectRealtime());
   dispatch(clearAllListeners());
   const listRunningQueries = () => dispatch(api.util.getRunningQueriesThunk());
@@ -52,6 +54,16 @@ export async function renderApp(backend: FakeBackend, services = createTestServi
     </AppProviders>,
   );
   return { store, services };
+}
+
+/** Waits until the catch-up sync has finished and no query is running. */
+export function waitUntilSynced(store: TestStore) {
+  return waitFor(() => {
+    expect(store.getState().conversations.syncCursor).not.toBeNull();
+    expect(Object.values(store.getState().api.queries).map(query => query?.status)).not.toContain(
+      'pending',
+    );
+  });
 }
 
 export async function pressByRole(

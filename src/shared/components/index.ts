@@ -20,6 +20,7 @@ export * from './FilterTabs';
 export * from './FlexibleColumn';
 export * from './FormAmountField';
 export * from './FormBody';
+export * from './FormIntegerField';
 export * from './FormSheet';
 export * from './FormSkeleton';
 export * from './FormSwitchItem';

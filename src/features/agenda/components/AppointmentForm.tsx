@@ -13,6 +13,7 @@ import {
   Button,
   Card,
   FieldRow,
+  FormIntegerField,
   FormTextField,
   ScreenFooter,
   ScreenScrollView,
@@ -120,14 +121,11 @@ export const AppointmentForm: React.FC<AppointmentFormProps> = ({ appointment, p
               )}
             />
 
-            <FormTextField
+            <FormIntegerField
               isRequired
               control={control}
               name="durationMin"
               label={t('editor.duration')}
-              inputMode="numeric"
-              maxLength={3}
-              validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
             />
           </FieldRow>
         </Card>

@@ -10,6 +10,7 @@ import {
   FieldRow,
   FormAmountField,
   FormBody,
+  FormIntegerField,
   FormSwitchItem,
   FormTextField,
   ListGroup,
@@ -75,14 +76,12 @@ export const CatalogItemForm: React.FC<CatalogItemFormProps> = ({ item, initialN
             currency={currency}
           />
         </FieldRow>
-        <FormTextField
+        <FormIntegerField
           control={control}
           name="durationMin"
           label={t('editor.duration')}
-          inputMode="numeric"
-          maxLength={3}
+
           trailing={<Text color="textTertiary">{t('editor.durationUnit')}</Text>}
-          validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
         />
         <FormTextField
           multiline

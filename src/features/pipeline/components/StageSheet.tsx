@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useCreateStageMutation, useDeleteStageMutation, useUpdateStageMutation } from '@core/api';
 import type { Stage } from '@core/api';
-import { Button, FormSheet, FormTextField, Icon } from '@shared/components';
+import { Button, FormIntegerField, FormSheet, FormTextField, Icon } from '@shared/components';
 import { useConfirmedDeletion, useFormSubmit } from '@shared/hooks';
 import type { SheetProps } from '@shared/hooks';
 
@@ -57,16 +57,14 @@ export const StageSheet: React.FC<StageSheetProps> = ({ stage, isVisible, onClos
         label={t('stage.name')}
         maxLength={40}
       />
-      <FormTextField
+      <FormIntegerField
         isRequired
         control={form.control}
         name="probabilityPct"
         label={t('stage.probability')}
         hint={t('stage.probabilityHint')}
-        inputMode="numeric"
-        maxLength={3}
+
         trailing={<Icon name="percent" size={18} />}
-        validateText={text => Number.isInteger(Number(text)) || t('common:rules.integer')}
       />
       {stage && (
         <Button variant="destructiveText" label={t('stage.delete')} onPress={handleDelete} />
