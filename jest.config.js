@@ -17,4 +17,9 @@ const createProject = platform => ({
   setupFilesAfterEnv: ['./dev/testing/jestSetup.js'],
 });
 
-module.exports = { testTimeout: 60000, projects: ['ios', 'android'].map(createProject) };
+module.exports = {
+  testTimeout: 60000,
+  // A worker's heap grows with each file, and freeing a large one outlasts Jest's exit timeout.
+  workerIdleMemoryLimit: '400MB',
+  projects: ['ios', 'android'].map(createProject),
+};

@@ -6,6 +6,7 @@ import { seedConversations } from './conversations';
 import { seedCustomers } from './customers';
 import { seedFaq } from './faq';
 import { seedHistory } from './history';
+import { seedQuickReplies } from './quickReplies';
 import { seedSales } from './sales';
 import { SAMPLE_MEMBERS, seedTeam } from './team';
 
@@ -21,6 +22,7 @@ export async function seedSampleStudio(config: StackConfig): Promise<void> {
   const team = await seedTeam(config);
   await seedCatalog(team);
   await seedFaq(team);
+  await seedQuickReplies(team);
   await seedConversations(config, team);
   await seedCustomers(team);
   await seedSales(team);

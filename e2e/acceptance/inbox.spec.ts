@@ -16,7 +16,10 @@ test.beforeEach(async ({ page, owner, customer }) => {
   await getBubble(page, '€30').waitFor();
 });
 
-test('the Unassigned filter hides an assigned conversation', async ({ page, customer }) => {
+test('check 6: the Unassigned filter hides an assigned conversation', async ({
+  page,
+  customer,
+}) => {
   await new MockCustomer(customer.accountId, 'Jonas Berger').sendText('How much is a haircut?');
   await getButton(page, 'Assign').click();
   await getButton(page, 'Lena Hofer Owner').click();

@@ -29,7 +29,7 @@ test.beforeEach(async ({ page, owner, customer }) => {
   await signIn(page, owner.email);
 });
 
-test('a search for "invoice" opens the thread at a 3-month-old message', async ({
+test('check 7: a search for "invoice" opens the thread at a 3-month-old message', async ({
   page,
   customer,
 }) => {
