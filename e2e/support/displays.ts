@@ -13,7 +13,7 @@ export type DisplayName = keyof typeof DISPLAYS;
 export async function setDisplay(page: Page, name: DisplayName) {
   const { fontScale, ...viewport } = DISPLAYS[name];
   await page.setViewportSize(viewport);
-  // `preview` comes from `dev/preview/PreviewApp.tsx`; the server's own pages lack it.
+  // `preview` comes from `dev/preview/previewControls.ts`; the server's own pages lack it.
   await page.evaluate(`globalThis.preview?.setFontScale(${fontScale})`);
   await waitForRendering(page);
 }

@@ -32,7 +32,7 @@ export const TextField: React.FC<TextFieldProps> = ({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   const focusInput = () => inputRef.current?.focus();
-  useImperativeHandle(ref, () => ({ focus: focusInput }), []);
+  useImperativeHandle(ref, () => ({ focus: () => inputRef.current?.focus() }), [inputRef]);
 
   const handleBlur = () => {
     setIsFocused(false);

@@ -24,6 +24,7 @@ import { getFirstName } from '@shared/utils';
 
 import { useMoveDeal } from '../hooks/useMoveDeal';
 import type { DropTarget } from '../services/boardGeometry';
+import { BoardSkeleton } from './BoardSkeleton';
 import { DealSheet } from './DealSheet';
 import { KanbanBoard } from './KanbanBoard';
 
@@ -67,7 +68,7 @@ export const PipelineView: React.FC<PipelineViewProps> = ({ onAddPress }) => {
 
   return (
     <>
-      <QueryBoundary query={pipelineQuery}>
+      <QueryBoundary query={pipelineQuery} skeleton={<BoardSkeleton />}>
         {() => (
           <>
             {!isEmpty && (
