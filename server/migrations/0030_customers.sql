@@ -14,6 +14,8 @@ CREATE TABLE customers (
     score_override boolean NOT NULL DEFAULT false,
     last_inbound_at timestamptz,
     last_buying_intent_at timestamptz,
+    -- The customer's last message asked for no further business-initiated messages.
+    is_opted_out boolean NOT NULL DEFAULT false,
     tags text[] NOT NULL DEFAULT '{}',
     created_at timestamptz NOT NULL,
     UNIQUE (workspace_id, id)

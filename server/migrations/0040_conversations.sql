@@ -7,6 +7,17 @@ CREATE TYPE message_origin AS ENUM
     ('platform', 'app', 'assistant', 'reminder', 'platform_app', 'history', 'note');
 CREATE TYPE message_status AS ENUM ('queued', 'sent', 'delivered', 'read', 'failed');
 
+-- What an inbox row shows of its last message; a copy, so that an inbox page reads no messages.
+CREATE TYPE message_preview AS (
+    text text,
+    author_kind author_kind,
+    author_id uuid,
+    status message_status,
+    attachment jsonb,
+    context jsonb,
+    is_deleted boolean
+);
+
 CREATE TABLE conversations (
     id uuid PRIMARY KEY,
     workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
@@ -20,13 +31,13 @@ CREATE TABLE conversations (
     is_urgent boolean NOT NULL DEFAULT false,
     -- The start of the wait for a person; cleared when a human reply has been sent.
     handoff_at timestamptz,
-    -- The customer's last message asked for no further business-initiated messages.
-    is_opted_out boolean NOT NULL DEFAULT false,
     unread_count integer NOT NULL DEFAULT 0,
     last_message_id uuid,
     last_message_at timestamptz NOT NULL,
-    last_message_text text NOT NULL DEFAULT '',
+    last_message message_preview,
     last_inbound_at timestamptz,
+    -- The highest messages.sequence of a message from the customer, apart from imported ones.
+    last_inbound_sequence bigint,
     -- The last reaction or referral, which restarts the window on Messenger and Instagram.
     last_interaction_at timestamptz,
     last_human_reply_at timestamptz,
@@ -126,6 +137,10 @@ CREATE INDEX ON messages (conversation_id, created_at, sequence);
 -- Each search scans the pending list, whose default limit is 4,096 kB.
 CREATE INDEX ON messages USING gin (workspace_id, search_vector) WITH (gin_pending_list_limit = 512);
 CREATE UNIQUE INDEX ON messages (conversation_id, client_id) WHERE client_id IS NOT NULL;
+
+CREATE FUNCTION build_message_preview(message messages) RETURNS message_preview LANGUAGE sql IMMUTABLE
+RETURN ROW(left(message.text, 200), message.author_kind, message.author_id, message.status,
+           message.attachments -> 0, message.context, message.is_deleted)::message_preview;
 
 CREATE FUNCTION increment_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN

@@ -15,6 +15,15 @@ CREATE TABLE stages (
     UNIQUE (workspace_id, milestone)
 );
 
+-- The stage of reached_milestone. If it was deleted, the stage of the nearest earlier milestone, else
+-- the first stage, as for a null reached_milestone. The planner inlines the function.
+CREATE FUNCTION find_milestone_stage(stage_workspace_id uuid, reached_milestone deal_milestone)
+RETURNS SETOF stages LANGUAGE sql STABLE AS $$
+    SELECT * FROM stages WHERE workspace_id = stage_workspace_id
+    ORDER BY CASE WHEN milestone <= reached_milestone THEN milestone END DESC NULLS LAST, sort_order
+    LIMIT 1
+$$;
+
 CREATE TABLE lost_reasons (
     workspace_id uuid NOT NULL REFERENCES workspaces ON DELETE CASCADE,
     name text NOT NULL,

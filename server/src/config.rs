@@ -17,9 +17,13 @@ use crate::crypto::SecretKey;
 use crate::mail::MailConfig;
 use crate::notifications::apns::ApnsConfig;
 
+/// One connection listens for changes, and a report uses 4.
+const MIN_DATABASE_POOL_SIZE: u32 = 5;
+
 pub struct Config {
     pub secret_key: SecretKey,
     pub database_url: SecretString,
+    pub database_pool_size: u32,
     pub listen_address: String,
     pub metrics_address: Option<String>,
     pub public_url: BaseUrl,
@@ -38,9 +42,15 @@ impl Config {
     pub fn from_variables(variables: HashMap<String, String>) -> anyhow::Result<Self> {
         let environment = Environment(variables);
         let listen_address: String = environment.get_or("LISTEN_ADDRESS", "127.0.0.1:8080")?;
+        let database_pool_size = environment.get_or("DATABASE_POOL_SIZE", "12")?;
+        anyhow::ensure!(
+            database_pool_size >= MIN_DATABASE_POOL_SIZE,
+            "DATABASE_POOL_SIZE is {database_pool_size}, below the minimum of {MIN_DATABASE_POOL_SIZE}"
+        );
         Ok(Self {
             secret_key: environment.get_required("SECRET_KEY")?,
             database_url: environment.get_secret("DATABASE_URL")?,
+            database_pool_size,
             public_url: environment.get_or("PUBLIC_URL", &format!("http://{listen_address}"))?,
             listen_address,
             metrics_address: environment.get_optional("METRICS_ADDRESS")?,

@@ -7,7 +7,6 @@ use sqlx::{Connection, PgConnection, PgPool};
 
 pub static MIGRATOR: Migrator = sqlx::migrate!();
 
-const MAX_CONNECTION_COUNT: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(10);
 /// A connection that was used more recently is acquired without the round trip of a ping.
 const MIN_IDLE_TIME_FOR_PING: Duration = Duration::from_secs(1);
@@ -15,10 +14,10 @@ const MIN_IDLE_TIME_FOR_PING: Duration = Duration::from_secs(1);
 const STATEMENT_CACHE_CAPACITY: usize = 512;
 
 /// Connects to `database_url` and applies pending migrations.
-pub async fn open_database(database_url: &str) -> anyhow::Result<PgPool> {
+pub async fn open_database(database_url: &str, pool_size: u32) -> anyhow::Result<PgPool> {
     let options: PgConnectOptions = database_url.parse().context("cannot parse DATABASE_URL")?;
     let pool = PgPoolOptions::new()
-        .max_connections(MAX_CONNECTION_COUNT)
+        .max_connections(pool_size)
         .acquire_timeout(ACQUIRE_TIMEOUT)
         .test_before_acquire(false)
         .before_acquire(|connection, metadata| {

@@ -62,7 +62,9 @@ async fn main() -> anyhow::Result<()> {
     match Arguments::parse().command {
         Command::Serve => {
             let config = Config::from_variables(std::env::vars().collect())?;
-            let pool = open_database(config.database_url.expose_secret()).await?;
+            let pool =
+                open_database(config.database_url.expose_secret(), config.database_pool_size)
+                    .await?;
             serve(AppState::new(config, pool, Arc::new(SystemClock))?).await?;
         }
         Command::ExportOpenapi => println!("{}", build_openapi().to_pretty_json()?),
@@ -98,5 +100,5 @@ fn initialize_logging() {
 }
 
 async fn open_configured_database() -> anyhow::Result<PgPool> {
-    open_database(&std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?).await
+    open_database(&std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?, 2).await
 }

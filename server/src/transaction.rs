@@ -3,7 +3,9 @@ use std::ops::{Deref, DerefMut};
 use sqlx::{PgConnection, PgTransaction};
 
 use crate::clock::Timestamp;
-use crate::jobs::{self, Job};
+use crate::jobs::Job;
+use crate::jobs::claiming::LEASE_DURATION;
+use crate::jobs::queries::{ClaimedJob, insert_and_claim_job, insert_job};
 use crate::realtime::change::{Change, WorkspaceChange};
 use crate::state::AppState;
 use crate::workspaces::model::WorkspaceId;
@@ -16,7 +18,8 @@ pub struct Transaction<'a> {
     pub now: Timestamp,
     inner: PgTransaction<'static>,
     changes: Vec<WorkspaceChange>,
-    has_enqueued_job: bool,
+    claimed_jobs: Vec<ClaimedJob>,
+    has_unclaimed_due_job: bool,
 }
 
 impl<'a> Transaction<'a> {
@@ -27,14 +30,16 @@ impl<'a> Transaction<'a> {
             now: state.clock.now(),
             inner,
             changes: Vec::new(),
-            has_enqueued_job: false,
+            claimed_jobs: Vec::new(),
+            has_unclaimed_due_job: false,
         })
     }
 
     pub async fn commit(self) -> sqlx::Result<()> {
         self.inner.commit().await?;
         self.state.realtime.publish_changes(self.changes);
-        if self.has_enqueued_job {
+        self.state.jobs.start_claimed_jobs(self.claimed_jobs);
+        if self.has_unclaimed_due_job {
             self.state.jobs.wake_worker();
         }
         Ok(())
@@ -55,8 +60,16 @@ impl<'a> Transaction<'a> {
     }
 
     pub async fn enqueue_job_at(&mut self, job: impl Job, run_at: Timestamp) -> sqlx::Result<()> {
-        self.has_enqueued_job = true;
-        jobs::queries::insert_job(self, job, run_at).await
+        if run_at > self.now {
+            return insert_job(self, job, run_at).await;
+        }
+        let lease_expires_at =
+            self.state.jobs.try_reserve_slot().then(|| self.state.clock.now() + LEASE_DURATION);
+        match insert_and_claim_job(self, job, run_at, lease_expires_at).await? {
+            Some(claimed_job) => self.claimed_jobs.push(claimed_job),
+            None => self.has_unclaimed_due_job = true,
+        }
+        Ok(())
     }
 }
 

@@ -37,7 +37,8 @@ const DERIVE_FROM_MESSAGES = `
     FROM history WHERE handoff_reason IS NOT NULL
   ), updated_conversations AS (
     UPDATE conversations
-    SET last_message_id = history.id, last_message_at = history.created_at, last_message_text = text,
+    SET last_message_id = history.id, last_message_at = history.created_at,
+        last_message = (SELECT build_message_preview(messages) FROM messages WHERE id = history.id),
         last_inbound_at = inbound_at, last_human_reply_at = human_reply_at
     FROM history WHERE is_last AND conversation_id = conversations.id
     RETURNING customer_id, inbound_at

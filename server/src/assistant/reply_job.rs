@@ -13,8 +13,8 @@ use super::turn::{Turn, can_assistant_reply, load_turns};
 use super::turn_commit::{PreparedReply, PreparedTurn, commit_turns};
 use crate::availability::local_time::to_local;
 use crate::clock::Timestamp;
-use crate::conversations::contact_lookup::ConversationKey;
 use crate::jobs::{Job, JobContext, JobOutcome};
+use crate::messages::status::MessageKey;
 use crate::state::AppState;
 use crate::transaction::Transaction;
 use crate::workspaces::model::WorkspaceId;
@@ -39,12 +39,12 @@ enum Preparation<'a> {
 /// since a model call can take seconds.
 pub async fn enqueue_replies(
     transaction: &mut Transaction<'_>,
-    conversations: &[ConversationKey],
+    messages: &[MessageKey],
 ) -> sqlx::Result<()> {
     let has_chat_model = transaction.state.config.chat_model.is_some();
     let chunk_size = if has_chat_model { 1 } else { MAX_CONVERSATIONS_PER_JOB };
     let mut ids_by_workspace: HashMap<WorkspaceId, Vec<Uuid>> = HashMap::new();
-    for key in conversations {
+    for key in messages {
         ids_by_workspace.entry(key.workspace_id).or_default().push(key.conversation_id);
     }
     for (workspace_id, conversation_ids) in ids_by_workspace {

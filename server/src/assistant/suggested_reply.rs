@@ -15,7 +15,7 @@ use super::interpreter::{CustomerInput, TurnContext, interpret_messages};
 use super::knowledge::{Knowledge, load_knowledge};
 use super::plan::Statement;
 use super::planner::plan_reply;
-use super::queries::load_dialogue;
+use super::queries::load_dialogue_state;
 use super::renderer::render_reply;
 use crate::accounts::access::Member;
 use crate::availability::local_time::to_local;
@@ -85,7 +85,7 @@ async fn draft_from_facts(
     // Without an open question, the plan cannot confirm a booking that nobody made.
     let state = DialogueState {
         has_greeted: true,
-        item_ids: load_dialogue(connection, conversation.id).await?.state.item_ids,
+        item_ids: load_dialogue_state(connection, conversation.id).await?.item_ids,
         ..DialogueState::default()
     };
     let language = &conversation.customer.language;

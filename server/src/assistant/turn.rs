@@ -10,7 +10,7 @@ use super::facts::{CustomerFacts, load_customer_facts};
 use super::interpreter::CustomerInput;
 use super::knowledge::{Knowledge, load_cached_knowledge};
 use super::pause::AiState;
-use super::queries::{CustomerMessage, Dialogue, load_dialogues, load_unprocessed_messages};
+use super::queries::{CustomerMessage, Dialogue, PendingInput, load_pending_inputs};
 use crate::appointments::queries::list_upcoming_appointments;
 use crate::appointments::reminder_buttons::{ReminderAction, ReminderTap};
 use crate::attachments::files::load_voice_note_wav;
@@ -47,25 +47,23 @@ pub async fn load_turns(
 ) -> anyhow::Result<Vec<Turn>> {
     let now = state.clock.now();
     let connection = &mut *state.pool.acquire().await?;
-    let mut unprocessed_messages = load_unprocessed_messages(connection, conversation_ids).await?;
-    if unprocessed_messages.is_empty() {
+    let mut inputs = load_pending_inputs(connection, conversation_ids, now).await?;
+    if inputs.values().all(|input| input.messages.is_empty()) {
         return Ok(Vec::new());
     }
     let conversations = load_conversations(connection, workspace_id, conversation_ids, now).await?;
-    let mut dialogues = load_dialogues(connection, conversation_ids).await?;
-    let customer_ids: Vec<_> =
-        conversations.iter().map(|conversation| conversation.customer_id).collect();
-    let appointments =
-        list_upcoming_appointments(connection, workspace_id, &customer_ids, now).await?;
     let knowledge = load_cached_knowledge(connection, workspace_id, now).await?;
 
     let mut turns = Vec::new();
     for conversation in conversations {
-        let messages = unprocessed_messages.remove(&conversation.id).unwrap_or_default();
+        let Some(PendingInput { mut dialogue, messages, has_future_appointment }) =
+            inputs.remove(&conversation.id)
+        else {
+            continue;
+        };
         let Some(last_message) = messages.iter().max_by_key(|message| message.sequence) else {
             continue;
         };
-        let mut dialogue = dialogues.remove(&conversation.id).unwrap_or_default();
         dialogue.state.apply_timeouts(now);
         // "How much?" under a story or an ad is not about the service discussed before.
         if messages
@@ -75,6 +73,12 @@ pub async fn load_turns(
         {
             dialogue.state.clear_topic();
         }
+        let appointments = if has_future_appointment && can_assistant_reply(&conversation) {
+            list_upcoming_appointments(connection, workspace_id, conversation.customer_id, now)
+                .await?
+        } else {
+            Vec::new()
+        };
         turns.push(Turn {
             customer_facts: load_customer_facts(
                 connection,

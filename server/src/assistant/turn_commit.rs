@@ -6,13 +6,13 @@ use super::facts::{load_business_facts, load_customer_facts};
 use super::interpretation::{Intent, Interpretation};
 use super::plan::Action;
 use super::planner::plan_reply;
-use super::queries::{Dialogue, load_unprocessed_messages, save_dialogues};
+use super::queries::{Dialogue, lock_unprocessed_conversations, save_dialogues};
 use super::turn::{Turn, can_assistant_reply};
 use crate::appointments::queries::{list_upcoming_appointments, lock_agenda};
 use crate::appointments::reminder_buttons::{ReminderAction, apply_reminder_tap};
 use crate::conversations::model::Conversation;
-use crate::conversations::queries::lock_conversations;
-use crate::conversations::updates::record_opt_out;
+use crate::conversations::queries::load_conversations;
+use crate::conversations::updates::set_opt_out;
 use crate::customers::lead_score::{CustomerActivity, record_customer_activities};
 use crate::jobs::JobOutcome;
 use crate::messages::model::MessageContent;
@@ -71,9 +71,11 @@ pub async fn commit_turns(
     record_customer_activities(&mut transaction, &activities).await?;
     let conversation_ids: Vec<_> =
         turns.iter().map(|prepared| prepared.turn.conversation.id).collect();
+    let last_sequences =
+        lock_unprocessed_conversations(&mut transaction, &conversation_ids).await?;
+    let now = transaction.now;
     let conversations =
-        lock_conversations(&mut transaction, workspace_id, &conversation_ids).await?;
-    let current_messages = load_unprocessed_messages(&mut transaction, &conversation_ids).await?;
+        load_conversations(&mut transaction, workspace_id, &conversation_ids, now).await?;
 
     let mut dialogues = Vec::new();
     for prepared_turn in turns {
@@ -82,16 +84,14 @@ pub async fn commit_turns(
         else {
             continue;
         };
-        let last_sequence =
-            current_messages.get(&id).into_iter().flatten().map(|message| message.sequence).max();
         // Another job has answered these messages, or will answer them with a newer one.
-        if last_sequence != Some(prepared_turn.turn.last_sequence) {
+        if last_sequences.get(&id) != Some(&prepared_turn.turn.last_sequence) {
             continue;
         }
         if is_plan_current(&mut transaction, &prepared_turn).await? {
             dialogues.push((id, apply_turn(&mut transaction, conversation, prepared_turn).await?));
         } else {
-            outcome = JobOutcome::DeferredUntil(transaction.now);
+            outcome = JobOutcome::DeferredUntil(now);
         }
     }
     save_dialogues(&mut transaction, workspace_id, &dialogues).await?;
@@ -110,7 +110,7 @@ async fn is_plan_current(
     } = prepared_turn;
     let (customer_id, now) = (conversation.customer_id, transaction.now);
     let appointments =
-        list_upcoming_appointments(transaction, conversation.workspace_id, &[customer_id], now)
+        list_upcoming_appointments(transaction, conversation.workspace_id, customer_id, now)
             .await?;
     let customer_facts =
         load_customer_facts(transaction, conversation, &dialogue.state, &appointments).await?;
@@ -165,8 +165,9 @@ async fn apply_turn(
         // An unanswered message may have changed the subject, so a later "yes" accepts nothing.
         None => dialogue.state.clear_topic(),
     }
-    if interpretation.has_intent(Intent::OptOut) {
-        record_opt_out(transaction, conversation).await?;
+    let is_opted_out = interpretation.has_intent(Intent::OptOut);
+    if is_opted_out != conversation.is_opted_out {
+        set_opt_out(transaction, conversation.customer_id, is_opted_out).await?;
     }
     Ok(dialogue)
 }

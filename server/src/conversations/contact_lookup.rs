@@ -3,7 +3,7 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::queries::{lock_conversation_rows, lock_or_create_conversation};
+use super::queries::{lock_conversation_row, lock_or_create_conversation};
 use crate::channels::inbound::Contact;
 use crate::channels::model::{Channel, Platform};
 use crate::channels::profile::FetchProfile;
@@ -91,9 +91,7 @@ pub async fn lock_contact_conversation(
     if let Some(KnownConversation { key, is_lock_acquired, .. }) =
         try_lock_known_conversations(transaction, &contacts).await?.pop()
         && (is_lock_acquired
-            || lock_conversation_rows(transaction, key.workspace_id, &[key.conversation_id])
-                .await?
-                == 1)
+            || lock_conversation_row(transaction, key.workspace_id, key.conversation_id).await?)
     {
         return Ok(key);
     }

@@ -80,9 +80,7 @@ pub async fn list_inbox(
     let sort_keys = sqlx::query_as!(
         SortKey,
         r#"SELECT is_urgent AS "is_urgent!", last_message_at AS "last_message_at!", id AS "id!"
-           FROM filter_inbox($1, $2, $3, $4, $5, $6)
-           WHERE (is_urgent, last_message_at, id) < ($7, $8, $9)
-           ORDER BY is_urgent DESC, last_message_at DESC, id DESC LIMIT $10"#,
+           FROM list_inbox_keys($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)"#,
         member.workspace_id.as_uuid(),
         &member.visible_department_ids,
         member.user_id,

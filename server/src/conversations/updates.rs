@@ -108,16 +108,15 @@ pub async fn record_interaction(
 
 /// Ends business-initiated messages on all of the customer's conversations until the customer
 /// writes again. Replies inside the window, such as a confirmation, remain allowed.
-pub async fn record_opt_out(
+pub async fn set_opt_out(
     transaction: &mut Transaction<'_>,
-    conversation: &Conversation,
+    customer_id: Uuid,
+    is_opted_out: bool,
 ) -> sqlx::Result<()> {
-    sqlx::query!("UPDATE conversations SET is_opted_out = true WHERE id = $1", conversation.id)
+    sqlx::query!("UPDATE customers SET is_opted_out = $2 WHERE id = $1", customer_id, is_opted_out)
         .execute(&mut **transaction)
         .await?;
-    transaction
-        .publish_change(conversation.workspace_id, Change::ConversationUpdated(conversation.id));
-    Ok(())
+    publish_customer_conversations(transaction, customer_id).await
 }
 
 /// Call after changing a customer field that `ConversationCustomer` shows.
@@ -125,18 +124,10 @@ pub async fn publish_customer_conversations(
     transaction: &mut Transaction<'_>,
     customer_id: Uuid,
 ) -> sqlx::Result<()> {
-    publish_conversations_of_customers(transaction, &[customer_id]).await
-}
-
-pub async fn publish_conversations_of_customers(
-    transaction: &mut Transaction<'_>,
-    customer_ids: &[Uuid],
-) -> sqlx::Result<()> {
     let conversations = sqlx::query!(
-        "UPDATE conversations SET version = version + 1
-         WHERE customer_id = ANY((SELECT $1::uuid[])::uuid[])
+        "UPDATE conversations SET version = version + 1 WHERE customer_id = $1
          RETURNING id, workspace_id",
-        customer_ids,
+        customer_id,
     )
     .fetch_all(&mut **transaction)
     .await?;

@@ -6,8 +6,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::clock::Timestamp;
-use crate::conversations::updates::publish_conversations_of_customers;
 use crate::database::collect_column;
+use crate::realtime::change::Change;
 use crate::state::AppState;
 use crate::transaction::Transaction;
 
@@ -73,20 +73,31 @@ pub async fn refresh_lead_scores(
     customer_ids: &[Uuid],
 ) -> sqlx::Result<()> {
     let changed_customers = sqlx::query!(
-        "UPDATE customers SET lead_score = compute_lead_score(customers, $2)
-         WHERE id = ANY(ARRAY(SELECT unnest($1::uuid[])))
-           AND lead_score <> compute_lead_score(customers, $2)
-         RETURNING id, workspace_id",
+        r#"WITH changed AS (
+               UPDATE customers SET lead_score = compute_lead_score(customers, $2)
+               WHERE id = ANY((SELECT $1::uuid[])::uuid[])
+                 AND lead_score <> compute_lead_score(customers, $2)
+               RETURNING id AS customer_id, workspace_id
+           ), conversation AS (
+               UPDATE conversations SET version = version + 1
+               WHERE customer_id = ANY(ARRAY(SELECT customer_id FROM changed))
+               RETURNING id, customer_id
+           )
+           SELECT workspace_id AS "workspace_id!", id AS "conversation_id?"
+           FROM changed LEFT JOIN conversation USING (customer_id)"#,
         customer_ids,
         transaction.now,
     )
     .fetch_all(&mut **transaction)
     .await?;
-    for customer in &changed_customers {
-        transaction.publish_resource_change(customer.workspace_id.into(), "customers");
+    for customer in changed_customers {
+        let workspace_id = customer.workspace_id.into();
+        transaction.publish_resource_change(workspace_id, "customers");
+        if let Some(conversation_id) = customer.conversation_id {
+            transaction.publish_change(workspace_id, Change::ConversationUpdated(conversation_id));
+        }
     }
-    let changed_ids = collect_column(&changed_customers, |customer| customer.id);
-    publish_conversations_of_customers(transaction, &changed_ids).await
+    Ok(())
 }
 
 pub async fn decay_lead_scores(state: Data<AppState>) -> anyhow::Result<()> {

@@ -95,6 +95,8 @@ async fn fill_missing_details(
              avatar_url = coalesce(kept.avatar_url, other.avatar_url), tags = $3,
              lead_score = CASE WHEN kept.score_override THEN kept.lead_score ELSE other.lead_score END,
              score_override = kept.score_override OR other.score_override,
+             is_opted_out = CASE WHEN other.last_inbound_at > coalesce(kept.last_inbound_at, '-infinity')
+                                 THEN other.is_opted_out ELSE kept.is_opted_out END,
              last_inbound_at = greatest(kept.last_inbound_at, other.last_inbound_at),
              last_buying_intent_at = greatest(kept.last_buying_intent_at, other.last_buying_intent_at),
              created_at = least(kept.created_at, other.created_at)

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use super::queries::{self, ClaimedJob};
 use crate::state::AppState;
 
-pub(super) const LEASE_DURATION: SignedDuration = SignedDuration::from_secs(30);
+pub const LEASE_DURATION: SignedDuration = SignedDuration::from_secs(30);
 
 /// Claims the oldest jobs first, and round-robin by workspace while there is a backlog.
 #[derive(Default)]

@@ -3,6 +3,7 @@
 pub mod claiming;
 pub mod failed;
 pub mod queries;
+mod queue;
 pub mod schedule;
 pub mod worker;
 
@@ -11,10 +12,10 @@ use std::sync::Arc;
 
 use actix_web::web::Data;
 use futures_util::future::BoxFuture;
+pub use queue::JobQueue;
 use serde::Serialize;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
-use tokio::sync::Notify;
 
 use crate::clock::Timestamp;
 use crate::state::AppState;
@@ -88,20 +89,5 @@ impl JobRegistry {
             cron_expression,
             handler: Arc::new(move |state| Box::pin(task(state))),
         });
-    }
-}
-
-pub struct JobQueue {
-    registry: JobRegistry,
-    wake_signal: Notify,
-}
-
-impl JobQueue {
-    pub fn new(registry: JobRegistry) -> Self {
-        Self { registry, wake_signal: Notify::new() }
-    }
-
-    pub fn wake_worker(&self) {
-        self.wake_signal.notify_one();
     }
 }

@@ -7,6 +7,7 @@ use anyhow::{Context, anyhow};
 use futures_util::FutureExt;
 use jiff::SignedDuration;
 use tokio::task::{AbortHandle, JoinSet};
+use tokio::time::MissedTickBehavior;
 use tokio_util::sync::CancellationToken;
 use tracing::Instrument;
 use uuid::Uuid;
@@ -26,34 +27,61 @@ const POLL_INTERVAL: Duration = Duration::from_millis(250);
 
 /// Runs due jobs until `shutdown` is cancelled, then waits for the running ones.
 pub async fn run_worker(state: Data<AppState>, shutdown: CancellationToken) {
+    let queue = &state.jobs;
     let mut claimer = JobClaimer::default();
     let mut tasks = JoinSet::new();
     let mut running_jobs: Vec<(AbortHandle, Uuid)> = Vec::new();
+    let mut poll_timer = tokio::time::interval(POLL_INTERVAL);
+    poll_timer.set_missed_tick_behavior(MissedTickBehavior::Delay);
+    let mut may_have_due_job = true;
     while !shutdown.is_cancelled() {
         while tasks.try_join_next().is_some() {}
         running_jobs.retain(|(task, _)| !task.is_finished());
-        let claim = if running_jobs.len() < SHARED_SLOT_COUNT {
-            claimer.claim_jobs(&state, SHARED_SLOT_COUNT - running_jobs.len()).await
-        } else {
+        let mut jobs = queue.take_claimed_jobs();
+        if may_have_due_job {
             let workspace_ids: Vec<_> = running_jobs.iter().map(|(_, id)| *id).collect();
-            let limit = SHARED_SLOT_COUNT + RESERVED_SLOT_COUNT - running_jobs.len();
-            claim_oldest_jobs(&state, limit, &workspace_ids).await
-        };
-        match claim {
-            Ok(jobs) => running_jobs.extend(jobs.into_iter().map(|job| {
-                let workspace_id = job.workspace_id;
-                (tasks.spawn(run_and_log_job(state.clone(), job)), workspace_id)
-            })),
-            Err(error) => tracing::error!("cannot claim jobs: {error}"),
+            match claim_due_jobs(&state, &mut claimer, &workspace_ids).await {
+                Ok(due_jobs) => jobs.extend(due_jobs),
+                Err(error) => tracing::error!("cannot claim jobs: {error}"),
+            }
         }
-        let has_capacity = running_jobs.len() < SHARED_SLOT_COUNT;
-        tokio::select! {
-            () = state.jobs.wake_signal.notified(), if has_capacity => {}
-            Some(_) = tasks.join_next(), if !has_capacity => {}
-            () = tokio::time::sleep(POLL_INTERVAL) => {}
+        for job in jobs {
+            let workspace_id = job.workspace_id;
+            running_jobs.push((tasks.spawn(run_and_log_job(state.clone(), job)), workspace_id));
+        }
+        let free_slot_count = SHARED_SLOT_COUNT.saturating_sub(running_jobs.len());
+        queue.set_free_slot_count(free_slot_count);
+        may_have_due_job = tokio::select! {
+            () = queue.start_signal.notified() => free_slot_count == 0,
+            () = queue.wake_signal.notified(), if free_slot_count > 0 => true,
+            Some(_) = tasks.join_next() => free_slot_count == 0,
+            _ = poll_timer.tick() => true,
+        };
+    }
+    queue.set_free_slot_count(0);
+    loop {
+        for job in queue.take_claimed_jobs() {
+            tasks.spawn(run_and_log_job(state.clone(), job));
+        }
+        if tasks.join_next().await.is_none() {
+            break;
         }
     }
-    tasks.join_all().await;
+}
+
+/// `running_workspace_ids` has one entry for each running job.
+async fn claim_due_jobs(
+    state: &AppState,
+    claimer: &mut JobClaimer,
+    running_workspace_ids: &[Uuid],
+) -> sqlx::Result<Vec<ClaimedJob>> {
+    let running_count = running_workspace_ids.len();
+    if running_count < SHARED_SLOT_COUNT {
+        claimer.claim_jobs(state, SHARED_SLOT_COUNT - running_count).await
+    } else {
+        let limit = (SHARED_SLOT_COUNT + RESERVED_SLOT_COUNT).saturating_sub(running_count);
+        claim_oldest_jobs(state, limit, running_workspace_ids).await
+    }
 }
 
 /// Runs `job`, then deletes, defers or reschedules its row. Returns the handler's error.

@@ -12,9 +12,7 @@ use crate::attachments::download_job::DownloadMedia;
 use crate::channels::inbound::{InboundContent, InboundMessage};
 use crate::channels::model::Channel;
 use crate::conversations::contact_lookup::{ConversationKey, lock_contact_conversation};
-use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_all,
-};
+use crate::notifications::new_messages::notify_new_messages;
 use crate::search::build_search_tokens;
 use crate::transaction::Transaction;
 
@@ -27,25 +25,15 @@ pub async fn store_inbound_messages(
     let inserted_ids =
         insert_platform_messages(transaction, messages, Author::Customer, MessageOrigin::Platform)
             .await?;
-    let mut notifications = Vec::new();
-    let mut conversations = Vec::new();
+    let mut new_keys = Vec::new();
     for (&(key, message), inserted_id) in messages.iter().zip(inserted_ids) {
-        if inserted_id.is_some()
-            || replace_placeholder(transaction, key.channel_id, message).await?
-        {
-            conversations.push(key);
-            notifications.push(NewNotification {
-                workspace_id: key.workspace_id,
-                kind: NotificationKind::NewMessage,
-                target: NotificationTarget::Conversation(key.conversation_id),
-                recipients: Recipients::Conversation(key.conversation_id),
-                actor_id: None,
-                detail: &message.content.text,
-            });
-        }
+        new_keys.extend(match inserted_id {
+            Some(message_id) => Some(build_message_key(key, message_id)),
+            None => replace_placeholder(transaction, key.channel_id, message).await?,
+        });
     }
-    notify_all(transaction, &notifications).await?;
-    enqueue_replies(transaction, &conversations).await
+    notify_new_messages(transaction, &new_keys).await?;
+    enqueue_replies(transaction, &new_keys).await
 }
 
 /// Stores an imported message, which is read already and opens no window.
@@ -113,12 +101,16 @@ pub(super) async fn insert_platform_messages(
     let message_ids = insert_messages(transaction, new_messages).await?;
     for (&(key, message), message_id) in messages.iter().zip(&message_ids) {
         if let Some(message_id) = *message_id {
-            let ConversationKey { workspace_id, conversation_id, .. } = key;
-            let key = MessageKey { workspace_id, conversation_id, message_id };
+            let key = build_message_key(key, message_id);
             enqueue_downloads(transaction, key, &message.content).await?;
         }
     }
     Ok(message_ids)
+}
+
+fn build_message_key(conversation: ConversationKey, message_id: Uuid) -> MessageKey {
+    let ConversationKey { workspace_id, conversation_id, .. } = conversation;
+    MessageKey { workspace_id, conversation_id, message_id }
 }
 
 async fn resolve_content(
@@ -151,18 +143,24 @@ async fn replace_placeholder(
     transaction: &mut Transaction<'_>,
     channel_id: Uuid,
     InboundMessage { external_id, content, .. }: &InboundMessage,
-) -> sqlx::Result<bool> {
+) -> sqlx::Result<Option<MessageKey>> {
     if content.is_unsupported() {
-        return Ok(false);
+        return Ok(None);
     }
     let attachments = content.list_attachments();
     let key = sqlx::query_as!(
         MessageKey,
-        "UPDATE messages
-         SET is_unsupported = false, text = $3, attachments = $4, button_payload = $5,
-             search_vector = array_to_tsvector($6::text[]), sequence = DEFAULT
-         WHERE channel_id = $1 AND external_id = $2 AND is_unsupported
-         RETURNING workspace_id, conversation_id, id AS message_id",
+        "WITH replaced AS (
+             UPDATE messages
+             SET is_unsupported = false, text = $3, attachments = $4, button_payload = $5,
+                 search_vector = array_to_tsvector($6::text[]), sequence = DEFAULT
+             WHERE channel_id = $1 AND external_id = $2 AND is_unsupported
+             RETURNING workspace_id, conversation_id, id AS message_id, origin, sequence
+         ), conversation AS (
+             UPDATE conversations SET last_inbound_sequence = sequence
+             FROM replaced WHERE id = conversation_id AND origin = 'platform'
+         )
+         SELECT workspace_id, conversation_id, message_id FROM replaced",
         channel_id,
         external_id,
         content.text,
@@ -172,10 +170,10 @@ async fn replace_placeholder(
     )
     .fetch_optional(&mut **transaction)
     .await?;
-    let Some(key) = key else { return Ok(false) };
+    let Some(key) = key else { return Ok(None) };
     enqueue_downloads(transaction, key, content).await?;
     publish_message_update(transaction, key.workspace_id, key.message_id).await?;
-    Ok(true)
+    Ok(Some(key))
 }
 
 async fn enqueue_downloads(

@@ -8,7 +8,6 @@ use super::model::{
     Author, AuthorKind, Direction, MessageCard, MessageContent, MessageContext, MessageOrigin,
     MessageStatus, ReplyButton,
 };
-use super::queries::PREVIEW_LENGTH;
 use crate::assistant::model::ReplySource;
 use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
@@ -135,27 +134,28 @@ pub async fn insert_messages(
              FROM unnest((SELECT $1::jsonb[])) AS item,
                   jsonb_populate_record(NULL::messages, item) AS new
              ON CONFLICT (channel_id, external_id) DO NOTHING
-             RETURNING id, conversation_id, origin, text, created_at,
-                       CASE WHEN origin = 'platform' THEN created_at END AS inbound_at
+             RETURNING id, conversation_id, origin, created_at,
+                       build_message_preview(messages) AS preview,
+                       CASE WHEN origin = 'platform' THEN created_at END AS inbound_at,
+                       CASE WHEN origin = 'platform' THEN sequence END AS inbound_sequence
          ), conversation AS (
              UPDATE conversations
-             SET (last_message_id, last_message_at, last_message_text) = (
-                     SELECT inserted.id, created_at, left(text, $3)
+             SET (last_message_id, last_message_at, last_message) = (
+                     SELECT inserted.id, created_at, preview
                      WHERE last_message_id IS NULL OR last_message_at <= created_at
                      UNION ALL
-                     SELECT last_message_id, last_message_at, last_message_text
+                     SELECT last_message_id, last_message_at, last_message
                      WHERE last_message_id IS NOT NULL AND last_message_at > created_at),
                  status = CASE WHEN inbound_at IS NULL THEN status ELSE 'open' END,
                  unread_count = unread_count + (inbound_at IS NOT NULL)::integer,
-                 is_opted_out = is_opted_out AND inbound_at IS NULL,
                  first_inbound_at = least(first_inbound_at, inbound_at),
-                 last_inbound_at = greatest(last_inbound_at, inbound_at)
+                 last_inbound_at = greatest(last_inbound_at, inbound_at),
+                 last_inbound_sequence = greatest(last_inbound_sequence, inbound_sequence)
              FROM inserted WHERE conversations.id = conversation_id AND origin <> 'note'
          )
          SELECT id FROM inserted",
         &rows as _,
         transaction.now,
-        PREVIEW_LENGTH,
     )
     .fetch_all(&mut **transaction)
     .await?;

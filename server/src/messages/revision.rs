@@ -122,14 +122,6 @@ async fn erase_content(transaction: &mut Transaction<'_>, message: &Message) -> 
     )
     .execute(&mut **transaction)
     .await?;
-    sqlx::query!(
-        "DELETE FROM notifications
-         WHERE conversation_id = $1 AND category = 'messages' AND strpos($2, body) > 0",
-        message.conversation_id,
-        message.text,
-    )
-    .execute(&mut **transaction)
-    .await?;
     // The apps hold a copy of the text in each message that quotes it.
     let quoting_messages = sqlx::query!(
         "UPDATE messages SET reply_to_id = NULL WHERE conversation_id = $1 AND reply_to_id = $2

@@ -6,7 +6,6 @@ use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
 use super::model::{FailureCode, MessageStatus};
-use super::queries::PREVIEW_LENGTH;
 use crate::channels::inbound::StatusUpdate;
 use crate::channels::model::{Channel, Platform};
 use crate::clock::Timestamp;
@@ -165,10 +164,9 @@ pub async fn publish_message_update(
     message_id: Uuid,
 ) -> sqlx::Result<()> {
     sqlx::query!(
-        "UPDATE conversations SET last_message_text = left(text, $2) FROM messages
+        "UPDATE conversations SET last_message = build_message_preview(messages) FROM messages
          WHERE messages.id = $1 AND conversations.id = conversation_id AND last_message_id = $1",
         message_id,
-        PREVIEW_LENGTH,
     )
     .execute(&mut **transaction)
     .await?;

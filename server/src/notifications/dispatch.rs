@@ -1,7 +1,7 @@
 use super::escalation::schedule_escalation;
-use super::model::{NewNotification, NotificationKind, NotificationTarget, Recipients};
+use super::model::{NewNotification, NotificationKind, NotificationTarget};
 use super::push::enqueue_pushes;
-use super::queries::{NotificationDraft, load_body_context, upsert_notifications};
+use super::queries::{load_body_context, upsert_notifications};
 use crate::date_format::{DateStyle, format_datetime};
 use crate::localization::translate;
 use crate::realtime::change::Change;
@@ -17,41 +17,19 @@ pub async fn notify(
     transaction: &mut Transaction<'_>,
     notification: NewNotification<'_>,
 ) -> sqlx::Result<()> {
-    notify_all(transaction, &[notification]).await
-}
-
-/// Like [`notify`], for `notifications` that have different targets.
-pub async fn notify_all(
-    transaction: &mut Transaction<'_>,
-    notifications: &[NewNotification<'_>],
-) -> sqlx::Result<()> {
-    let mut drafts = Vec::new();
-    for notification in notifications {
-        let NewNotification { workspace_id, kind, target, actor_id, .. } = *notification;
-        let (user_ids, recipient_conversation_id) = match &notification.recipients {
-            Recipients::Users(user_ids) => (user_ids.clone(), None),
-            Recipients::Conversation(id) => (Vec::new(), Some(*id)),
-        };
-        drafts.push(NotificationDraft {
-            workspace_id,
-            target,
-            user_ids,
-            recipient_conversation_id,
-            actor_id,
-            collapse_key: build_collapse_key(kind, target),
-            category: kind.category(),
-            body: render_body(transaction, notification).await?,
-        });
-        if let (NotificationKind::Handoff, NotificationTarget::Conversation(id)) = (kind, target) {
-            schedule_escalation(transaction, id).await?;
-        }
+    let NewNotification { workspace_id, kind, target, .. } = notification;
+    let body = render_body(transaction, &notification).await?;
+    let collapse_key = build_collapse_key(kind, target);
+    let notification_ids =
+        upsert_notifications(transaction, &notification, &collapse_key, &body).await?;
+    for id in &notification_ids {
+        transaction.publish_change(workspace_id, Change::NotificationCreated(*id));
     }
-    let mut notification_ids = Vec::new();
-    for (workspace_id, id) in upsert_notifications(transaction, &drafts).await? {
-        transaction.publish_change(workspace_id, Change::NotificationCreated(id));
-        notification_ids.push(id);
+    enqueue_pushes(transaction, &notification_ids).await?;
+    if let (NotificationKind::Handoff, NotificationTarget::Conversation(id)) = (kind, target) {
+        schedule_escalation(transaction, id).await?;
     }
-    enqueue_pushes(transaction, &notification_ids).await
+    Ok(())
 }
 
 fn build_collapse_key(kind: NotificationKind, target: NotificationTarget) -> String {
@@ -63,16 +41,15 @@ fn build_collapse_key(kind: NotificationKind, target: NotificationTarget) -> Str
     }
 }
 
-/// Uses the workspace's language. The text of a new message is shown as it is, without a query.
+pub(super) fn shorten_detail(detail: &str) -> String {
+    detail.trim().chars().take(MAX_DETAIL_CHARACTERS).collect()
+}
+
+/// Uses the workspace's language.
 async fn render_body(
     transaction: &mut Transaction<'_>,
     notification: &NewNotification<'_>,
 ) -> sqlx::Result<String> {
-    let detail: String = notification.detail.trim().chars().take(MAX_DETAIL_CHARACTERS).collect();
-    let message_id = match notification.kind {
-        NotificationKind::NewMessage if !detail.is_empty() => return Ok(detail),
-        kind => kind.message_id(),
-    };
     let appointment_id = match notification.target {
         NotificationTarget::Appointment(id) => Some(id),
         _ => None,
@@ -83,8 +60,8 @@ async fn render_body(
     });
     let body = translate(
         &context.language,
-        message_id,
-        &[("detail", detail.into()), ("start", start.into())],
+        notification.kind.get_message_id(),
+        &[("detail", shorten_detail(notification.detail).into()), ("start", start.into())],
     );
     Ok(body.trim_end().to_owned())
 }

@@ -4,11 +4,12 @@ pub mod apns;
 mod dispatch;
 mod escalation;
 pub mod model;
+pub mod new_messages;
 mod push;
 pub mod queries;
 mod routes;
 
-pub use dispatch::{notify, notify_all};
+pub use dispatch::notify;
 pub use model::{NewNotification, NotificationKind, NotificationTarget, Recipients};
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -8,7 +8,6 @@ use crate::workspaces::model::WorkspaceId;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum NotificationKind {
-    NewMessage,
     Handoff,
     Mention,
     AiPaused,
@@ -25,9 +24,8 @@ pub enum NotificationKind {
 }
 
 impl NotificationKind {
-    pub fn category(self) -> NotificationCategory {
+    pub fn get_category(self) -> NotificationCategory {
         match self {
-            Self::NewMessage => NotificationCategory::Messages,
             Self::Handoff | Self::AiPaused | Self::AiReplyCancelled => {
                 NotificationCategory::Handoffs
             }
@@ -43,9 +41,8 @@ impl NotificationKind {
         }
     }
 
-    pub fn message_id(self) -> &'static str {
+    pub fn get_message_id(self) -> &'static str {
         match self {
-            Self::NewMessage => "notification-new-attachment",
             Self::Handoff => "notification-handoff",
             Self::Mention => "notification-mention",
             Self::AiPaused => "notification-ai-paused",

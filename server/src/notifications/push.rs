@@ -1,4 +1,3 @@
-use jiff::SignedDuration;
 use serde::{Deserialize, Serialize};
 use uuid::Uuid;
 
@@ -9,9 +8,6 @@ use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::state::AppState;
 use crate::transaction::Transaction;
 
-/// Lets the assistant's handoff replace a new message's notification before the phone alerts.
-const NEW_MESSAGE_DELAY: SignedDuration = SignedDuration::from_secs(3);
-
 /// Queues one push per notification and device.
 pub async fn enqueue_pushes(
     transaction: &mut Transaction<'_>,
@@ -20,8 +16,9 @@ pub async fn enqueue_pushes(
     if transaction.state.apns.is_none() {
         return Ok(());
     }
-    let pushes = sqlx::query!(
-        r#"SELECT notifications.id, session_id, category = 'messages' AS "is_new_message!"
+    let jobs = sqlx::query_as!(
+        SendPush,
+        r#"SELECT notifications.id AS notification_id, sessions.user_id, session_id
            FROM notifications
            JOIN sessions USING (user_id)
            JOIN device_tokens ON session_id = sessions.id
@@ -30,10 +27,8 @@ pub async fn enqueue_pushes(
     )
     .fetch_all(&mut **transaction)
     .await?;
-    for push in pushes {
-        let delay = if push.is_new_message { NEW_MESSAGE_DELAY } else { SignedDuration::ZERO };
-        let job = SendPush { notification_id: push.id, session_id: push.session_id };
-        transaction.enqueue_job_at(job, transaction.now + delay).await?;
+    for job in jobs {
+        transaction.enqueue_job(job).await?;
     }
     Ok(())
 }
@@ -94,8 +89,9 @@ pub async fn push_to_session(
 
 #[derive(Serialize, Deserialize)]
 pub struct SendPush {
-    notification_id: Uuid,
-    session_id: Uuid,
+    pub notification_id: Uuid,
+    pub user_id: Uuid,
+    pub session_id: Uuid,
 }
 
 impl Job for SendPush {
@@ -104,7 +100,7 @@ impl Job for SendPush {
     async fn run(self, JobContext { state, .. }: JobContext) -> anyhow::Result<JobOutcome> {
         let notifications =
             load_notifications(&mut *state.pool.acquire().await?, &[self.notification_id]).await?;
-        if let Some((_, notification)) = notifications.first() {
+        if let Some((_, notification)) = notifications.iter().find(|(id, _)| *id == self.user_id) {
             push_to_session(&state, self.session_id, notification).await?;
         }
         Ok(JobOutcome::Completed)

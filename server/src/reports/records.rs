@@ -197,7 +197,7 @@ impl RecordQuery<'_> {
                )
                SELECT records.id AS "id!", time AS "time!", conversation_id, response_seconds,
                       customer_id, customers.name, platform
-               FROM records
+               FROM (SELECT * FROM records ORDER BY time DESC, id DESC) AS records
                JOIN conversations ON conversations.id = conversation_id
                JOIN customers ON customers.id = customer_id
                JOIN channels ON channels.id = channel_id

@@ -66,6 +66,12 @@ impl ReportScope {
         build_day_range(&self.time_zone, self.from, self.count_days())
     }
 
+    pub fn split_period(&self) -> [Range<Timestamp>; 2] {
+        let first_half = build_day_range(&self.time_zone, self.from, self.count_days() / 2);
+        let second_half = first_half.end..self.to_period().end;
+        [first_half, second_half]
+    }
+
     pub fn to_previous_scope(&self) -> Self {
         Self { from: self.from - self.count_days().days(), to: self.from - 1.day(), ..self.clone() }
     }

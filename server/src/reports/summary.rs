@@ -9,47 +9,49 @@ use super::{appointments, conversations, deals, team};
 use crate::availability::local_time::LocalDate;
 
 pub async fn build_report(pool: &PgPool, scope: &ReportScope) -> sqlx::Result<Report> {
-    let sales_queries = async {
+    // The response samples are the most numerous rows, so two connections share them.
+    let [first_half, second_half] = scope.split_period();
+    let total_queries = async {
         let mut transaction = begin_report_transaction(pool).await?;
-        let results = (
-            compute_totals(&mut transaction, scope).await?,
-            deals::build_revenue_series(&mut transaction, scope).await?,
-            deals::count_lost_reasons(&mut transaction, scope).await?,
-        );
-        transaction.commit().await.map(|()| results)
-    };
-    let comparison_queries = async {
-        let mut transaction = begin_report_transaction(pool).await?;
-        let results = (
-            compute_totals(&mut transaction, &scope.to_previous_scope()).await?.0,
-            deals::sum_pipeline(&mut transaction, scope).await?,
-            conversations::count_handoffs(&mut transaction, scope).await?,
-        );
+        let results = compute_totals(&mut transaction, scope).await?;
         transaction.commit().await.map(|()| results)
     };
     let activity_queries = async {
         let mut transaction = begin_report_transaction(pool).await?;
         let results = (
             team::count_handled(&mut transaction, scope).await?,
-            team::list_subjects(&mut transaction, scope).await?,
             conversations::count_inbound_by_hour(&mut transaction, scope).await?,
+            compute_totals(&mut transaction, &scope.to_previous_scope()).await?.0,
         );
         transaction.commit().await.map(|()| results)
     };
-    let response_queries = async {
+    let team_queries = async {
         let mut transaction = begin_report_transaction(pool).await?;
         let results = (
-            team::compute_response_medians(&mut transaction, scope).await?,
+            team::list_sample_groups(&mut transaction, scope, first_half).await?,
+            team::list_subjects(&mut transaction, scope).await?,
+            conversations::count_handoffs(&mut transaction, scope).await?,
+        );
+        transaction.commit().await.map(|()| results)
+    };
+    let sales_queries = async {
+        let mut transaction = begin_report_transaction(pool).await?;
+        let results = (
+            team::list_sample_groups(&mut transaction, scope, second_half).await?,
             team::sum_won_deals(&mut transaction, scope).await?,
+            deals::build_revenue_series(&mut transaction, scope).await?,
+            deals::count_lost_reasons(&mut transaction, scope).await?,
+            deals::sum_pipeline(&mut transaction, scope).await?,
         );
         transaction.commit().await.map(|()| results)
     };
     let (
-        ((totals, conversations), revenue_series, lost_reasons),
-        (previous, pipeline, handoffs),
-        (handled_counts, subjects, busiest_hours),
-        (medians, won_totals),
-    ) = tokio::try_join!(sales_queries, comparison_queries, activity_queries, response_queries)?;
+        (totals, conversations),
+        (handled_counts, busiest_hours, previous),
+        (earlier_samples, subjects, handoffs),
+        (later_samples, won_totals, revenue_series, lost_reasons, pipeline),
+    ) = tokio::try_join!(total_queries, activity_queries, team_queries, sales_queries)?;
+    let medians = team::compute_response_medians(earlier_samples.into_iter().chain(later_samples));
     let team::Team { assistant, members, departments } = team::build_team(
         subjects,
         conversations.ai_handled_count,

@@ -185,3 +185,53 @@ async fn skips_mail_for_urgent_conversation_that_was_read() {
 
     assert!(fixture.vendors.mail.list_subjects(OWNER_EMAIL).is_empty());
 }
+
+#[tokio::test]
+async fn pushes_only_last_of_consecutive_messages() {
+    let fixture = Fixture::start().await;
+    fixture.studio.disable_ai().await;
+    fixture.studio.receive_text("Hello").await;
+
+    fixture.receive_text("Are you open?").await;
+
+    let pushes = fixture.list_pushes(OWNER_DEVICE).await;
+    let bodies: Vec<_> = pushes.iter().map(|push| &push["aps"]["alert"]["body"]).collect();
+    assert_eq!(bodies, ["Are you open?"]);
+}
+
+#[tokio::test]
+async fn pushes_message_that_follows_handoff() {
+    let fixture = Fixture::start().await;
+    fixture.receive_text(UNKNOWN_ITEM_QUESTION).await;
+    fixture.studio.disable_ai().await;
+
+    fixture.receive_text("Are you there?").await;
+
+    let pushes = fixture.list_pushes(OWNER_DEVICE).await;
+    assert_eq!(pushes.len(), 2);
+    assert_eq!(pushes[1]["aps"]["alert"]["body"], "Are you there?");
+}
+
+#[tokio::test]
+async fn pushes_unsupported_message() {
+    let fixture = Fixture::start().await;
+    fixture.studio.disable_ai().await;
+
+    fixture.studio.receive_whatsapp_event(json!({ "type": "unsupported" })).await;
+    fixture.advance_seconds(3).await;
+
+    assert_eq!(fixture.list_pushes(OWNER_DEVICE).await.len(), 1);
+}
+
+#[tokio::test]
+async fn withholds_push_of_unsent_message() {
+    let fixture = Fixture::start().await;
+    fixture.studio.disable_ai().await;
+    fixture.studio.receive_whatsapp_event(json!({ "id": "wamid.A" })).await;
+
+    let revoke = json!({ "type": "revoke", "revoke": { "original_message_id": "wamid.A" } });
+    fixture.studio.receive_whatsapp_event(revoke).await;
+    fixture.advance_seconds(3).await;
+
+    assert!(fixture.list_pushes(OWNER_DEVICE).await.is_empty());
+}

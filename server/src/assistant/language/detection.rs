@@ -43,8 +43,14 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
         .collect();
 
     let is_fully_known = best_count == words.len() as f64;
+    // The statistics are slow, and cannot make up for a larger difference in known words.
+    let max_statistics_score = PREVIOUS_LANGUAGE_SCORE - MIN_PROBABILITY.ln();
+    let close_candidate_count = scores
+        .iter()
+        .filter(|(_, count)| (best_count - count) * KNOWN_WORD_SCORE <= max_statistics_score)
+        .count();
     match top_candidates[..] {
-        [language] if is_fully_known => return Some(language),
+        [language] if is_fully_known || close_candidate_count == 1 => return Some(language),
         _ if words.len() == 1 && best_count == 0.0 && !has_other_script(words[0]) => return None,
         _ => {}
     }

@@ -1,6 +1,6 @@
 use deskbell_server::conversations::model::Conversation;
 use deskbell_server::conversations::queries::lock_conversation;
-use deskbell_server::conversations::updates::record_opt_out;
+use deskbell_server::conversations::updates::set_opt_out;
 use deskbell_server::messages::model::MessageContent;
 use deskbell_server::messages::outbound::{Sender, queue_outbound_message};
 use deskbell_server::templates::starter::{StarterTemplate, TemplateFallback};
@@ -117,7 +117,7 @@ async fn refuses_reminder_after_opt_out_until_customer_writes() {
     let studio = start_studio_without_ai().await;
     studio.receive_text("Hello").await;
     let (mut transaction, conversation) = lock_first_conversation(&studio).await;
-    record_opt_out(&mut transaction, &conversation).await.unwrap();
+    set_opt_out(&mut transaction, conversation.customer_id, true).await.unwrap();
     transaction.commit().await.unwrap();
     assert_eq!(send_as(&studio, Sender::Reminder).await, Err("opted_out"));
 
