@@ -142,6 +142,14 @@ CREATE FUNCTION build_message_preview(message messages) RETURNS message_preview 
 RETURN ROW(left(message.text, 200), message.author_kind, message.author_id, message.status,
            message.attachments -> 0, message.context, message.is_deleted)::message_preview;
 
+CREATE FUNCTION find_quoted_message(message_id uuid) RETURNS json LANGUAGE plpgsql STABLE STRICT AS $$
+BEGIN
+    RETURN (SELECT to_json(quoted)
+            FROM (SELECT id, direction, preview.text, attachment, external_id
+                  FROM messages, build_message_preview(messages) AS preview
+                  WHERE id = message_id) AS quoted);
+END $$;
+
 CREATE FUNCTION increment_version() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     NEW.version := OLD.version + 1;

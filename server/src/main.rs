@@ -14,6 +14,8 @@ use secrecy::ExposeSecret;
 use sqlx::PgPool;
 use tracing_subscriber::EnvFilter;
 
+const COMMAND_POOL_SIZE: u32 = 2;
+
 #[derive(Parser)]
 #[command(version, about)]
 struct Arguments {
@@ -100,5 +102,9 @@ fn initialize_logging() {
 }
 
 async fn open_configured_database() -> anyhow::Result<PgPool> {
-    open_database(&std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?, 2).await
+    open_database(
+        &std::env::var("DATABASE_URL").context("DATABASE_URL is not set")?,
+        COMMAND_POOL_SIZE,
+    )
+    .await
 }

@@ -2,7 +2,7 @@ use uuid::Uuid;
 
 use super::model::Appointment;
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::realtime::change::Change;
 use crate::transaction::Transaction;
@@ -25,5 +25,5 @@ pub async fn notify_owner(
         actor_id,
         detail: appointment.get_service_name(workspace),
     };
-    notify(transaction, notification).await
+    notify_recipients(transaction, notification).await
 }

@@ -13,7 +13,7 @@ use crate::conversations::model::Conversation;
 use crate::conversations::visibility::get_visible_conversation;
 use crate::error::{ApiError, ApiResult};
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::realtime::change::Change;
 use crate::state::AppState;
@@ -89,7 +89,7 @@ pub(super) async fn notify_department(
         actor_id: None,
         detail,
     };
-    Ok(notify(transaction, notification).await?)
+    Ok(notify_recipients(transaction, notification).await?)
 }
 
 /// Summarizes the conversation's latest handoff.

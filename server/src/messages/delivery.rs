@@ -20,7 +20,7 @@ use crate::conversations::model::Conversation;
 use crate::conversations::queries::{find_conversation, lock_conversation_row};
 use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::state::AppState;
 use crate::team::queries::can_member_view_department;
@@ -175,7 +175,7 @@ async fn notify_cancelled_reply(
         actor_id: None,
         detail: "",
     };
-    notify(transaction, notification).await
+    notify_recipients(transaction, notification).await
 }
 
 async fn record_send_result(

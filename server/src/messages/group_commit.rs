@@ -30,9 +30,7 @@ impl Default for GroupCommitQueue {
     fn default() -> Self {
         Self {
             pending_messages: Mutex::default(),
-            batch_permits: Semaphore::new(
-                std::env::var("XB").map_or(MAX_CONCURRENT_BATCHES, |v| v.parse().unwrap()),
-            ),
+            batch_permits: Semaphore::new(MAX_CONCURRENT_BATCHES),
         }
     }
 }

@@ -15,6 +15,7 @@ mod reactions;
 pub mod read_receipt;
 pub mod revision;
 mod routes;
+mod row;
 mod splitting;
 pub mod status;
 

@@ -11,7 +11,7 @@ use crate::http::validation::trim_string;
 use crate::templates::model::{TemplateMessage, TemplateValues};
 use crate::templates::starter::TemplateFallback;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, sqlx::Type, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, sqlx::Type, ToSchema)]
 #[serde(rename_all = "lowercase")]
 #[sqlx(type_name = "message_direction", rename_all = "lowercase")]
 pub enum Direction {

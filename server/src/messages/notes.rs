@@ -8,7 +8,7 @@ use crate::accounts::access::Member;
 use crate::conversations::model::Conversation;
 use crate::error::ApiResult;
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::transaction::Transaction;
 
@@ -42,6 +42,6 @@ pub async fn add_internal_note(
         actor_id: Some(member.user_id),
         detail: &request.text,
     };
-    notify(transaction, notification).await?;
+    notify_recipients(transaction, notification).await?;
     Ok(note_id)
 }

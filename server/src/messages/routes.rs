@@ -49,15 +49,13 @@ pub async fn list_messages(
         }
         (cursor, _) => cursor,
     };
-    let sort_keys =
-        queries::list_message_keys(&mut connection, *id, upper_bound, page_query.row_limit())
+    let messages =
+        queries::list_thread_messages(&mut connection, *id, upper_bound, page_query.row_limit())
             .await?;
-    let page = page_query.build_page(sort_keys, MessageSortKey::clone);
-    let message_ids: Vec<_> = page.items.iter().map(|key| key.id).collect();
-    let mut items =
-        queries::load_messages(&mut connection, member.workspace_id, &message_ids).await?;
-    items.reverse();
-    Ok(Json(Page { items, next_cursor: page.next_cursor }))
+    Ok(Json(page_query.build_page(messages, |message| MessageSortKey {
+        created_at: message.created_at,
+        sequence: message.sequence,
+    })))
 }
 
 /// Queues a reply; the HTTP equivalent of the WebSocket's `message:send`.

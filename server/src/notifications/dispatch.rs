@@ -13,7 +13,7 @@ const MAX_DETAIL_CHARACTERS: usize = 200;
 /// Notifies the recipients after the commit, replacing their notification about the same
 /// conversation or appointment. It skips members who are inactive, muted the category or cannot
 /// see a target conversation.
-pub async fn notify(
+pub async fn notify_recipients(
     transaction: &mut Transaction<'_>,
     notification: NewNotification<'_>,
 ) -> sqlx::Result<()> {

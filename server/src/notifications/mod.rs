@@ -9,7 +9,7 @@ mod push;
 pub mod queries;
 mod routes;
 
-pub use dispatch::notify;
+pub use dispatch::notify_recipients;
 pub use model::{NewNotification, NotificationKind, NotificationTarget, Recipients};
 use utoipa_actix_web::service_config::ServiceConfig;
 

@@ -17,7 +17,7 @@ use crate::messages::model::{MessageCard, MessageContent};
 use crate::messages::outbound::{Sender, queue_outbound_message};
 use crate::money::format_amount;
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::transaction::Transaction;
 use crate::workspaces::model::{Workspace, WorkspaceId};
@@ -144,7 +144,7 @@ pub async fn mark_link_paid(
         actor_id,
         detail: &format_amount(link.amount, &link.currency, &workspace.default_lang),
     };
-    Ok(notify(transaction, notification).await?)
+    Ok(notify_recipients(transaction, notification).await?)
 }
 
 pub async fn revoke_link(

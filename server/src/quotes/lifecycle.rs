@@ -20,7 +20,7 @@ use crate::messages::model::{MessageCard, MessageContent};
 use crate::messages::outbound::{Sender, queue_outbound_message};
 use crate::money::format_amount;
 use crate::notifications::{
-    NewNotification, NotificationKind, NotificationTarget, Recipients, notify,
+    NewNotification, NotificationKind, NotificationTarget, Recipients, notify_recipients,
 };
 use crate::payments::links::{NewPaymentLink, build_payment_text, issue_payment_link};
 use crate::payments::model::PaymentLink;
@@ -122,7 +122,7 @@ pub async fn record_quote_response(
         actor_id,
         detail: &format_amount(quote.total, &workspace.currency, &workspace.default_lang),
     };
-    notify(transaction, notification).await?;
+    notify_recipients(transaction, notification).await?;
     transaction.publish_resource_change(workspace.id, "quotes");
     transaction.publish_resource_change(workspace.id, "customers");
     Ok(())
