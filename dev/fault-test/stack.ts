@@ -46,8 +46,11 @@ export async function startFaultStack(binaryPath: string, seed: string) {
     LLM_MODEL: 'faulty',
     LLM_API_KEY: 'mock-model-key',
   };
+  // Only an instance without a chat model answers several conversations in one job.
+  const environments = [environment, { ...environment, LLM_BASE_URL: '' }];
   const instances = instancePorts.map(
-    port => new ServerInstance({ binaryPath, port, environment, logDescriptor }),
+    (port, index) =>
+      new ServerInstance({ binaryPath, port, environment: environments[index]!, logDescriptor }),
   );
   const serverUrls = instances.map(({ url }) => url);
   const services = new FaultyServices(serverUrls, new SeededRandom(`${seed}:services`));

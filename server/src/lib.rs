@@ -20,6 +20,7 @@ pub mod date_format;
 pub mod deals;
 pub mod documents;
 pub mod error;
+pub mod group_commit;
 pub mod http;
 pub mod jobs;
 pub mod labels;

@@ -85,7 +85,7 @@ pub fn build_openapi() -> OpenApi {
     complete_openapi(openapi)
 }
 
-/// A `ServiceConfig` collects its routes' OpenAPI schemas. One for all domains would take 11 MB in
+/// A `ServiceConfig` collects its routes' OpenAPI schemas. One for all domains would take megabytes in
 /// each worker, which the allocator would keep.
 fn register_routes(config: &mut web::ServiceConfig) {
     for configure_domain in DOMAIN_ROUTES {

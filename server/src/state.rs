@@ -9,13 +9,15 @@ use tokio_util::sync::CancellationToken;
 use crate::accounts::google_token::GoogleVerifier;
 use crate::billing::stores::StoreClients;
 use crate::channels::graph::GraphClient;
+use crate::channels::inbound::{AddressedEvent, InboundMessage};
 use crate::clock::Clock;
 use crate::config::Config;
 use crate::documents::pdf::PdfRenderer;
+use crate::group_commit::GroupCommit;
 use crate::http::rate_limit::RateLimits;
 use crate::jobs::JobQueue;
 use crate::mail::Mailer;
-use crate::messages::group_commit::GroupCommitQueue;
+use crate::messages::sent_batch::AcceptedSend;
 use crate::metrics::Metrics;
 use crate::notifications::apns::ApnsClient;
 use crate::realtime::hub::RealtimeHub;
@@ -39,7 +41,9 @@ pub struct AppState {
     pub apns: Option<ApnsClient>,
     pub stores: StoreClients,
     pub jobs: JobQueue,
-    pub group_commit_queue: GroupCommitQueue,
+    pub inbound_messages: GroupCommit<AddressedEvent<InboundMessage>>,
+    pub accepted_sends: GroupCommit<AcceptedSend>,
+    pub completed_job_ids: GroupCommit<i64>,
     pub realtime: RealtimeHub,
     pub rate_limits: RateLimits,
     pub metrics: Metrics,
@@ -59,7 +63,10 @@ impl AppState {
             apns: config.apns.clone().map(|apns| ApnsClient::new(apns, &http_client)),
             stores: StoreClients::new(config.stores.clone(), &http_client),
             jobs: JobQueue::new(build_job_registry()),
-            group_commit_queue: GroupCommitQueue::default(),
+            // One batch runs its statements while the other waits for the disk.
+            inbound_messages: GroupCommit::new(2),
+            accepted_sends: GroupCommit::new(1),
+            completed_job_ids: GroupCommit::new(1),
             realtime: RealtimeHub::default(),
             rate_limits: RateLimits::default(),
             metrics: Metrics::new()?,

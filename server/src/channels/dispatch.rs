@@ -9,7 +9,7 @@ use crate::conversations::queries::find_contact_conversation_id;
 use crate::conversations::updates::record_interaction;
 use crate::customers::identity::change_identity;
 use crate::messages::echo::apply_echo;
-use crate::messages::group_commit::try_store_in_batch;
+use crate::messages::inbound_batch::try_store_in_batch;
 use crate::messages::ingestion::{store_history_message, store_inbound_messages};
 use crate::messages::revision::apply_revision;
 use crate::messages::status::{apply_status_update, apply_watermark};

@@ -1,6 +1,7 @@
 //! Background work: rows in PostgreSQL that any instance claims and runs in-process.
 
 pub mod claiming;
+mod deletion;
 pub mod failed;
 pub mod queries;
 mod queue;

@@ -13,6 +13,7 @@ use tracing::Instrument;
 use uuid::Uuid;
 
 use super::claiming::{JobClaimer, LEASE_DURATION, claim_oldest_jobs};
+use super::deletion::delete_job;
 use super::queries::{self, ClaimedJob};
 use super::{JobContext, JobOutcome};
 use crate::state::AppState;
@@ -99,24 +100,22 @@ pub async fn run_job(state: &Data<AppState>, job: &ClaimedJob) -> anyhow::Result
     state.metrics.record_job(&job.kind, outcome_label, started_at.elapsed());
 
     let now = state.clock.now();
-    let may_have_due_job = match &outcome {
-        Ok(JobOutcome::Completed) => queries::delete_job(&state.pool, job).await?,
+    match &outcome {
+        Ok(JobOutcome::Completed) => delete_job(state, job).await?,
         Ok(JobOutcome::DeferredUntil(run_at)) => {
             queries::defer_job(&state.pool, job.id, *run_at).await?;
-            *run_at <= now
+            if *run_at <= now {
+                state.jobs.wake_worker();
+            }
         }
         Err(_) if job.attempt_count < MAX_ATTEMPT_COUNT => {
             queries::set_run_time(&state.pool, job.id, now + compute_backoff(job.attempt_count))
                 .await?;
-            false
         }
         Err(error) => {
             queries::insert_failed_job(&state.pool, job, &format!("{error:#}"), now).await?;
-            queries::delete_job(&state.pool, job).await?
+            delete_job(state, job).await?;
         }
-    };
-    if may_have_due_job {
-        state.jobs.wake_worker();
     }
     outcome.map(drop)
 }

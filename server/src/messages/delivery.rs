@@ -9,6 +9,7 @@ use uuid::Uuid;
 use super::model::{Author, FailureCode, Message, MessageOrigin};
 use super::outbound::check_send;
 use super::queries::find_message;
+use super::sent_batch::{AcceptedSend, try_record_in_batch};
 use super::status::{MessageKey, fail_message, format_callback_data, record_accepted_send};
 use crate::assistant::pause::is_taken_over_since;
 use crate::attachments::signed_url::build_signed_url;
@@ -86,6 +87,12 @@ impl Job for DeliverMessage {
             callback_data: format_callback_data(message.id, retry_count),
         };
         let result = send_to_platform(&context.state, &request).await;
+        if let Ok(external_id) = &result
+            && try_record_in_batch(state, AcceptedSend { key, external_id: external_id.clone() })
+                .await
+        {
+            return Ok(JobOutcome::Completed);
+        }
         record_send_result(&context, key, &destination, result).await
     }
 }

@@ -12,7 +12,7 @@ use crate::channels::inbound::InboundMessage;
 use crate::channels::model::{Channel, Platform};
 use crate::channels::queries::find_receiving_channel;
 use crate::conversations::contact_lookup::lock_contact_conversation;
-use crate::conversations::response_time::record_response;
+use crate::conversations::response_time::record_responses;
 use crate::jobs::{Job, JobContext, JobOutcome};
 use crate::transaction::Transaction;
 
@@ -97,7 +97,7 @@ pub async fn apply_echo(
     .await?;
     if let Some(message_id) = message_ids[0] {
         record_human_reply(transaction, conversation_id).await?;
-        record_response(transaction, message_id).await?;
+        record_responses(transaction, &[message_id]).await?;
     }
     Ok(())
 }

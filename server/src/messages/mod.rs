@@ -2,7 +2,7 @@
 
 mod delivery;
 pub mod echo;
-pub mod group_commit;
+pub mod inbound_batch;
 pub mod ingestion;
 mod insertion;
 mod member_content;
@@ -16,6 +16,7 @@ pub mod read_receipt;
 pub mod revision;
 mod routes;
 mod row;
+pub mod sent_batch;
 mod splitting;
 pub mod status;
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListFaqEntriesQuery } from '@core/api';
 import { useIsOwner, useWorkspace } from '@core/session/sessionHooks';
+import { ExpiredPlanBanner } from '@features/billing';
 import {
   AppBar,
   ContentPlaceholder,
@@ -19,8 +20,8 @@ import { getLocalizedText } from '@shared/utils';
 
 export const FaqScreen: React.FC<ScreenProps<'Faq'>> = ({ navigation }) => {
   const { t } = useTranslation('assistant', { keyPrefix: 'faq' });
-  const isOwner = useIsOwner();
-  const { defaultLang } = useWorkspace();
+  const { defaultLang, planStatus } = useWorkspace();
+  const canEdit = useIsOwner() && planStatus !== 'expired';
   const entriesQuery = useListFaqEntriesQuery();
   const addAction = {
     icon: 'plus',
@@ -30,7 +31,8 @@ export const FaqScreen: React.FC<ScreenProps<'Faq'>> = ({ navigation }) => {
 
   return (
     <ScreenContainer
-      header={<AppBar title={t('title')} trailing={isOwner && <IconButton {...addAction} />} />}>
+      header={<AppBar title={t('title')} trailing={canEdit && <IconButton {...addAction} />} />}>
+      <ExpiredPlanBanner />
       <QueryBoundary query={entriesQuery}>
         {({ items }) =>
           items.length === 0 ? (
@@ -39,7 +41,7 @@ export const FaqScreen: React.FC<ScreenProps<'Faq'>> = ({ navigation }) => {
               tone="ai"
               title={t('emptyTitle')}
               message={t('emptyMessage')}
-              action={isOwner ? addAction : undefined}
+              action={canEdit ? addAction : undefined}
             />
           ) : (
             <ScreenScrollView>
@@ -50,7 +52,7 @@ export const FaqScreen: React.FC<ScreenProps<'Faq'>> = ({ navigation }) => {
                     title={question}
                     subtitle={getLocalizedText(answer, defaultLang)}
                     onPress={
-                      isOwner ? () => navigation.navigate('FaqEditor', { entryId: id }) : undefined
+                      canEdit ? () => navigation.navigate('FaqEditor', { entryId: id }) : undefined
                     }
                   />
                 ))}

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListCatalogItemsQuery } from '@core/api';
 import { useAccount, useWorkspace } from '@core/session/sessionHooks';
-import { PlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/billing';
 import {
   AppBar,
   Button,
@@ -50,11 +50,7 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
           }
         />
       }>
-      {isPlanExpired && (
-        <View style={styles.banner}>
-          <PlanBanner />
-        </View>
-      )}
+      <ExpiredPlanBanner />
       <QueryBoundary query={catalogQuery}>
         {({ items }) =>
           items.length === 0 ? (
@@ -98,7 +94,6 @@ export const CatalogScreen: React.FC<ScreenProps<'Catalog'>> = ({ navigation }) 
 };
 
 const styles = StyleSheet.create({
-  banner: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
   list: { paddingHorizontal: SPACING.lg },
   introduction: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useListChannelsQuery } from '@core/api';
-import { useIsOwner } from '@core/session/sessionHooks';
+import { useAccount, useIsOwner } from '@core/session/sessionHooks';
 import { SetupChecklist } from '@features/assistant';
 import { ContentPlaceholder } from '@shared/components';
 import { SPACING } from '@shared/constants';
@@ -17,14 +17,15 @@ export const EmptyInbox: React.FC = () => {
   const isOwner = useIsOwner();
   const { data: channels } = useListChannelsQuery();
   const hasChannel = channels?.items.some(channel => channel.status !== 'disconnected');
+  const scope = useAccount().permissions.viewAllConversations ? 'connected' : 'restricted';
   const connectMessage = isOwner ? t('empty.message') : t('empty.askOwner');
 
   return (
     <View style={styles.content}>
       <ContentPlaceholder
         illustration={<ChannelsIllustration />}
-        title={hasChannel ? t('empty.connectedTitle') : t('empty.title')}
-        message={hasChannel ? t('empty.connectedMessage') : connectMessage}
+        title={hasChannel ? t(`empty.${scope}Title`) : t('empty.title')}
+        message={hasChannel ? t(`empty.${scope}Message`) : connectMessage}
         action={
           isOwner && !hasChannel
             ? {

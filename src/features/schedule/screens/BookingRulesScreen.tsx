@@ -7,6 +7,7 @@ import { useListBookingRulesQuery, useListCatalogItemsQuery } from '@core/api';
 import type { BookingRule } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMembers, useWorkspace } from '@core/session/sessionHooks';
+import { ExpiredPlanBanner } from '@features/billing';
 import {
   AppBar,
   ContentPlaceholder,
@@ -62,6 +63,7 @@ export const BookingRulesScreen: React.FC<ScreenProps<'BookingRules'>> = ({ navi
 
   return (
     <ScreenContainer header={<AppBar title={t('bookingRules.title')} />}>
+      <ExpiredPlanBanner />
       <QueryBoundary query={{ ...(catalogQuery.data ? rulesQuery : catalogQuery), data: services }}>
         {items =>
           items.length === 0 ? (

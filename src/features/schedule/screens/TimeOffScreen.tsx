@@ -2,6 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListTimeOffQuery } from '@core/api';
+import { ExpiredPlanBanner } from '@features/billing';
 import {
   AppBar,
   Button,
@@ -26,6 +27,7 @@ export const TimeOffScreen: React.FC<ScreenProps<'TimeOff'>> = ({ navigation }) 
           trailing={<Button variant="text" label={t('common:add')} onPress={handleAdd} />}
         />
       }>
+      <ExpiredPlanBanner />
       <QueryBoundary query={timeOffQuery}>
         {({ items }) =>
           items.length === 0 ? (

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetWorkingHoursQuery } from '@core/api';
 import { useMember } from '@core/session/sessionHooks';
+import { ExpiredPlanBanner } from '@features/billing';
 import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 import { getFirstName } from '@shared/utils';
@@ -23,6 +24,7 @@ export const WorkingHoursScreen: React.FC<ScreenProps<'WorkingHours'>> = ({ rout
           }
         />
       }>
+      <ExpiredPlanBanner />
       <QueryBoundary query={hoursQuery}>
         {hours => <WorkingHoursForm hours={hours} userId={userId} />}
       </QueryBoundary>
