@@ -4,8 +4,6 @@ import { DowngradeScreen } from './screens/DowngradeScreen';
 import { PaywallScreen } from './screens/PaywallScreen';
 import { SubscriptionScreen } from './screens/SubscriptionScreen';
 
-export { ExpiredPlanBanner } from './components/ExpiredPlanBanner';
-export { PlanBanner } from './components/PlanBanner';
 export { SubscriptionSettingsItem } from './components/SubscriptionSettingsItem';
 export { UpgradeOffer } from './components/UpgradeOffer';
 export { usePaywallRedirect } from './hooks/usePaywallRedirect';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useListFaqEntriesQuery } from '@core/api';
 import { useIsOwner, useWorkspace } from '@core/session/sessionHooks';
-import { ExpiredPlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/planStatus';
 import {
   AppBar,
   ContentPlaceholder,

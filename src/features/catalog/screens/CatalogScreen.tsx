@@ -1,12 +1,12 @@
 import { FlashList } from '@shopify/flash-list';
 import React from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useListCatalogItemsQuery } from '@core/api';
 import { useAccount, useWorkspace } from '@core/session/sessionHooks';
-import { ExpiredPlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/planStatus';
 import {
   AppBar,
   Button,

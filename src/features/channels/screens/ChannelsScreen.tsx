@@ -4,7 +4,7 @@ import { Trans, useTranslation } from 'react-i18next';
 import { useListChannelsQuery } from '@core/api';
 import type { Channel } from '@core/api';
 import { useIsOwner, useWorkspace } from '@core/session/sessionHooks';
-import { PlanBanner } from '@features/billing';
+import { PlanBanner } from '@features/planStatus';
 import {
   AppBar,
   NoPermission,

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Conversation } from '@core/api';
 import { useWorkspace } from '@core/session/sessionHooks';
-import { PlanBanner } from '@features/billing';
+import { PlanBanner } from '@features/planStatus';
 import { ChannelErrorBanners } from '@features/channels';
 import { SPACING } from '@shared/constants';
 import { useColors } from '@shared/hooks';

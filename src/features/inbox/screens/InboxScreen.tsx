@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { useCountConversationsQuery, useListQuickRepliesQuery } from '@core/api';
-import { PlanBanner } from '@features/billing';
+import { PlanBanner } from '@features/planStatus';
 import { ChannelErrorBanners } from '@features/channels';
 import { NotificationPermissionBanner } from '@features/notifications';
 import {

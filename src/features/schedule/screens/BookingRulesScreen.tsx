@@ -7,7 +7,7 @@ import { useListBookingRulesQuery, useListCatalogItemsQuery } from '@core/api';
 import type { BookingRule } from '@core/api';
 import { useFormatters } from '@core/i18n/useFormatters';
 import { useMembers, useWorkspace } from '@core/session/sessionHooks';
-import { ExpiredPlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/planStatus';
 import {
   AppBar,
   ContentPlaceholder,

@@ -2,7 +2,7 @@ import React from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useListTimeOffQuery } from '@core/api';
-import { ExpiredPlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/planStatus';
 import {
   AppBar,
   Button,

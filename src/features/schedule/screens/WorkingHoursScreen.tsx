@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useGetWorkingHoursQuery } from '@core/api';
 import { useMember } from '@core/session/sessionHooks';
-import { ExpiredPlanBanner } from '@features/billing';
+import { ExpiredPlanBanner } from '@features/planStatus';
 import { AppBar, QueryBoundary, ScreenContainer } from '@shared/components';
 import type { ScreenProps } from '@shared/types/navigation';
 import { getFirstName } from '@shared/utils';

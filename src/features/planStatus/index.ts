@@ -1,0 +1,2 @@
+export { ExpiredPlanBanner } from './components/ExpiredPlanBanner';
+export { PlanBanner } from './components/PlanBanner';
