@@ -40,10 +40,11 @@ impl<Item> GroupCommit<Item> {
         };
         let (items, commit_senders): (Vec<_>, Vec<_>) = lock_pending_items().drain(..).unzip();
         if !items.is_empty() {
-            match write_batch(items).await {
-                Ok(committed_indexes) => report_commits(commit_senders, &committed_indexes),
-                Err(error) => tracing::warn!("cannot commit a batch: {error}"),
-            }
+            let committed_indexes = write_batch(items).await.unwrap_or_else(|error| {
+                tracing::warn!("cannot commit a batch: {error}");
+                Vec::new()
+            });
+            report_commits(commit_senders, &committed_indexes);
         }
         drop(permit);
         commit_receiver.await.is_ok()

@@ -47,6 +47,44 @@ async fn searches_phone_number_in_national_format() {
 }
 
 #[tokio::test]
+async fn searches_email_and_tags() {
+    let fixture = start_sales_fixture().await;
+    let body = json!({ "name": "Ana", "email": "ana@lumen.example", "tags": ["Bridal"] });
+    fixture.owner.post("/customers", body).await.expect_success();
+
+    assert_eq!(list_names(&fixture, "search=LUMEN").await, ["Ana"]);
+    assert_eq!(list_names(&fixture, "search=brid").await, ["Ana"]);
+}
+
+#[tokio::test]
+async fn searches_names_by_one_letter() {
+    let fixture = start_sales_fixture().await;
+    fixture.owner.post("/customers", json!({ "name": "José Núñez" })).await.expect_success();
+
+    assert_eq!(list_names(&fixture, "search=U").await, ["José Núñez"]);
+}
+
+#[tokio::test]
+async fn searches_wildcard_characters_literally() {
+    let fixture = start_sales_fixture().await;
+
+    assert!(list_names(&fixture, "search=s_f%25").await.is_empty());
+}
+
+#[tokio::test]
+async fn keeps_opt_out_of_merged_duplicate() {
+    let fixture = start_sales_fixture().await;
+    fixture.studio.receive_text("STOP").await;
+    let customer =
+        fixture.owner.post("/customers", json!({ "name": "Sofia" })).await.expect_success();
+
+    let path = format!("/customers/{}/merge", get_id(&customer));
+    fixture.owner.post(&path, json!({ "duplicateId": fixture.customer_id })).await.expect_success();
+
+    assert_eq!(fixture.studio.get_conversation().await["isOptedOut"], true);
+}
+
+#[tokio::test]
 async fn filters_by_score_and_tag() {
     let fixture = start_sales_fixture().await;
     for (name, score, tag) in [("Ana", "hot", "VIP"), ("Ben", "hot", "New"), ("Cem", "cold", "VIP")]
