@@ -50,9 +50,18 @@ export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
   },
   WorkingHours: {
     ...WITHOUT_PARAMS,
-    scenes: { member: { getParams: ({ managerId }) => ({ userId: managerId }) } },
+    scenes: {
+      expired: { user: 'expiredOwner' },
+      member: { getParams: ({ managerId }) => ({ userId: managerId }) },
+    },
   },
-  TimeOff: { scenes: { empty: EMPTY, deleteDialog: { steps: ['Delete'] } } },
+  TimeOff: {
+    scenes: {
+      expired: { user: 'expiredOwner' },
+      empty: EMPTY,
+      deleteDialog: { steps: ['Delete'] },
+    },
+  },
   TimeOffEditor: {
     isStatic: true,
     scenes: {
@@ -60,5 +69,11 @@ export const AGENDA_SCREENS: ScreenTable<'Agenda' | keyof AgendaRoutes> = {
       memberSheet: { steps: [/^Who:/] },
     },
   },
-  BookingRules: { scenes: { empty: EMPTY, ruleSheet: { steps: [/^All-inclusive/] } } },
+  BookingRules: {
+    scenes: {
+      expired: { user: 'expiredOwner' },
+      empty: EMPTY,
+      ruleSheet: { steps: [/^All-inclusive/] },
+    },
+  },
 };

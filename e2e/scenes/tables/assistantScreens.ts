@@ -16,7 +16,7 @@ export const ASSISTANT_SCREENS: ScreenTable<keyof AssistantRoutes> = {
     getParams: () => ({ firstMessage: 'How much is a haircut?' }),
     scenes: { empty: { getParams: () => undefined } },
   },
-  Faq: { scenes: { empty: EMPTY } },
+  Faq: { scenes: { expired: { user: 'expiredOwner' }, empty: EMPTY } },
   FaqEditor: {
     getParams: ({ entryId }) => ({ entryId }),
     scenes: {
