@@ -3,6 +3,7 @@ import React, { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   GestureDetector,
+  useCompetingGestures,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -39,7 +40,7 @@ export const ZoomableImage: React.FC<ZoomableImageProps> = ({ source, label, onE
     const limit = (size * (scale.get() - 1)) / 2;
     return clamp(value, -limit, limit);
   };
-  const gesture = useSimultaneousGestures(
+  const pinchAndPan = useSimultaneousGestures(
     usePinchGesture({
       onUpdate: ({ scaleChange }) => {
         'worklet';
@@ -53,6 +54,10 @@ export const ZoomableImage: React.FC<ZoomableImageProps> = ({ source, label, onE
         offset.set({ x: limitOffset(x + changeX, width), y: limitOffset(y + changeY, height) });
       },
     }),
+  );
+  // As a simultaneous gesture, the tap would also recognize two quick pinches or pans.
+  const gesture = useCompetingGestures(
+    pinchAndPan,
     useTapGesture({
       numberOfTaps: 2,
       onActivate: () => {
