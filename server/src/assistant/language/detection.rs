@@ -1,6 +1,7 @@
 //! Combines Lingua's character statistics with the lexicons. Lingua alone is unreliable on what
 //! customers write first: it reads "hello" as Italian.
 
+use std::ops::RangeInclusive;
 use std::sync::LazyLock;
 
 use lingua::{LanguageDetector, LanguageDetectorBuilder};
@@ -15,6 +16,9 @@ const PREVIOUS_LANGUAGE_SCORE: f64 = 0.3;
 /// Lets known words outweigh the statistics, as for Hindi in Latin letters.
 const MIN_PROBABILITY: f64 = 0.01;
 const MAX_WORD_COUNT: usize = 40;
+/// A message of only unknown Latin words is left to the statistics at these lengths. One word is too
+/// little evidence, and a longer message in a supported language would contain a known word.
+const UNKNOWN_WORD_COUNTS: RangeInclusive<usize> = 2..=5;
 
 static DETECTOR: LazyLock<LanguageDetector> =
     LazyLock::new(|| LanguageDetectorBuilder::from_all_languages().build());
@@ -43,6 +47,7 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
         .collect();
 
     let is_fully_known = best_count == words.len() as f64;
+    let is_unknown_latin = best_count == 0.0 && !words.iter().any(|word| has_other_script(word));
     // The statistics are slow, and cannot make up for a larger difference in known words.
     let max_statistics_score = PREVIOUS_LANGUAGE_SCORE - MIN_PROBABILITY.ln();
     let close_candidate_count = scores
@@ -51,7 +56,7 @@ pub fn detect_language(words: &[&Token], previous_language: &str) -> Option<&'st
         .count();
     match top_candidates[..] {
         [language] if is_fully_known || close_candidate_count == 1 => return Some(language),
-        _ if words.len() == 1 && best_count == 0.0 && !has_other_script(words[0]) => return None,
+        _ if is_unknown_latin && !UNKNOWN_WORD_COUNTS.contains(&words.len()) => return None,
         _ => {}
     }
 

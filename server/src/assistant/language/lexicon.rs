@@ -1,5 +1,6 @@
 use std::cmp::Reverse;
 use std::collections::{BTreeSet, HashMap, HashSet};
+use std::ops::Bound::{Included, Unbounded};
 use std::sync::{Arc, LazyLock};
 
 use super::locale_files::{COMMON_FILE, FILES_BY_LANGUAGE, Grammar, LocaleFile, split_phrases};
@@ -201,14 +202,18 @@ impl Lexicon {
     fn list_forms_or_correction(&self, token: &Token) -> Vec<&str> {
         let mut forms = self.list_known_forms(&token.text);
         if forms.is_empty() && token.kind == TokenKind::Word {
-            forms.extend(
-                self.correctable_words
-                    .iter()
-                    .map(Arc::as_ref)
-                    .find(|word| is_misspelling(&token.text, word)),
-            );
+            forms.extend(self.find_correction(&token.text));
         }
         forms
+    }
+
+    fn find_correction(&self, word: &str) -> Option<&str> {
+        let first_letter = &word[..word.ceil_char_boundary(1)];
+        self.correctable_words
+            .range::<str, _>((Included(first_letter), Unbounded))
+            .map(Arc::as_ref)
+            .take_while(|candidate| candidate.starts_with(first_letter))
+            .find(|candidate| is_misspelling(word, candidate))
     }
 
     /// The vocabulary entries that `word` can be, most exact first.
