@@ -21,6 +21,7 @@ CREATE TABLE customers (
     UNIQUE (workspace_id, id)
 ) WITH (fillfactor = 85);
 CREATE INDEX ON customers (workspace_id, phone);
+CREATE INDEX ON customers (workspace_id) WHERE tags <> '{}';
 
 -- A customer's accounts on the platforms; the source of `Customer.handles`.
 CREATE TABLE customer_identities (
@@ -54,13 +55,18 @@ CREATE TABLE notes (
 CREATE INDEX ON notes (customer_id, created_at DESC);
 
 -- The scoring rule: hot for 48 hours after a price, booking or payment request, cold after 7 days
--- without an inbound message, warm otherwise. A manual override stands.
-CREATE FUNCTION compute_lead_score(customer customers, at_time timestamptz)
+-- without an inbound message, warm otherwise. A manual override stands. The last two parameters are
+-- for activity that the row does not have yet.
+CREATE FUNCTION compute_lead_score(customer customers, at_time timestamptz,
+                                   inbound_at timestamptz DEFAULT NULL,
+                                   buying_intent_at timestamptz DEFAULT NULL)
 RETURNS lead_score LANGUAGE sql STABLE AS $$
     SELECT CASE
         WHEN customer.score_override THEN customer.lead_score
-        WHEN customer.last_buying_intent_at > at_time - interval '48 hours' THEN 'hot'
-        WHEN coalesce(customer.last_inbound_at, customer.created_at) > at_time - interval '168 hours'
+        WHEN greatest(customer.last_buying_intent_at, buying_intent_at) > at_time - interval '48 hours'
+            THEN 'hot'
+        WHEN coalesce(greatest(customer.last_inbound_at, inbound_at), customer.created_at)
+             > at_time - interval '168 hours'
             THEN 'warm'
         ELSE 'cold'
     END

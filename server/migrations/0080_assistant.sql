@@ -40,7 +40,7 @@ CREATE TABLE dialogues (
     request_sequence bigint NOT NULL,
     state jsonb NOT NULL,
     FOREIGN KEY (workspace_id, conversation_id) REFERENCES conversations (workspace_id, id) ON DELETE CASCADE
-);
+) WITH (fillfactor = 70);
 
 -- Refers to the customer's messages and copies none, so that unsending one erases it here too.
 CREATE TABLE handoffs (

@@ -89,11 +89,11 @@ JOIN departments AS general ON general.workspace_id = deals.workspace_id AND gen
 
 CREATE VIEW reported_appointments AS
 SELECT appointments.id, appointments.workspace_id,
-       coalesce(conversations.department_id, general.id) AS department_id,
+       coalesce((SELECT department_id FROM conversations WHERE id = conversation_id), general.id)
+           AS department_id,
        appointments.customer_id, appointments.status, start_at, appointments.created_at,
        booked_by_id IS NULL AND appointments.status <> 'cancelled' AS is_ai_booking
 FROM appointments
-LEFT JOIN conversations ON conversations.id = conversation_id
 JOIN departments AS general ON general.workspace_id = appointments.workspace_id AND general.is_default;
 
 CREATE INDEX response_samples_first_responses ON response_samples (workspace_id, responded_at)

@@ -2,6 +2,7 @@
 
 use std::collections::HashMap;
 use std::fmt::Display;
+use std::num::NonZeroUsize;
 use std::path::PathBuf;
 use std::str::FromStr;
 
@@ -23,7 +24,9 @@ const MIN_DATABASE_POOL_SIZE: u32 = 5;
 pub struct Config {
     pub secret_key: SecretKey,
     pub database_url: SecretString,
+    /// For each pool: the jobs have one, and so has each HTTP worker.
     pub database_pool_size: u32,
+    pub http_worker_count: NonZeroUsize,
     pub listen_address: String,
     pub metrics_address: Option<String>,
     pub public_url: BaseUrl,
@@ -42,7 +45,7 @@ impl Config {
     pub fn from_variables(variables: HashMap<String, String>) -> anyhow::Result<Self> {
         let environment = Environment(variables);
         let listen_address: String = environment.get_or("LISTEN_ADDRESS", "127.0.0.1:8080")?;
-        let database_pool_size = environment.get_or("DATABASE_POOL_SIZE", "10")?;
+        let database_pool_size = environment.get_or("DATABASE_POOL_SIZE", "6")?;
         anyhow::ensure!(
             database_pool_size >= MIN_DATABASE_POOL_SIZE,
             "DATABASE_POOL_SIZE is {database_pool_size}, below the minimum of {MIN_DATABASE_POOL_SIZE}"
@@ -51,6 +54,7 @@ impl Config {
             secret_key: environment.get_required("SECRET_KEY")?,
             database_url: environment.get_secret("DATABASE_URL")?,
             database_pool_size,
+            http_worker_count: environment.get_or("HTTP_WORKER_COUNT", "4")?,
             public_url: environment.get_or("PUBLIC_URL", &format!("http://{listen_address}"))?,
             listen_address,
             metrics_address: environment.get_optional("METRICS_ADDRESS")?,

@@ -5,57 +5,69 @@ use std::sync::Mutex;
 
 use tokio::sync::{Semaphore, oneshot};
 
-pub struct GroupCommit<Item> {
+/// An overlapping batch runs its statements while the first waits for the disk. For fewer items
+/// than this, it would cost more than it saves.
+const MIN_OVERLAPPING_BATCH_SIZE: usize = 8;
+const MAX_OVERLAPPING_BATCH_COUNT: usize = 2;
+
+pub struct GroupCommit<Item, Output = ()> {
     /// A sender is dropped without a value if the batch does not commit its item.
-    pending_items: Mutex<Vec<(Item, oneshot::Sender<()>)>>,
-    batch_permits: Semaphore,
+    pending_items: Mutex<Vec<(Item, oneshot::Sender<Output>)>>,
+    first_batch_permit: Semaphore,
+    overlapping_batch_permits: Semaphore,
 }
 
-impl<Item> GroupCommit<Item> {
-    pub fn new(max_concurrent_batches: usize) -> Self {
+impl<Item, Output> Default for GroupCommit<Item, Output> {
+    fn default() -> Self {
         Self {
             pending_items: Mutex::default(),
-            batch_permits: Semaphore::new(max_concurrent_batches),
+            first_batch_permit: Semaphore::new(1),
+            overlapping_batch_permits: Semaphore::new(MAX_OVERLAPPING_BATCH_COUNT),
         }
     }
+}
 
-    /// Returns true once a batch has committed `item`. Returns false if its batch skipped it or
-    /// failed; the caller then writes it alone. `write_batch` returns the indexes that it committed.
+impl<Item, Output> GroupCommit<Item, Output> {
+    /// Returns the output of `item` once a batch has committed it, or `None` if its batch skipped it
+    /// or failed. `write_batch` returns the index and the output of each item that it committed.
     pub async fn try_commit<Write>(
         &self,
         item: Item,
         write_batch: impl FnOnce(Vec<Item>) -> Write,
-    ) -> bool
+    ) -> Option<Output>
     where
-        Write: Future<Output = sqlx::Result<Vec<usize>>>,
+        Write: Future<Output = sqlx::Result<Vec<(usize, Output)>>>,
     {
         let lock_pending_items =
             || self.pending_items.lock().expect("no holder of the mutex panics");
-        let (commit_sender, mut commit_receiver) = oneshot::channel();
-        lock_pending_items().push((item, commit_sender));
+        let (output_sender, mut output_receiver) = oneshot::channel();
+        lock_pending_items().push((item, output_sender));
+        let may_overlap = lock_pending_items().len() >= MIN_OVERLAPPING_BATCH_SIZE;
         let permit = tokio::select! {
             biased;
-            commit = &mut commit_receiver => return commit.is_ok(),
-            permit = self.batch_permits.acquire() => permit,
+            output = &mut output_receiver => return output.ok(),
+            permit = self.first_batch_permit.acquire() => permit,
+            permit = self.overlapping_batch_permits.acquire(), if may_overlap => permit,
         };
-        let (items, commit_senders): (Vec<_>, Vec<_>) = lock_pending_items().drain(..).unzip();
+        let (items, output_senders): (Vec<_>, Vec<_>) = lock_pending_items().drain(..).unzip();
         if !items.is_empty() {
-            let committed_indexes = write_batch(items).await.unwrap_or_else(|error| {
+            let outputs = write_batch(items).await.unwrap_or_else(|error| {
                 tracing::warn!("cannot commit a batch: {error}");
                 Vec::new()
             });
-            report_commits(commit_senders, &committed_indexes);
+            send_outputs(output_senders, outputs);
         }
         drop(permit);
-        commit_receiver.await.is_ok()
+        output_receiver.await.ok()
     }
 }
 
-fn report_commits(commit_senders: Vec<oneshot::Sender<()>>, committed_indexes: &[usize]) {
-    for (index, commit_sender) in commit_senders.into_iter().enumerate() {
-        if committed_indexes.contains(&index) {
+fn send_outputs<Output>(senders: Vec<oneshot::Sender<Output>>, outputs: Vec<(usize, Output)>) {
+    let mut senders: Vec<_> = senders.into_iter().map(Some).collect();
+    for (index, output) in outputs {
+        if let Some(sender) = senders[index].take() {
             // The only error is that the waiting task was cancelled.
-            commit_sender.send(()).ok();
+            sender.send(output).ok();
         }
     }
 }
@@ -66,42 +78,56 @@ mod tests {
 
     use super::*;
 
-    /// Commits 0 alone, then 1, 2 and 3 in one batch.
-    async fn commit_four_items(
-        write_batch: impl Fn(Vec<usize>) -> sqlx::Result<Vec<usize>>,
-    ) -> Vec<bool> {
-        let group_commit = GroupCommit::new(1);
+    /// Commits the items from 0 to `item_count` concurrently. The first batch has only item 0.
+    async fn commit_items(
+        item_count: usize,
+        write_batch: impl Fn(Vec<usize>) -> sqlx::Result<Vec<(usize, char)>>,
+    ) -> Vec<Option<char>> {
+        let group_commit = GroupCommit::default();
         let write_after_yield = |items| async {
             tokio::task::yield_now().await;
             write_batch(items)
         };
-        join_all((0..4).map(|item| group_commit.try_commit(item, write_after_yield))).await
+        join_all((0..item_count).map(|item| group_commit.try_commit(item, write_after_yield))).await
+    }
+
+    async fn list_batch_sizes(item_count: usize) -> Vec<usize> {
+        let batch_sizes = Mutex::new(Vec::new());
+        commit_items(item_count, |items| {
+            batch_sizes.lock().unwrap().push(items.len());
+            Ok(Vec::new())
+        })
+        .await;
+        batch_sizes.into_inner().unwrap()
     }
 
     #[tokio::test]
     async fn batches_items_that_arrive_during_write() {
-        let batches = Mutex::new(Vec::new());
+        assert_eq!(list_batch_sizes(4).await, [1, 3]);
+    }
 
-        commit_four_items(|items| {
-            batches.lock().unwrap().push(items);
-            Ok(Vec::new())
+    #[tokio::test]
+    async fn starts_overlapping_batch_at_minimum_size() {
+        let batch_sizes = list_batch_sizes(MIN_OVERLAPPING_BATCH_SIZE + 3).await;
+
+        assert_eq!(batch_sizes, [1, MIN_OVERLAPPING_BATCH_SIZE, 2]);
+    }
+
+    #[tokio::test]
+    async fn returns_no_output_for_skipped_item() {
+        let outputs = commit_items(4, |items| match items[..] {
+            [0] => Ok(vec![(0, 'a')]),
+            _ => Ok(vec![(2, 'd'), (0, 'b')]),
         })
         .await;
 
-        assert_eq!(batches.into_inner().unwrap(), [vec![0], vec![1, 2, 3]]);
+        assert_eq!(outputs, [Some('a'), Some('b'), None, Some('d')]);
     }
 
     #[tokio::test]
-    async fn reports_skipped_item_as_uncommitted() {
-        let outcomes = commit_four_items(|_| Ok(vec![0, 2])).await;
+    async fn returns_no_output_for_items_of_failed_batch() {
+        let outputs = commit_items(4, |_| Err(sqlx::Error::PoolTimedOut)).await;
 
-        assert_eq!(outcomes, [true, true, false, true]);
-    }
-
-    #[tokio::test]
-    async fn reports_items_of_failed_batch_as_uncommitted() {
-        let outcomes = commit_four_items(|_| Err(sqlx::Error::PoolTimedOut)).await;
-
-        assert_eq!(outcomes, [false; 4]);
+        assert_eq!(outputs, [None; 4]);
     }
 }

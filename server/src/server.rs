@@ -94,10 +94,11 @@ fn register_routes(config: &mut web::ServiceConfig) {
 }
 
 pub fn create_http_server(state: Data<AppState>, listener: TcpListener) -> std::io::Result<Server> {
+    let worker_count = state.config.http_worker_count.get();
     let server = HttpServer::new(move || {
         App::new()
             .configure(register_routes)
-            .app_data(state.clone())
+            .app_data(Data::new(state.clone_with_new_pool()))
             .app_data(
                 PathConfig::default().error_handler(|_, _| ApiError::not_found("resource").into()),
             )
@@ -113,7 +114,7 @@ pub fn create_http_server(state: Data<AppState>, listener: TcpListener) -> std::
             .wrap(TracingLogger::<RequestSpan>::new())
     });
     let server = server.disable_signals().shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS);
-    Ok(server.tcp_nodelay(true).listen(listener)?.run())
+    Ok(server.workers(worker_count).tcp_nodelay(true).listen(listener)?.run())
 }
 
 /// Serves requests and runs jobs until SIGINT or SIGTERM, then lets the running ones finish.
@@ -140,8 +141,8 @@ pub async fn serve(state: Data<AppState>) -> anyhow::Result<()> {
         result = &mut http_task => return Ok(result??),
     }
 
-    // Jobs finish first: they share pooled database and HTTP connections with the HTTP workers,
-    // and a connection fails once the runtime of the worker that opened it has stopped.
+    // Jobs finish first: they share pooled HTTP client connections with the HTTP workers, and a
+    // connection fails once the runtime of the worker that opened it has stopped.
     tracing::info!("shutdown started");
     worker_shutdown.cancel();
     scheduler.shutdown().await?;

@@ -5,7 +5,7 @@ use sqlx::{PgConnection, PgTransaction};
 use crate::clock::Timestamp;
 use crate::jobs::Job;
 use crate::jobs::claiming::LEASE_DURATION;
-use crate::jobs::queries::{ClaimedJob, insert_and_claim_job, insert_job};
+use crate::jobs::queries::{ClaimedJob, insert_and_claim_jobs};
 use crate::realtime::change::{Change, WorkspaceChange};
 use crate::state::AppState;
 use crate::workspaces::model::WorkspaceId;
@@ -60,15 +60,24 @@ impl<'a> Transaction<'a> {
     }
 
     pub async fn enqueue_job_at(&mut self, job: impl Job, run_at: Timestamp) -> sqlx::Result<()> {
-        if run_at > self.now {
-            return insert_job(self, job, run_at).await;
+        self.enqueue_jobs_at(&[job], run_at).await
+    }
+
+    pub async fn enqueue_jobs_at(
+        &mut self,
+        jobs: &[impl Job],
+        run_at: Timestamp,
+    ) -> sqlx::Result<()> {
+        if jobs.is_empty() {
+            return Ok(());
         }
-        let lease_expires_at =
-            self.state.jobs.try_reserve_slot().then(|| self.state.clock.now() + LEASE_DURATION);
-        match insert_and_claim_job(self, job, run_at, lease_expires_at).await? {
-            Some(claimed_job) => self.claimed_jobs.push(claimed_job),
-            None => self.has_unclaimed_due_job = true,
-        }
+        let due_count = if run_at <= self.now { jobs.len() } else { 0 };
+        let lease_count = self.state.jobs.reserve_slots(due_count);
+        let lease_expires_at = self.state.clock.now() + LEASE_DURATION;
+        let claimed_jobs =
+            insert_and_claim_jobs(self, jobs, run_at, lease_count, lease_expires_at).await?;
+        self.has_unclaimed_due_job |= claimed_jobs.len() < due_count;
+        self.claimed_jobs.extend(claimed_jobs);
         Ok(())
     }
 }

@@ -79,11 +79,12 @@ impl ReplyToCustomers {
         transaction: &mut Transaction<'_>,
         chunk_size: usize,
     ) -> sqlx::Result<()> {
-        for chunk in self.conversation_ids.chunks(chunk_size) {
-            let job = Self { workspace_id: self.workspace_id, conversation_ids: chunk.to_vec() };
-            transaction.enqueue_job(job).await?;
-        }
-        Ok(())
+        let jobs: Vec<_> = self
+            .conversation_ids
+            .chunks(chunk_size)
+            .map(|chunk| Self { workspace_id: self.workspace_id, conversation_ids: chunk.to_vec() })
+            .collect();
+        transaction.enqueue_jobs_at(&jobs, transaction.now).await
     }
 
     async fn process_turns(&self, state: &AppState) -> anyhow::Result<JobOutcome> {

@@ -1,6 +1,6 @@
 //! Stores the results of turns, after checking under the locks that they still hold.
 
-use super::actions::execute_plan;
+use super::actions::{PendingPlan, execute_plans};
 use super::dialogue::DialogueState;
 use super::facts::{load_business_facts, load_customer_facts};
 use super::interpretation::{Intent, Interpretation};
@@ -13,7 +13,9 @@ use crate::appointments::reminder_buttons::{ReminderAction, apply_reminder_tap};
 use crate::conversations::model::Conversation;
 use crate::conversations::queries::load_conversations;
 use crate::conversations::updates::set_opt_out;
-use crate::customers::lead_score::{CustomerActivity, record_customer_activities};
+use crate::customers::lead_score::{
+    CustomerActivity, publish_score_changes, record_customer_activities,
+};
 use crate::jobs::JobOutcome;
 use crate::messages::model::MessageContent;
 use crate::state::AppState;
@@ -42,6 +44,11 @@ impl PreparedTurn<'_> {
         self.get_agenda_reply().is_some() || !self.turn.list_reminder_taps().is_empty()
     }
 
+    /// Otherwise the turn is only scored, which needs no current copy of its conversation.
+    fn may_send_message(&self) -> bool {
+        self.reply.is_some() || self.changes_agenda()
+    }
+
     fn to_customer_activity(&self) -> CustomerActivity<'_> {
         let Turn { conversation, last_received_at, .. } = self.turn;
         CustomerActivity {
@@ -68,32 +75,44 @@ pub async fn commit_turns(
         lock_agenda(&mut transaction, workspace_id).await?;
     }
     let activities: Vec<_> = turns.iter().map(PreparedTurn::to_customer_activity).collect();
-    record_customer_activities(&mut transaction, &activities).await?;
+    let score_changes = record_customer_activities(&mut transaction, &activities).await?;
     let conversation_ids: Vec<_> =
         turns.iter().map(|prepared| prepared.turn.conversation.id).collect();
     let last_sequences =
         lock_unprocessed_conversations(&mut transaction, &conversation_ids).await?;
     let now = transaction.now;
+    let sending_ids: Vec<_> = turns
+        .iter()
+        .filter(|prepared| prepared.may_send_message())
+        .map(|prepared| prepared.turn.conversation.id)
+        .collect();
     let conversations =
-        load_conversations(&mut transaction, workspace_id, &conversation_ids, now).await?;
+        load_conversations(&mut transaction, workspace_id, &sending_ids, now).await?;
 
-    let mut dialogues = Vec::new();
+    let (mut plans, mut dialogues) = (Vec::new(), Vec::new());
     for prepared_turn in turns {
-        let id = prepared_turn.turn.conversation.id;
-        let Some(conversation) = conversations.iter().find(|conversation| conversation.id == id)
-        else {
-            continue;
-        };
+        let snapshot = &prepared_turn.turn.conversation;
         // Another job has answered these messages, or will answer them with a newer one.
-        if last_sequences.get(&id) != Some(&prepared_turn.turn.last_sequence) {
+        if last_sequences.get(&snapshot.id) != Some(&prepared_turn.turn.last_sequence) {
             continue;
         }
-        if is_plan_current(&mut transaction, &prepared_turn).await? {
-            dialogues.push((id, apply_turn(&mut transaction, conversation, prepared_turn).await?));
-        } else {
+        if !is_plan_current(&mut transaction, &prepared_turn).await? {
             outcome = JobOutcome::DeferredUntil(now);
+            continue;
+        }
+        let conversation =
+            conversations.iter().find(|current| current.id == snapshot.id).unwrap_or(snapshot);
+        let changes_agenda = prepared_turn.changes_agenda();
+        let plan = apply_turn(&mut transaction, conversation, prepared_turn).await?;
+        if changes_agenda {
+            // The next turn's check must see this change.
+            dialogues.extend(execute_plans(&mut transaction, workspace_id, vec![plan]).await?);
+        } else {
+            plans.push(plan);
         }
     }
+    dialogues.extend(execute_plans(&mut transaction, workspace_id, plans).await?);
+    publish_score_changes(&mut transaction, &score_changes).await?;
     save_dialogues(&mut transaction, workspace_id, &dialogues).await?;
     transaction.commit().await?;
     Ok(outcome)
@@ -126,12 +145,12 @@ async fn is_plan_current(
     Ok(current_plan.actions == reply.actions)
 }
 
-/// Applies the reminder taps, the plan and an opt-out, and returns the dialogue to save.
-async fn apply_turn(
+/// Applies the reminder taps and an opt-out, and returns the plan that remains to be executed.
+async fn apply_turn<'a>(
     transaction: &mut Transaction<'_>,
-    conversation: &Conversation,
-    PreparedTurn { turn, interpretation, mut reply }: PreparedTurn<'_>,
-) -> anyhow::Result<Dialogue> {
+    conversation: &'a Conversation,
+    PreparedTurn { turn, interpretation, mut reply }: PreparedTurn<'a>,
+) -> anyhow::Result<PendingPlan<'a>> {
     for tap in turn.list_reminder_taps() {
         let is_valid_reschedule =
             apply_reminder_tap(transaction, &turn.knowledge.workspace, conversation, tap).await?;
@@ -149,25 +168,20 @@ async fn apply_turn(
         },
         state: turn.dialogue.state.clone(),
     };
-    match reply.filter(|_| can_assistant_reply(conversation)) {
+    let (actions, content) = match reply.filter(|_| can_assistant_reply(conversation)) {
         Some(PreparedReply { actions, dialogue_state, content }) => {
             dialogue.state = dialogue_state;
-            execute_plan(
-                transaction,
-                &turn.knowledge,
-                conversation,
-                &mut dialogue,
-                &actions,
-                content,
-            )
-            .await?;
+            (actions, content)
         }
         // An unanswered message may have changed the subject, so a later "yes" accepts nothing.
-        None => dialogue.state.clear_topic(),
-    }
+        None => {
+            dialogue.state.clear_topic();
+            (Vec::new(), MessageContent::default())
+        }
+    };
     let is_opted_out = interpretation.has_intent(Intent::OptOut);
     if is_opted_out != conversation.is_opted_out {
         set_opt_out(transaction, conversation.customer_id, is_opted_out).await?;
     }
-    Ok(dialogue)
+    Ok(PendingPlan { knowledge: &turn.knowledge, conversation, dialogue, actions, content })
 }

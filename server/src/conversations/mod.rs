@@ -8,6 +8,7 @@ pub mod queries;
 pub mod reply_window;
 pub mod response_time;
 mod routes;
+mod row;
 mod sync;
 pub mod updates;
 pub mod visibility;

@@ -49,8 +49,8 @@ pub struct Conversation {
     #[schema(value_type = Option<String>)]
     pub last_message_author: Option<Author>,
     pub last_message_status: Option<MessageStatus>,
-    pub last_message_attachment: Option<Attachment>,
-    pub last_message_context: Option<MessageContext>,
+    pub last_message_attachment: Option<Box<Attachment>>,
+    pub last_message_context: Option<Box<MessageContext>>,
     pub is_last_message_deleted: bool,
     pub last_inbound_at: Option<Timestamp>,
     pub first_inbound_at: Option<Timestamp>,

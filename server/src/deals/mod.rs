@@ -1,5 +1,6 @@
 //! The sales pipeline.
 
+pub mod ai_deals;
 pub mod automation;
 pub mod defaults;
 mod editing;

@@ -95,8 +95,6 @@ pub struct PipelineFilter {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct DealFilter {
-    #[serde(skip)]
-    pub deal_id: Option<Uuid>,
     pub customer_id: Option<Uuid>,
     pub stage_id: Option<Uuid>,
     pub owner_id: Option<Uuid>,

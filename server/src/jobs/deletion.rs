@@ -1,10 +1,16 @@
 //! Deletes finished jobs, and wakes the worker for the next job of their ordering keys.
 
-use super::queries::{self, ClaimedJob};
+use super::queries::{self, ClaimedJob, FinishedJob};
 use crate::state::AppState;
 
 pub async fn delete_job(state: &AppState, job: &ClaimedJob) -> sqlx::Result<()> {
-    if state.completed_job_ids.try_commit(job.id, |job_ids| delete_batch(state, job_ids)).await {
+    let finished_job = FinishedJob { id: job.id, ordering_key: job.ordering_key.clone() };
+    if state
+        .finished_jobs
+        .try_commit(finished_job, |jobs| delete_batch(state, jobs))
+        .await
+        .is_some()
+    {
         return Ok(());
     }
     let has_successor = queries::delete_job(&state.pool, job).await?;
@@ -14,10 +20,11 @@ pub async fn delete_job(state: &AppState, job: &ClaimedJob) -> sqlx::Result<()> 
     Ok(())
 }
 
-async fn delete_batch(state: &AppState, job_ids: Vec<i64>) -> sqlx::Result<Vec<usize>> {
-    let deleted_jobs = queries::delete_unlocked_jobs(&state.pool, &job_ids).await?;
-    if deleted_jobs.iter().any(|job| job.has_successor) {
+async fn delete_batch(state: &AppState, jobs: Vec<FinishedJob>) -> sqlx::Result<Vec<(usize, ())>> {
+    let deleted_jobs = queries::delete_unlocked_jobs(&state.pool, &jobs).await?;
+    if deleted_jobs.has_successor {
         state.jobs.wake_worker();
     }
-    Ok(deleted_jobs.iter().filter_map(|job| job_ids.iter().position(|id| *id == job.id)).collect())
+    let is_deleted = |index: &usize| deleted_jobs.ids.contains(&jobs[*index].id);
+    Ok((0..jobs.len()).filter(is_deleted).map(|index| (index, ())).collect())
 }

@@ -37,11 +37,12 @@ pub async fn retry_failed_jobs(
     let mut jobs = list_failed_jobs(pool).await?;
     jobs.retain(|job| id.is_none_or(|id| id == job.id) && kind.is_none_or(|kind| kind == job.kind));
     let mut retried_count = 0;
-    // One transaction per job, since `enqueue_job` holds an advisory lock until the commit.
+    // One transaction per job, since `enqueue_jobs` holds an advisory lock until the commit.
     for job in jobs {
         retried_count += sqlx::query!(
             "WITH job AS (DELETE FROM failed_jobs WHERE id = $1 RETURNING kind, payload, ordering_key)
-             SELECT FROM job, enqueue_job(kind, payload, ordering_key, $2)",
+             SELECT FROM job
+             LEFT JOIN enqueue_jobs(kind, ARRAY[payload], ARRAY[ordering_key], $2) ON true",
             job.id,
             now
         )

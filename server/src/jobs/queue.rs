@@ -30,11 +30,12 @@ impl JobQueue {
         self.wake_signal.notify_one();
     }
 
-    /// Returns whether the worker can start one more job at once.
-    pub fn try_reserve_slot(&self) -> bool {
+    /// Returns how many of `job_count` more jobs the worker can start at once.
+    pub fn reserve_slots(&self, job_count: usize) -> usize {
+        let subtract_jobs = |slot_count: usize| slot_count.saturating_sub(job_count);
         self.free_slot_count
-            .fetch_update(Ordering::Relaxed, Ordering::Relaxed, |count| count.checked_sub(1))
-            .is_ok()
+            .update(Ordering::Relaxed, Ordering::Relaxed, subtract_jobs)
+            .min(job_count)
     }
 
     pub fn start_claimed_jobs(&self, jobs: Vec<ClaimedJob>) {

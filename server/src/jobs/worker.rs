@@ -18,7 +18,7 @@ use super::queries::{self, ClaimedJob};
 use super::{JobContext, JobOutcome};
 use crate::state::AppState;
 
-const SHARED_SLOT_COUNT: usize = 32;
+const SHARED_SLOT_COUNT: usize = 64;
 /// For workspaces without a running job, while slow jobs occupy all shared slots.
 const RESERVED_SLOT_COUNT: usize = 16;
 const MAX_ATTEMPT_COUNT: i32 = 10;

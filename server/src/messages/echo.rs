@@ -88,16 +88,16 @@ pub async fn apply_echo(
         }
     }
     let author = get_owner_author(transaction, channel).await?;
-    let message_ids = insert_platform_messages(
+    let keys = insert_platform_messages(
         transaction,
         &[(conversation_key, &echo)],
         author,
         MessageOrigin::PlatformApp,
     )
     .await?;
-    if let Some(message_id) = message_ids[0] {
+    if let Some(key) = keys[0] {
         record_human_reply(transaction, conversation_id).await?;
-        record_responses(transaction, &[message_id]).await?;
+        record_responses(transaction, &[key.message_id]).await?;
     }
     Ok(())
 }

@@ -11,13 +11,13 @@ use crate::transaction::Transaction;
 /// Returns true once `message` is committed. Returns false if it needs its own transaction: its
 /// contact is new, its conversation is locked or already in the batch, or the batch failed.
 pub async fn try_store_in_batch(state: &AppState, message: AddressedEvent<InboundMessage>) -> bool {
-    state.inbound_messages.try_commit(message, |batch| store_batch(state, batch)).await
+    state.inbound_messages.try_commit(message, |batch| store_batch(state, batch)).await.is_some()
 }
 
 async fn store_batch(
     state: &AppState,
     batch: Vec<AddressedEvent<InboundMessage>>,
-) -> sqlx::Result<Vec<usize>> {
+) -> sqlx::Result<Vec<(usize, ())>> {
     let contacts: Vec<_> = batch
         .iter()
         .map(|message| ChannelContact {
@@ -39,5 +39,5 @@ async fn store_batch(
         conversations.iter().map(|known| (known.key, &batch[known.contact_index].event)).collect();
     store_inbound_messages(&mut transaction, &messages).await?;
     transaction.commit().await?;
-    Ok(conversations.iter().map(|known| known.contact_index).collect())
+    Ok(conversations.iter().map(|known| (known.contact_index, ())).collect())
 }

@@ -22,13 +22,13 @@ pub async fn store_inbound_messages(
     transaction: &mut Transaction<'_>,
     messages: &[(ConversationKey, &InboundMessage)],
 ) -> sqlx::Result<()> {
-    let inserted_ids =
+    let inserted_keys =
         insert_platform_messages(transaction, messages, Author::Customer, MessageOrigin::Platform)
             .await?;
     let mut new_keys = Vec::new();
-    for (&(key, message), inserted_id) in messages.iter().zip(inserted_ids) {
-        new_keys.extend(match inserted_id {
-            Some(message_id) => Some(build_message_key(key, message_id)),
+    for (&(key, message), inserted_key) in messages.iter().zip(inserted_keys) {
+        new_keys.extend(match inserted_key {
+            Some(_) => inserted_key,
             None => replace_placeholder(transaction, key.channel_id, message).await?,
         });
     }
@@ -48,10 +48,10 @@ pub async fn store_history_message(
         Direction::In => Author::Customer,
         Direction::Out => get_owner_author(transaction, channel).await?,
     };
-    let inserted_ids =
+    let inserted_keys =
         insert_platform_messages(transaction, &[(key, &message)], author, MessageOrigin::History)
             .await?;
-    if inserted_ids[0].is_none() {
+    if inserted_keys[0].is_none() {
         replace_placeholder(transaction, channel.id, &message).await?;
     }
     Ok(())
@@ -71,13 +71,13 @@ pub(super) async fn get_owner_author(
     .map(Author::Member)
 }
 
-/// Returns each message's id, or `None` if its channel already has the message.
+/// Returns each message's key, or `None` if its channel already has the message.
 pub(super) async fn insert_platform_messages(
     transaction: &mut Transaction<'_>,
     messages: &[(ConversationKey, &InboundMessage)],
     author: Author,
     origin: MessageOrigin,
-) -> sqlx::Result<Vec<Option<Uuid>>> {
+) -> sqlx::Result<Vec<Option<MessageKey>>> {
     let mut new_messages = Vec::new();
     for &(key, message) in messages {
         new_messages.push(NewMessage {
@@ -98,19 +98,13 @@ pub(super) async fn insert_platform_messages(
             created_at: message.sent_at.min(transaction.now),
         });
     }
-    let message_ids = insert_messages(transaction, new_messages).await?;
-    for (&(key, message), message_id) in messages.iter().zip(&message_ids) {
-        if let Some(message_id) = *message_id {
-            let key = build_message_key(key, message_id);
+    let keys = insert_messages(transaction, new_messages).await?;
+    for ((_, message), key) in messages.iter().zip(&keys) {
+        if let Some(key) = *key {
             enqueue_downloads(transaction, key, &message.content).await?;
         }
     }
-    Ok(message_ids)
-}
-
-fn build_message_key(conversation: ConversationKey, message_id: Uuid) -> MessageKey {
-    let ConversationKey { workspace_id, conversation_id, .. } = conversation;
-    MessageKey { workspace_id, conversation_id, message_id }
+    Ok(keys)
 }
 
 async fn resolve_content(

@@ -8,6 +8,7 @@ use super::model::{
     Author, AuthorKind, Direction, MessageCard, MessageContent, MessageContext, MessageOrigin,
     MessageStatus, ReplyButton,
 };
+use super::status::MessageKey;
 use crate::assistant::model::ReplySource;
 use crate::attachments::model::Attachment;
 use crate::clock::Timestamp;
@@ -99,10 +100,10 @@ pub async fn insert_message(
     transaction: &mut Transaction<'_>,
     message: NewMessage,
 ) -> sqlx::Result<Option<Uuid>> {
-    Ok(insert_messages(transaction, vec![message]).await?[0])
+    Ok(insert_messages(transaction, vec![message]).await?[0].map(|key| key.message_id))
 }
 
-/// Inserts `messages`, updates their conversations and publishes both. Returns each message's id,
+/// Inserts `messages`, updates their conversations and publishes both. Returns each message's key,
 /// or `None` if its channel already has its `external_id`. The caller holds the conversations'
 /// locks, and passes at most one message per conversation.
 ///
@@ -111,7 +112,10 @@ pub async fn insert_message(
 pub async fn insert_messages(
     transaction: &mut Transaction<'_>,
     messages: Vec<NewMessage>,
-) -> sqlx::Result<Vec<Option<Uuid>>> {
+) -> sqlx::Result<Vec<Option<MessageKey>>> {
+    if messages.is_empty() {
+        return Ok(Vec::new());
+    }
     let rows: Vec<Json<InsertedRow>> =
         messages.into_iter().map(|message| Json(message.into())).collect();
     let inserted_ids = sqlx::query_scalar!(
@@ -159,13 +163,17 @@ pub async fn insert_messages(
     )
     .fetch_all(&mut **transaction)
     .await?;
-    let mut message_ids = Vec::new();
+    let mut keys = Vec::new();
     for row in rows {
         let is_inserted = inserted_ids.contains(&row.id);
         if is_inserted {
             transaction.publish_change(row.workspace_id, Change::MessageCreated(row.id));
         }
-        message_ids.push(is_inserted.then_some(row.id));
+        keys.push(is_inserted.then_some(MessageKey {
+            workspace_id: row.workspace_id,
+            conversation_id: row.conversation_id,
+            message_id: row.id,
+        }));
     }
-    Ok(message_ids)
+    Ok(keys)
 }

@@ -9,7 +9,7 @@ use super::model::{Message, MessageOrigin, MessageStatus, SendMessageRequest};
 use super::notes::add_internal_note;
 use super::outbound::{Sender, check_send, queue_outbound_message};
 use super::queries::{find_id_by_client_id, find_message};
-use super::status::publish_message_update;
+use super::status::{MessageKey, publish_message_update};
 use crate::accounts::access::Member;
 use crate::conversations::model::Conversation;
 use crate::conversations::visibility::lock_visible_conversation;
@@ -85,7 +85,12 @@ pub async fn retry_failed_message(
         .execute(&mut *transaction)
         .await?;
         publish_message_update(&mut transaction, member.workspace_id, message_id).await?;
-        transaction.enqueue_job(DeliverMessage::new(&conversation, message_id)).await?;
+        let key = MessageKey {
+            workspace_id: member.workspace_id,
+            conversation_id: conversation.id,
+            message_id,
+        };
+        transaction.enqueue_job(DeliverMessage(key)).await?;
     }
     let message = get_message(&mut transaction, member, message_id).await?;
     transaction.commit().await?;

@@ -16,6 +16,7 @@ pub mod read_receipt;
 pub mod revision;
 mod routes;
 mod row;
+pub mod send_start;
 pub mod sent_batch;
 mod splitting;
 pub mod status;

@@ -5,7 +5,7 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::delivery::DeliverMessage;
-use super::insertion::{NewMessage, insert_message};
+use super::insertion::{NewMessage, insert_messages};
 use super::model::{Author, FailureCode, MessageContent, MessageOrigin, MessageStatus};
 use super::splitting::split_content;
 use crate::assistant::pause::record_human_reply;
@@ -35,6 +35,13 @@ impl Sender {
             Self::Reminder => MessageOrigin::Reminder,
         }
     }
+}
+
+pub struct OutboundMessage<'a> {
+    /// Loaded under its lock, in the same transaction.
+    pub conversation: &'a Conversation,
+    pub sender: Sender,
+    pub content: MessageContent,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -86,15 +93,45 @@ pub async fn find_send_refusal(
     Ok(check_send(conversation, origin, is_template).err())
 }
 
-/// Stores a message as `queued`, enqueues its delivery and returns its id. Content that exceeds one
-/// platform message becomes several, and the id is the first one's. `conversation` comes from
-/// `lock_conversation` in the same transaction.
+/// [`queue_outbound_messages`] for one message.
 pub async fn queue_outbound_message(
     transaction: &mut Transaction<'_>,
     conversation: &Conversation,
     sender: Sender,
     content: MessageContent,
 ) -> ApiResult<Uuid> {
+    let message = OutboundMessage { conversation, sender, content };
+    Ok(queue_outbound_messages(transaction, vec![message]).await?[0])
+}
+
+/// Stores `messages` as `queued`, enqueues their deliveries and returns their ids. Content that
+/// exceeds one platform message becomes several, and the id is the first one's. Each message has
+/// its own conversation.
+pub async fn queue_outbound_messages(
+    transaction: &mut Transaction<'_>,
+    messages: Vec<OutboundMessage<'_>>,
+) -> ApiResult<Vec<Uuid>> {
+    let (mut first_parts, mut later_parts) = (Vec::new(), Vec::new());
+    for message in messages {
+        let mut parts = build_parts(transaction, message).await?;
+        if parts[0].origin == MessageOrigin::App {
+            record_human_reply(transaction, parts[0].conversation_id).await?;
+        }
+        later_parts.extend(parts.drain(1..));
+        first_parts.extend(parts);
+    }
+    let message_ids = queue_parts(transaction, first_parts).await?;
+    for part in later_parts {
+        queue_parts(transaction, vec![part]).await?;
+    }
+    Ok(message_ids)
+}
+
+/// Runs the send check, and returns at least one platform message.
+async fn build_parts(
+    transaction: &mut Transaction<'_>,
+    OutboundMessage { conversation, sender, content }: OutboundMessage<'_>,
+) -> ApiResult<Vec<NewMessage>> {
     let origin = sender.get_origin();
     let content = match render_fallback(transaction, conversation, origin, &content).await? {
         Some(template_content) => MessageContent { card: content.card, ..template_content },
@@ -105,9 +142,8 @@ pub async fn queue_outbound_message(
         Sender::Member { user_id, client_id } => (Author::Member(user_id), client_id),
         Sender::Assistant | Sender::Reminder => (Author::Ai, None),
     };
-    let mut message_ids = Vec::new();
-    for content in split_content(conversation.platform, content) {
-        let new_message = NewMessage {
+    let parts =
+        split_content(conversation.platform, content).into_iter().map(|content| NewMessage {
             workspace_id: conversation.workspace_id,
             conversation_id: conversation.id,
             channel_id: conversation.channel_id,
@@ -119,17 +155,19 @@ pub async fn queue_outbound_message(
             status: MessageStatus::Queued,
             // A reply never sorts before the message that it answers.
             created_at: transaction.now.max(conversation.last_message_at),
-        };
-        let message_id = insert_message(transaction, new_message)
-            .await?
-            .expect("a null external_id cannot conflict");
-        transaction.enqueue_job(DeliverMessage::new(conversation, message_id)).await?;
-        message_ids.push(message_id);
-    }
-    if origin == MessageOrigin::App {
-        record_human_reply(transaction, conversation.id).await?;
-    }
-    Ok(message_ids[0])
+        });
+    Ok(parts.collect())
+}
+
+async fn queue_parts(
+    transaction: &mut Transaction<'_>,
+    parts: Vec<NewMessage>,
+) -> sqlx::Result<Vec<Uuid>> {
+    // Without an `external_id`, no part can conflict.
+    let keys: Vec<_> = insert_messages(transaction, parts).await?.into_iter().flatten().collect();
+    let jobs: Vec<_> = keys.iter().copied().map(DeliverMessage).collect();
+    transaction.enqueue_jobs_at(&jobs, transaction.now).await?;
+    Ok(keys.iter().map(|key| key.message_id).collect())
 }
 
 /// Renders `content.template_fallback` if the window requires it and the template is approved.

@@ -36,7 +36,6 @@ pub async fn list_messages(
     ValidQuery(page_query): ValidQuery<PageQuery>,
 ) -> ApiResult<Json<Page<Message>>> {
     let mut connection = state.pool.acquire().await?;
-    require_conversation_access(&mut connection, &member, *id).await?;
     let upper_bound = match (page_query.decode_cursor()?, query.around_id) {
         (None, Some(message_id)) => {
             queries::find_bound_after(
@@ -49,9 +48,17 @@ pub async fn list_messages(
         }
         (cursor, _) => cursor,
     };
-    let messages =
-        queries::list_thread_messages(&mut connection, *id, upper_bound, page_query.row_limit())
-            .await?;
+    let messages = queries::list_thread_messages(
+        &mut connection,
+        &member,
+        *id,
+        upper_bound,
+        page_query.row_limit(),
+    )
+    .await?;
+    if messages.is_empty() {
+        require_conversation_access(&mut connection, &member, *id).await?;
+    }
     Ok(Json(page_query.build_page(messages, |message| MessageSortKey {
         created_at: message.created_at,
         sequence: message.sequence,

@@ -14,11 +14,14 @@ pub struct AcceptedSend {
 /// Returns true once `send` is committed. Returns false if it needs `record_accepted_send`: a
 /// status webhook came first, its conversation is locked, or the batch failed.
 pub async fn try_record_in_batch(state: &AppState, send: AcceptedSend) -> bool {
-    state.accepted_sends.try_commit(send, |batch| record_batch(state, batch)).await
+    state.accepted_sends.try_commit(send, |batch| record_batch(state, batch)).await.is_some()
 }
 
 /// A conversation sends one message at a time, so `batch` has at most one of each.
-async fn record_batch(state: &AppState, batch: Vec<AcceptedSend>) -> sqlx::Result<Vec<usize>> {
+async fn record_batch(
+    state: &AppState,
+    batch: Vec<AcceptedSend>,
+) -> sqlx::Result<Vec<(usize, ())>> {
     let mut transaction = Transaction::begin(state).await?;
     let locked_indexes = sqlx::query_scalar!(
         r#"SELECT position - 1 AS "index!"
@@ -55,5 +58,6 @@ async fn record_batch(state: &AppState, batch: Vec<AcceptedSend>) -> sqlx::Resul
     )
     .await?;
     transaction.commit().await?;
-    Ok((0..batch.len()).filter(|index| sent_ids.contains(&batch[*index].key.message_id)).collect())
+    let is_sent = |index: &usize| sent_ids.contains(&batch[*index].key.message_id);
+    Ok((0..batch.len()).filter(is_sent).map(|index| (index, ())).collect())
 }

@@ -39,10 +39,7 @@ pub async fn notify_new_messages(
     )
     .fetch_all(&mut **transaction)
     .await?;
-    for job in jobs {
-        transaction.enqueue_job_at(job, transaction.now + PUSH_DELAY).await?;
-    }
-    Ok(())
+    transaction.enqueue_jobs_at(&jobs, transaction.now + PUSH_DELAY).await
 }
 
 /// Returns `(user_id, notification)` pairs. It omits a message that was unsent, or that a newer

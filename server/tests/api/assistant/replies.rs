@@ -1,6 +1,6 @@
 use deskbell_server::customers::lead_score::decay_lead_scores;
 
-use crate::support::studio::OWNER_EMAIL;
+use crate::support::studio::{CUSTOMER_WHATSAPP_ID, OWNER_EMAIL};
 use crate::support::*;
 
 #[tokio::test]
@@ -177,6 +177,27 @@ async fn scores_lead_while_ai_is_off() {
     studio.receive_text("How much is a haircut?").await;
 
     assert_eq!(studio.get_conversation().await["customer"]["leadScore"], "hot");
+}
+
+#[tokio::test]
+async fn increases_conversation_version_when_only_score_changes() {
+    let studio = start_studio().await;
+    studio.disable_ai().await;
+    studio.post_customer_text(CUSTOMER_WHATSAPP_ID, "How much is a haircut?").await;
+    let previous_version = studio.get_conversation().await["version"].as_i64().unwrap();
+
+    studio.server.run_due_jobs().await;
+
+    assert_eq!(studio.get_conversation().await["version"], previous_version + 1);
+}
+
+#[tokio::test]
+async fn keeps_language_after_sentence_in_unsupported_language() {
+    let studio = start_studio().await;
+
+    studio.receive_text("Haluaisin varata ajan hiustenleikkuuseen huomiseksi iltapäiväksi").await;
+
+    assert_eq!(studio.get_conversation().await["customer"]["language"], "en");
 }
 
 #[tokio::test]

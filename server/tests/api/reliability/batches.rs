@@ -1,6 +1,8 @@
+use deskbell_server::jobs::worker::run_worker;
 use futures_util::future::join_all;
+use tokio_util::sync::CancellationToken;
 
-use super::build_whatsapp_id;
+use super::{build_whatsapp_id, wait_until};
 use crate::support::studio::{Studio, build_whatsapp_webhook};
 use crate::support::*;
 
@@ -131,4 +133,32 @@ async fn books_one_of_two_customers_who_accept_same_slot_in_one_job() {
 
     assert_eq!(studio.server.count_rows("appointments").await, 1);
     assert_eq!(studio.server.graph.list_sends().await.len(), 4);
+}
+
+#[tokio::test]
+async fn opens_one_deal_for_two_conversations_of_customer_in_one_job() {
+    let studio = start_studio_with_customers().await;
+    let statement = "UPDATE conversations SET customer_id = (SELECT id FROM customers LIMIT 1)";
+    execute_statement(&studio, statement).await;
+
+    post_concurrent_texts(&studio, 0..2, "How much is a haircut?").await;
+    merge_reply_jobs(&studio).await;
+    studio.server.run_due_jobs().await;
+
+    assert_eq!(studio.server.count_rows("deals").await, 1);
+}
+
+#[tokio::test]
+async fn sends_other_replies_when_database_rejects_start_of_one_send() {
+    let studio = start_studio_with_customers().await;
+    let statement =
+        "ALTER TABLE messages ADD CHECK (send_started_at IS NULL OR sequence % 12 <> 6)";
+    execute_statement(&studio, statement).await;
+    post_concurrent_texts(&studio, 0..CUSTOMER_COUNT, "How much is a haircut?").await;
+    merge_reply_jobs(&studio).await;
+
+    tokio::spawn(run_worker(studio.server.state.clone(), CancellationToken::new()));
+
+    wait_until("11 replies are sent", async || studio.server.graph.list_sends().await.len() == 11)
+        .await;
 }

@@ -1,4 +1,4 @@
-use deskbell_server::deals::automation::{AiDealUpdate, open_or_advance_ai_deal};
+use deskbell_server::deals::ai_deals::{AiDealUpdate, open_or_advance_ai_deal};
 use deskbell_server::deals::model::DealMilestone;
 use deskbell_server::transaction::Transaction;
 
@@ -12,7 +12,7 @@ async fn apply_milestone(fixture: &SalesFixture, milestone: DealMilestone, value
     let update = AiDealUpdate {
         customer_id: fixture.customer_id.parse().unwrap(),
         conversation_id: fixture.conversation_id.parse().unwrap(),
-        title: "Haircut",
+        title: "Haircut".into(),
         value: value.into(),
         milestone,
     };

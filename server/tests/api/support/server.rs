@@ -63,6 +63,7 @@ pub async fn start_configured_server(extra_variables: &[(&str, &str)]) -> TestSe
     let variables: HashMap<_, _> = [
         ("SECRET_KEY", "ab".repeat(32).as_str()),
         ("DATABASE_URL", &database.url()),
+        ("HTTP_WORKER_COUNT", "1"),
         ("PUBLIC_URL", &base_url),
         ("STORAGE_URL", &build_storage_url(&storage_directory)),
         ("META_APP_ID", APP_ID),
