@@ -101,6 +101,7 @@ pub async fn load_appointment_page(
         id,
         page_query.row_limit(),
     )
+    .persistent(false)
     .fetch_all(&mut *connection)
     .await?;
     let mut appointments = load_appointments(connection, workspace_id, &ids).await?;

@@ -45,8 +45,6 @@ pub struct PaymentLink {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct PaymentLinkFilter {
-    #[serde(skip)]
-    pub link_id: Option<Uuid>,
     pub customer_id: Option<Uuid>,
     pub quote_id: Option<Uuid>,
 }

@@ -92,8 +92,6 @@ impl Quote {
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct QuoteFilter {
-    #[serde(skip)]
-    pub quote_id: Option<Uuid>,
     pub customer_id: Option<Uuid>,
     pub status: Option<QuoteStatus>,
 }

@@ -3,6 +3,7 @@
 use actix_web::http::header::ContentDisposition;
 use actix_web::web::Data;
 use actix_web::{HttpResponse, get};
+use futures_util::TryStreamExt;
 
 use super::table::FORMULA_PREFIXES;
 use crate::accounts::access::Member;
@@ -19,16 +20,17 @@ const BYTE_ORDER_MARK: &str = "\u{FEFF}";
 #[get("/exports/customers.csv")]
 pub async fn export_customers(state: Data<AppState>, member: Member) -> ApiResult<HttpResponse> {
     member.require_manager_role()?;
-    let customers = sqlx::query!(
+    let mut customers = sqlx::query!(
         r#"SELECT name, phone, email, language, tags, lead_score::text AS "lead_score!",
                   to_char(created_at AT TIME ZONE 'UTC', 'YYYY-MM-DD') AS "creation_date!"
            FROM customers WHERE workspace_id = $1 ORDER BY sort_name, id"#,
         member.workspace_id.as_uuid(),
     )
-    .fetch_all(&state.pool)
-    .await?;
-    let rows = customers.into_iter().map(|customer| {
-        [
+    .fetch(&state.pool);
+    let mut file =
+        CsvFile::new(["Name", "Phone", "Email", "Language", "Tags", "Lead score", "Added"])?;
+    while let Some(customer) = customers.try_next().await? {
+        file.write_row([
             customer.name,
             customer.phone.unwrap_or_default(),
             customer.email.unwrap_or_default(),
@@ -36,10 +38,9 @@ pub async fn export_customers(state: Data<AppState>, member: Member) -> ApiResul
             customer.tags.join(", "),
             customer.lead_score,
             customer.creation_date,
-        ]
-    });
-    let header = ["Name", "Phone", "Email", "Language", "Tags", "Lead score", "Added"];
-    Ok(build_csv_response("customers.csv", header, rows)?)
+        ])?;
+    }
+    Ok(file.into_response("customers.csv")?)
 }
 
 /// Returns the catalog as a CSV file, in the workspace's default language.
@@ -83,17 +84,34 @@ pub fn build_csv_response<const COLUMN_COUNT: usize>(
     header: [&str; COLUMN_COUNT],
     rows: impl Iterator<Item = [String; COLUMN_COUNT]>,
 ) -> anyhow::Result<HttpResponse> {
-    let mut writer = csv::WriterBuilder::new()
-        .quote_style(csv::QuoteStyle::NonNumeric)
-        .from_writer(Vec::from(BYTE_ORDER_MARK));
-    writer.write_record(header)?;
+    let mut file = CsvFile::new(header)?;
     for row in rows {
-        writer.write_record(row.map(escape_formula))?;
+        file.write_row(row)?;
     }
-    Ok(HttpResponse::Ok()
-        .content_type("text/csv; charset=utf-8")
-        .insert_header(ContentDisposition::attachment(file_name))
-        .body(writer.into_inner()?))
+    file.into_response(file_name)
+}
+
+struct CsvFile<const COLUMN_COUNT: usize>(csv::Writer<Vec<u8>>);
+
+impl<const COLUMN_COUNT: usize> CsvFile<COLUMN_COUNT> {
+    fn new(header: [&str; COLUMN_COUNT]) -> anyhow::Result<Self> {
+        let mut writer = csv::WriterBuilder::new()
+            .quote_style(csv::QuoteStyle::NonNumeric)
+            .from_writer(Vec::from(BYTE_ORDER_MARK));
+        writer.write_record(header)?;
+        Ok(Self(writer))
+    }
+
+    fn write_row(&mut self, row: [String; COLUMN_COUNT]) -> anyhow::Result<()> {
+        Ok(self.0.write_record(row.map(escape_formula))?)
+    }
+
+    fn into_response(self, file_name: &str) -> anyhow::Result<HttpResponse> {
+        Ok(HttpResponse::Ok()
+            .content_type("text/csv; charset=utf-8")
+            .insert_header(ContentDisposition::attachment(file_name))
+            .body(self.0.into_inner()?))
+    }
 }
 
 fn escape_formula(cell: String) -> String {
