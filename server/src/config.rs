@@ -45,7 +45,7 @@ impl Config {
     pub fn from_variables(variables: HashMap<String, String>) -> anyhow::Result<Self> {
         let environment = Environment(variables);
         let listen_address: String = environment.get_or("LISTEN_ADDRESS", "127.0.0.1:8080")?;
-        let database_pool_size = environment.get_or("DATABASE_POOL_SIZE", "6")?;
+        let database_pool_size = environment.get_or("DATABASE_POOL_SIZE", "8")?;
         anyhow::ensure!(
             database_pool_size >= MIN_DATABASE_POOL_SIZE,
             "DATABASE_POOL_SIZE is {database_pool_size}, below the minimum of {MIN_DATABASE_POOL_SIZE}"

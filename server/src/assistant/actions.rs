@@ -119,7 +119,7 @@ impl PendingPlan<'_> {
                     transaction,
                     self.knowledge,
                     self.conversation,
-                    &mut self.dialogue,
+                    &self.dialogue,
                     reason,
                 )
                 .await
