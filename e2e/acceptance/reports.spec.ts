@@ -4,7 +4,7 @@ import type { SeededMember } from '../../dev/seed/accounts';
 import { SAMPLE_MEMBERS } from '../../dev/seed/team';
 import { getButton, getVisibleText, openTab } from '../support/app';
 import { expect, test } from '../support/fixtures';
-import { chooseLastDay, openReports } from '../support/reports';
+import { chooseLastDay, clickFigureAfterScroll, openReports } from '../support/reports';
 import { createDeal, openPipeline } from '../support/sales';
 
 async function createWonDeal(owner: SeededMember) {
@@ -82,7 +82,7 @@ test('the department filter limits the team table', async ({ page }) => {
 test('a member’s figures open their conversations', async ({ page }) => {
   await openReports(page, SAMPLE_MEMBERS[0].email);
 
-  await getButton(page, /^Marco Ricci, Chats/).click();
+  await clickFigureAfterScroll(page, /^Marco Ricci, Chats/);
   await getButton(page, /(Bauer|Fuchs|Gruber|Moser|Novak|Wagner)/)
     .first()
     .click();
@@ -102,7 +102,7 @@ test('the weighted value opens the open deals', async ({ page, owner }) => {
   await createWonDeal(owner);
   await openReports(page, owner.email);
 
-  await getButton(page, /^Weighted value/).click();
+  await clickFigureAfterScroll(page, /^Weighted value/);
 
   await expect(getButton(page, /Greta Lind/)).toHaveCount(1);
 });
@@ -115,7 +115,7 @@ test('the selected hour of the heat map opens its conversations', async ({
   await customer.sendText('How much is a haircut?');
   await openReports(page, owner.email);
 
-  await getButton(page, / · 1 message/).click();
+  await clickFigureAfterScroll(page, / · 1 message/);
 
   await expect(getButton(page, /Sofia Marin/)).toBeVisible();
 });

@@ -7,6 +7,13 @@ export async function openReports(page: Page, email: string) {
   await openTab(page, 'Reports');
 }
 
+/** Scrolling collapses the header, which would move the figure in the middle of the click. */
+export async function clickFigureAfterScroll(page: Page, name: string | RegExp) {
+  await getButton(page, name).scrollIntoViewIfNeeded();
+  await getButton(page, 'Export as CSV').waitFor({ state: 'hidden' });
+  await getButton(page, name).click();
+}
+
 export async function chooseLastDay(page: Page, date: string) {
   await getButton(page, /^Date range:/).click();
   await getButton(page, /^Choose dates/).click();
